@@ -1,0 +1,15 @@
+declare module 'usfm-js' {
+  export type VerseObject = {
+    tag?: string;
+    text?: string;
+    nextChar?: string;
+    children?: VerseObject[];
+    strong?: string;
+    'x-divine'?: string;
+  };
+
+  /** Verses by number. What precedes verse 1 is under `front`. */
+  export type ChapterObject = Record<string, { verseObjects: VerseObject[] }>;
+
+  export function toJSON(usfm: string): { chapters: Record<string, ChapterObject> };
+}

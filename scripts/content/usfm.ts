@@ -1,0 +1,114 @@
+import { readFileSync } from 'node:fs';
+import { type ChapterObject, type VerseObject, toJSON } from 'usfm-js';
+
+import { BOOKS } from '@/constants/books';
+import type {
+  BreakKind,
+  Heading,
+  LineBreak,
+  Span,
+  StyledSpan,
+  TextStyleName,
+  TranslationId,
+  VerseRef,
+} from '@/types/bible';
+
+import { fromRoot } from '../paths';
+
+export type TaggedSpan = Span & { strongsIds: string[] };
+export type MarkedText = {
+  text: string;
+  breaks: LineBreak[];
+  styles: StyledSpan[];
+  tags: TaggedSpan[];
+};
+export type SourceVerse = VerseRef & MarkedText & { heading?: Heading & MarkedText };
+
+/** What every database made from the Bible texts depends on. */
+export const USFM_INPUTS = ['content/bibles', 'scripts/content/usfm.ts', 'src/db/verse-key.ts'];
+
+const BREAKS: Record<string, BreakKind> = { p: 'prose', q1: 'line', q2: 'indent', b: 'stanza' };
+const HEADINGS: Record<string, Heading['kind']> = { d: 'title', qa: 'letter' };
+const STYLES: Record<string, TextStyleName> = {
+  add: 'added',
+  nd: 'divineName',
+  '+nd': 'divineName',
+};
+
+function append(target: MarkedText, object: VerseObject): void {
+  const { tag = '', text = '', children = [], strong, 'x-divine': divine } = object;
+  const start = target.text.length;
+  // A stanza's gap is followed by its first line's marker, which adds nothing.
+  if (tag in BREAKS && target.breaks.at(-1)?.[0] !== start)
+    target.breaks.push([start, BREAKS[tag]]);
+  target.text += text.replaceAll('\n', ' ');
+  const end = target.text.length;
+  if (tag in STYLES && text) target.styles.push([start, end, STYLES[tag]]);
+  if (strong) target.tags.push({ start, end, strongsIds: strong.split(',') });
+  if (divine) {
+    const nameStart = start + text.indexOf(divine);
+    target.styles.push([nameStart, nameStart + divine.length, 'divineName']);
+  }
+  for (const child of children) append(target, child);
+}
+
+function toMarkedText(objects: VerseObject[]): MarkedText {
+  const marked: MarkedText = { text: '', breaks: [], styles: [], tags: [] };
+  for (const object of objects) append(marked, object);
+  return { ...marked, text: marked.text.trimEnd() };
+}
+
+type VerseParts = { body: VerseObject[]; nextHeading: VerseObject[]; nextBreaks: VerseObject[] };
+
+/** usfm-js leaves the heading and breaks that introduce a verse at the end of the one before. */
+function splitOffNextVerse(objects: VerseObject[]): VerseParts {
+  const breaksStart = objects.findLastIndex(({ text, children }) => text || children) + 1;
+  const headingStart = objects.findIndex(({ tag = '' }) => tag in HEADINGS);
+  const bodyEnd = headingStart === -1 ? breaksStart : headingStart;
+  return {
+    body: objects.slice(0, bodyEnd),
+    nextHeading: objects.slice(bodyEnd, breaksStart),
+    nextBreaks: objects.slice(breaksStart),
+  };
+}
+
+function toVerses(
+  book: number,
+  chapter: number,
+  { front, ...numbered }: ChapterObject,
+): SourceVerse[] {
+  const verses: SourceVerse[] = [];
+  let before = splitOffNextVerse(front.verseObjects);
+  for (const [verse, { verseObjects }] of Object.entries(numbered)) {
+    const parts = splitOffNextVerse(verseObjects);
+    const headingTag = before.nextHeading[0]?.tag;
+    verses.push({
+      book,
+      chapter,
+      verse: Number(verse),
+      ...toMarkedText([...before.nextBreaks, ...parts.body]),
+      heading: headingTag
+        ? { kind: HEADINGS[headingTag], ...toMarkedText(before.nextHeading) }
+        : undefined,
+    });
+    before = parts;
+  }
+  return verses;
+}
+
+const parsed: Partial<Record<TranslationId, SourceVerse[]>> = {};
+
+/** Every verse of a translation, in order. Several databases are built from one parse. */
+export function readTranslation(translationId: TranslationId): SourceVerse[] {
+  parsed[translationId] ??= BOOKS.flatMap(({ number, code }) => {
+    const name = `${String(number).padStart(2, '0')}-${code}.usfm`;
+    const usfm = readFileSync(
+      fromRoot('content/bibles', translationId.toLowerCase(), name),
+      'utf8',
+    );
+    return Object.entries(toJSON(usfm).chapters).flatMap(([chapter, verses]) =>
+      toVerses(number, Number(chapter), verses),
+    );
+  });
+  return parsed[translationId];
+}

@@ -1,0 +1,14 @@
+export type SqlValue = string | number | Uint8Array | null;
+
+/** One SQLite connection. The same SQL runs on the phone, in the preview and in tests. */
+export type Database = {
+  /** Runs one statement and returns its rows, if it has any. */
+  query<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+  /** Runs one or more statements that take no parameters. */
+  exec(sql: string): Promise<void>;
+};
+
+/** The bundled, read-only files. Each is opened when a feature first needs it. */
+export type ContentName = 'bible' | 'search' | 'study' | 'words' | 'scan';
+
+export type OpenContent = (name: ContentName) => Promise<Database>;
