@@ -59,10 +59,10 @@ export function buildIfOutOfDate({ name, inputs, fill }: Recipe): void {
   if (existsSync(file) && existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp)
     return;
 
-  process.stdout.write(`Building ${name}.db … `);
+  process.stderr.write(`Building ${name}.db … `);
   const started = performance.now();
   writeDatabase(file, fill);
   writeFileSync(stampFile, stamp);
   const seconds = (performance.now() - started) / 1000;
-  console.log(`${(statSync(file).size / 1e6).toFixed(1)} MB in ${seconds.toFixed(1)} s`);
+  console.error(`${(statSync(file).size / 1e6).toFixed(1)} MB in ${seconds.toFixed(1)} s`);
 }

@@ -1,4 +1,3 @@
-import { TRANSLATION_IDS } from '@/constants/translations';
 import type { ChapterRef, TranslationId, Verse, VerseRef, VerseText } from '@/types/bible';
 import type { Database } from '@/types/database';
 
@@ -29,14 +28,4 @@ export async function selectVerseTexts(
     [translationId, JSON.stringify(refs.map(toVerseKey))],
   );
   return rows.map(({ key, text }) => ({ ...fromVerseKey(key), text }));
-}
-
-/** The highest verse number that any of the translations has in the chapter. */
-export async function selectLastVerse(db: Database, chapter: ChapterRef): Promise<number> {
-  const [{ last }] = await db.query<{ last: number }>(
-    `SELECT max(key) % 1000 AS last FROM verses
-     WHERE translation IN (SELECT value FROM json_each(?)) AND key BETWEEN ? AND ?`,
-    [JSON.stringify(TRANSLATION_IDS), ...chapterKeyRange(chapter)],
-  );
-  return last;
 }

@@ -1,4 +1,5 @@
-import type { Passage, Verse, VerseRef } from '@/types/bible';
+import { VERSE_COUNTS } from '@/constants/verse-counts';
+import type { ChapterRef, Passage, Verse, VerseRef } from '@/types/bible';
 
 import { verseLabel } from './reference-labels';
 
@@ -7,6 +8,15 @@ const NUMBERED_ELSEWHERE: Record<string, VerseRef> = {
   '3 John 1:15': { book: 64, chapter: 1, verse: 14 },
   'Revelation 12:18': { book: 66, chapter: 13, verse: 1 },
 };
+
+/** The highest verse number in any of the translations, or 0 if there is no such chapter. */
+export function lastVerseOf({ book, chapter }: ChapterRef): number {
+  return VERSE_COUNTS[book - 1]?.[chapter - 1] ?? 0;
+}
+
+export function verseExists(ref: VerseRef): boolean {
+  return ref.verse >= 1 && ref.verse <= lastVerseOf(ref);
+}
 
 export function toOurNumbering(ref: VerseRef): VerseRef {
   return NUMBERED_ELSEWHERE[verseLabel(ref)] ?? ref;

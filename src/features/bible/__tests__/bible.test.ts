@@ -1,4 +1,5 @@
-import { nearestVerse } from '@/domain/verse-numbering';
+import { CHAPTERS } from '@/domain/chapters';
+import { lastVerseOf, nearestVerse } from '@/domain/verse-numbering';
 
 import { createBible } from '..';
 import { openNodeContent } from '../../../../scripts/node-sqlite';
@@ -23,6 +24,12 @@ test('each translation has all of its verses', async () => {
     ['KJV', 31102],
     ['WEB', 31098],
   ]);
+});
+
+test('the table of verse counts agrees with the texts', async () => {
+  const db = await openNodeContent('bible');
+  const rows = await db.query('SELECT max(key) % 1000 AS last FROM verses GROUP BY key / 1000');
+  expect(CHAPTERS.map(lastVerseOf)).toEqual(rows.map(({ last }) => last));
 });
 
 test('no verse holds markup or stray spaces', async () => {
