@@ -1,0 +1,79 @@
+import type { Postings } from '@/types/scan';
+
+import { CHAPTERS } from '../chapters';
+import { type ScoredStretch, stretchOf } from './stretches';
+import { PAIR, WORD, termsOf } from './terms';
+import { PLACE_COUNT } from './verse-places';
+
+// A chain follows the page through the Bible: shared words, in order, in verses that stay put or
+// move gently on. It gains by each word's rarity and fades as the page goes by.
+
+/** A pair's words have already counted singly. */
+const PAIR_WEIGHT = 0.5;
+const COST_PER_WORD = 0.2;
+const COST_PER_VERSE = 1.5;
+const MAX_VERSE_STEP = 2;
+
+/** A word or pair at position `at` on the page, with the verses that have it. */
+type Clue = { at: number; places: Uint16Array; weight: number };
+
+function findClues(words: number[], postings: Postings): Clue[] {
+  const clues: Clue[] = [];
+  const timesSeen = new Map<number, number>();
+  function add(at: number, term: number, share: number): void {
+    const places = postings.get(term);
+    if (!places) return;
+    const times = (timesSeen.get(term) ?? 0) + 1;
+    timesSeen.set(term, times);
+    clues.push({ at, places, weight: (share * Math.log(PLACE_COUNT / places.length)) / times });
+  }
+  const pairs = termsOf(words, PAIR);
+  termsOf(words, WORD).forEach((word, at) => {
+    add(at, word, 1);
+    add(at, pairs[at], PAIR_WEIGHT);
+  });
+  return clues;
+}
+
+/** For each verse, the score and first verse of the best chain that ends there. */
+function followClues(clues: Clue[]): { scores: Float32Array; firsts: Uint16Array } {
+  const scores = new Float32Array(PLACE_COUNT);
+  const firsts = new Uint16Array(PLACE_COUNT);
+  // Rather than fade every open chain at each word, the level that counts as zero rises.
+  const levels = new Float32Array(PLACE_COUNT);
+  const openedAt = new Uint16Array(PLACE_COUNT);
+  for (const { at, places, weight } of clues) {
+    const zero = at * COST_PER_WORD;
+    // Backwards, so that a clue never extends a chain that it has just extended.
+    for (let index = places.length - 1; index >= 0; index -= 1) {
+      const place = places[index];
+      let level = zero;
+      let first = place;
+      for (let step = 0; step <= MAX_VERSE_STEP && step <= place; step += 1) {
+        const continued = levels[place - step] - step * COST_PER_VERSE;
+        if (continued > level) {
+          level = continued;
+          first = openedAt[place - step];
+        }
+      }
+      level += weight;
+      levels[place] = level;
+      openedAt[place] = first;
+      if (level - zero > scores[place]) {
+        scores[place] = level - zero;
+        firsts[place] = first;
+      }
+    }
+  }
+  return { scores, firsts };
+}
+
+/** The best chain that ends in each chapter, in the order of `CHAPTERS`. */
+export function findChains(words: number[], postings: Postings): ScoredStretch[] {
+  const { scores, firsts } = followClues(findClues(words, postings));
+  return CHAPTERS.map(stretchOf).map(({ first, last }) => {
+    let end = first;
+    for (let place = first; place <= last; place += 1) if (scores[place] > scores[end]) end = place;
+    return { first: scores[end] > 0 ? firsts[end] : end, last: end, score: scores[end] };
+  });
+}

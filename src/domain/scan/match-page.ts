@@ -1,0 +1,24 @@
+import type { PageOffer, Postings } from '@/types/scan';
+
+import { matchByHeader } from './by-header';
+import { matchByShingles } from './by-shingles';
+import { matchByWording } from './by-wording';
+import { findChains } from './chains';
+import { toOffer } from './offer';
+import { readPage } from './page';
+import { PAIR, SHINGLE, WORD, termsOf } from './terms';
+
+export type LookUp = (hashes: number[]) => Promise<Postings>;
+
+/** The chapter that these recognised lines show, if we are sure enough. Looks up at most twice. */
+export async function matchPage(lines: string[], lookUp: LookUp): Promise<PageOffer | null> {
+  const page = readPage(lines);
+  const shingles = await lookUp(termsOf(page.words, SHINGLE));
+  const exact = matchByShingles(page, shingles);
+  if (exact) return toOffer(exact);
+
+  const wording = await lookUp([...termsOf(page.words, WORD), ...termsOf(page.words, PAIR)]);
+  const chains = findChains(page.words, wording);
+  const loose = matchByWording(page, chains) ?? matchByHeader(page, shingles, wording, chains);
+  return loose && toOffer(loose);
+}

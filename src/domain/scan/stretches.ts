@@ -1,0 +1,49 @@
+import type { ChapterRef } from '@/types/bible';
+
+import { CHAPTERS, chapterIndex } from '../chapters';
+import { lastVerseOf } from '../verse-numbering';
+import { chapterAt, placeOf } from './verse-places';
+
+/** The verses from one place to another, both included. */
+export type Stretch = { first: number; last: number };
+export type ScoredStretch = Stretch & { score: number };
+
+export function stretchOf(chapter: ChapterRef): Stretch {
+  return { first: placeOf(chapter, 1), last: placeOf(chapter, lastVerseOf(chapter)) };
+}
+
+export function chaptersIn({ first, last }: Stretch): ChapterRef[] {
+  return CHAPTERS.slice(chapterIndex(chapterAt(first)), chapterIndex(chapterAt(last)) + 1);
+}
+
+/** How many verses both hold. When they are apart, it is minus the verses between them. */
+export function overlap(a: Stretch, b: Stretch): number {
+  return Math.min(a.last, b.last) - Math.max(a.first, b.first) + 1;
+}
+
+export function bestFirst<Item>(items: Item[], scoreOf: (item: Item) => number): Item[] {
+  return [...items].sort((a, b) => scoreOf(b) - scoreOf(a));
+}
+
+/**
+ * Joins runs of verses that one frame could show together, such as parts of two columns, and
+ * ranks the results. A run joins a stronger one if it has `minShare` of that one's score.
+ */
+export function joinNeighbours(
+  runs: ScoredStretch[],
+  maxGap: number,
+  minShare: number,
+): ScoredStretch[] {
+  const passages: ScoredStretch[] = [];
+  for (const run of bestFirst(runs, ({ score }) => score)) {
+    const near = passages.find((passage) => -overlap(passage, run) <= maxGap);
+    if (!near) {
+      passages.push({ ...run });
+    } else if (run.score >= near.score * minShare) {
+      near.first = Math.min(near.first, run.first);
+      near.last = Math.max(near.last, run.last);
+      near.score += run.score;
+    }
+  }
+  return bestFirst(passages, ({ score }) => score);
+}

@@ -1,0 +1,45 @@
+import { isSameChapter } from '@/domain/chapters';
+import { type LookUp, matchPage } from '@/domain/scan/match-page';
+import { extendSweep, isAnotherPage } from '@/domain/scan/sweep';
+import type { ChapterRef } from '@/types/bible';
+import type { PageOffer } from '@/types/scan';
+
+type PageFollower = {
+  see(frame: string[]): Promise<PageOffer | null>;
+  /** Stops offering this chapter for the page in view. */
+  refuse(chapter: ChapterRef): void;
+};
+
+/** Gathers evidence over the frames of one page, and starts afresh when the page is turned. */
+export function createPageFollower(lookUp: LookUp): PageFollower {
+  let sweep: string[] = [];
+  let refused: ChapterRef[] = [];
+  // Kept apart from the sweep, which one blurred frame can restart.
+  let refusedPage: string[] = [];
+
+  const isWelcome = (ref: ChapterRef): boolean => !refused.some((no) => isSameChapter(no, ref));
+
+  async function match(frame: string[]): Promise<PageOffer | null> {
+    const isAfresh = sweep.length === 0 || isAnotherPage(sweep, frame);
+    sweep = isAfresh ? frame : extendSweep(sweep, frame);
+    const offer = await matchPage(frame, lookUp);
+    return offer || isAfresh ? offer : matchPage(sweep, lookUp);
+  }
+
+  return {
+    async see(frame) {
+      const offer = await match(frame);
+      if (!offer || refused.length === 0) return offer;
+
+      if (isAnotherPage(refusedPage, frame)) refused = [];
+      else refusedPage = extendSweep(refusedPage, frame);
+      if (!isWelcome(offer)) return null;
+      return { ...offer, alternatives: offer.alternatives.filter(isWelcome) };
+    },
+    refuse(chapter) {
+      refusedPage = refused.length === 0 ? sweep : extendSweep(refusedPage, sweep);
+      refused.push(chapter);
+      sweep = [];
+    },
+  };
+}
