@@ -1,7 +1,8 @@
 import { VERSE_COUNTS } from '@/constants/verse-counts';
 import type { ChapterRef, Passage, Verse, VerseRef } from '@/types/bible';
+import type { Mark } from '@/types/notes';
 
-import { verseLabel } from './reference-labels';
+import { chapterLabel, verseLabel } from './reference-labels';
 
 /** Verses that other Bibles number and none of ours do, with where their words are. */
 const NUMBERED_ELSEWHERE: Record<string, VerseRef> = {
@@ -22,12 +23,34 @@ export function toOurNumbering(ref: VerseRef): VerseRef {
   return NUMBERED_ELSEWHERE[verseLabel(ref)] ?? ref;
 }
 
+/** The commentary follows the KJV, whose Romans 16:25-27 the WEB prints as 14:24-26. */
+export function toKjvNumbering(ref: VerseRef): VerseRef {
+  const isMovedDoxology = chapterLabel(ref) === 'Romans 14' && ref.verse >= 24;
+  return isMovedDoxology ? { book: ref.book, chapter: 16, verse: ref.verse + 1 } : ref;
+}
+
+export function firstVerseOf({ book, chapter, verseStart }: Passage): VerseRef {
+  return { book, chapter, verse: verseStart };
+}
+
+export function passageOf({ book, chapter, verse }: VerseRef): Passage {
+  return { book, chapter, verseStart: verse, verseEnd: verse };
+}
+
+export function passageOfMark(mark: Mark): Passage {
+  return mark.kind === 'note' ? mark : passageOf(mark);
+}
+
 /** The verse itself or, where a translation lacks it, the nearest lower one. */
-export function nearestVerse(verses: Verse[], wanted: number): Verse {
+export function nearestVerse<Item extends { verse: number }>(verses: Item[], wanted: number): Item {
   return verses.findLast(({ verse }) => verse <= wanted) ?? verses[0];
 }
 
+export function coversVerse({ verseStart, verseEnd }: Passage, verse: number): boolean {
+  return verse >= verseStart && verse <= verseEnd;
+}
+
 /** Those of a passage's verses that the translation has, which may be none. */
-export function versesInPassage(verses: Verse[], { verseStart, verseEnd }: Passage): Verse[] {
-  return verses.filter(({ verse }) => verse >= verseStart && verse <= verseEnd);
+export function versesInPassage(verses: Verse[], passage: Passage): Verse[] {
+  return verses.filter(({ verse }) => coversVerse(passage, verse));
 }

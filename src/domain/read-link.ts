@@ -1,0 +1,17 @@
+import { BOOKS } from '@/constants/books';
+import { TRANSLATION_IDS } from '@/constants/translations';
+import type { ReadingPosition } from '@/types/bible';
+
+import { toOurNumbering, verseExists } from './verse-numbering';
+
+const READ_PATH = /^\/?READ\/(\w+)\/(\w+)\/(\d+)(?:\/(\d+))?\/?(?:[?#].*)?$/;
+
+/** The place that a path such as `read/KJV/JHN/3/16` names. The verse may be left off. */
+export function positionOfLink(path: string): ReadingPosition | undefined {
+  const [, translation, code, chapter, verse = '1'] = READ_PATH.exec(path.toUpperCase()) ?? [];
+  const translationId = TRANSLATION_IDS.find((id) => id === translation);
+  const book = BOOKS.find((candidate) => candidate.code === code);
+  if (!translationId || !book) return undefined;
+  const ref = toOurNumbering({ book: book.number, chapter: Number(chapter), verse: Number(verse) });
+  return verseExists(ref) ? { translationId, ...ref } : undefined;
+}
