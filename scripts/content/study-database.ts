@@ -1,0 +1,78 @@
+import type { Database } from 'node-sqlite3-wasm';
+
+import { citedPassage, findCitations } from '@/domain/prose';
+
+import { insertRows } from './insert-rows';
+import type { Recipe } from './recipe';
+import { readCommentary, readDevotionals, readNumberedFiles } from './writings';
+
+const WRITING_ON_A_PASSAGE = `
+  book INTEGER NOT NULL,
+  chapter INTEGER NOT NULL,
+  verse_start INTEGER NOT NULL,
+  verse_end INTEGER NOT NULL,
+  title TEXT NOT NULL,
+  body TEXT NOT NULL`;
+
+function fillCommentary(db: Database): void {
+  db.exec(`
+    CREATE TABLE introductions (book INTEGER PRIMARY KEY, body TEXT NOT NULL);
+    CREATE TABLE commentary (${WRITING_ON_A_PASSAGE});
+    CREATE INDEX commentary_by_verse ON commentary (book, chapter, verse_start)`);
+  const books = readCommentary();
+  insertRows(
+    db,
+    'INSERT INTO introductions VALUES (?, ?)',
+    books.map(({ book, introduction }) => [book, introduction]),
+  );
+  const rows = books.flatMap(({ book, chapters }) =>
+    chapters.flatMap(({ chapter, sections }) =>
+      sections.map(({ verseStart, verseEnd, title, body }) => [
+        book,
+        chapter,
+        verseStart,
+        verseEnd,
+        title,
+        body,
+      ]),
+    ),
+  );
+  insertRows(db, 'INSERT INTO commentary VALUES (?, ?, ?, ?, ?, ?)', rows);
+}
+
+function fillDevotionals(db: Database): void {
+  db.exec(`CREATE TABLE devotionals (day INTEGER PRIMARY KEY, ${WRITING_ON_A_PASSAGE})`);
+  const rows = readDevotionals().map(({ file, day, title, reference, body }) => {
+    const [citation] = findCitations(reference);
+    if (!citation) throw new Error(`${file}: day ${day} does not start with its passage.`);
+    const { book, chapter, verseStart, verseEnd } = citedPassage(citation);
+    return [day, book, chapter, verseStart, verseEnd, title, body];
+  });
+  insertRows(db, 'INSERT INTO devotionals VALUES (?, ?, ?, ?, ?, ?, ?)', rows);
+}
+
+function fillMaps(db: Database): void {
+  db.exec('CREATE TABLE maps (id INTEGER PRIMARY KEY, title TEXT NOT NULL, caption TEXT NOT NULL)');
+  const rows = readNumberedFiles('content/maps').map(({ number, text }) => {
+    const { title, caption } = JSON.parse(text);
+    return [number, title, caption];
+  });
+  insertRows(db, 'INSERT INTO maps VALUES (?, ?, ?)', rows);
+}
+
+export const STUDY_RECIPE: Recipe = {
+  name: 'study',
+  inputs: [
+    'content/commentary',
+    'content/devotionals',
+    'content/maps',
+    'scripts/content/study-database.ts',
+    'scripts/content/writings.ts',
+    'src/domain/prose.ts',
+  ],
+  fill(db) {
+    fillCommentary(db);
+    fillDevotionals(db);
+    fillMaps(db);
+  },
+};
