@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+
+import { passageOf } from '@/domain/verse-numbering';
+
+export const ROMANS_8_28 = { book: 45, chapter: 8, verse: 28 };
+export const JOHN_3_16 = { book: 43, chapter: 3, verse: 16 };
+export const ACTS_8_37 = { book: 44, chapter: 8, verse: 37 };
+
+const MAY_DAY = { createdAt: '2026-05-01T08:00:00.000Z', updatedAt: '2026-05-01T08:00:00.000Z' };
+
+export function draftOn(ref, text, verseEnd = ref.verse) {
+  return { ...passageOf(ref), verseEnd, text };
+}
+
+export function addNote(notes, ref, text, verseEnd) {
+  return notes.saveNote(ref, draftOn(ref, text, verseEnd));
+}
+
+export function addHighlight(notes, ref, colour, translationId = 'WEB') {
+  return notes.setHighlight({ ...ref, translationId }, colour);
+}
+
+export function noteItem(changes) {
+  return { id: randomUUID(), ...draftOn(ROMANS_8_28, 'Memorise'), ...MAY_DAY, ...changes };
+}
+
+export function highlightItem(changes) {
+  const place = { translationId: 'WEB', ...JOHN_3_16 };
+  return { id: randomUUID(), ...place, colour: 'yellow', ...MAY_DAY, ...changes };
+}
+
+/** A note's text or a highlight's colour. */
+export function gist(marks) {
+  return marks.map((mark) => mark.text ?? mark.colour);
+}

@@ -1,0 +1,63 @@
+import { notePhone } from '../../../../test/note-phone';
+import { JOHN_3_16, ROMANS_8_28, addHighlight, addNote, draftOn, gist } from './samples';
+
+const CAFE = 'Told RENÉE of God’s love at the café';
+const CITING = 'Compare Romans 8';
+const SIGNS = '100% sure, snake_case';
+const GREEK = 'Ὁ Λόγος 太初有道';
+
+const { notes, list } = notePhone();
+
+beforeAll(async () => {
+  await addNote(notes, ROMANS_8_28, CAFE, 30);
+  await addNote(notes, { book: 45, chapter: 1, verse: 8 }, SIGNS);
+  await addNote(notes, { book: 43, chapter: 1, verse: 1 }, GREEK);
+  await addNote(notes, { book: 62, chapter: 3, verse: 16 }, CITING);
+  await addHighlight(notes, JOHN_3_16, 'yellow', 'KJV');
+  await addHighlight(notes, { book: 19, chapter: 1, verse: 1 }, 'green');
+  await addHighlight(notes, { book: 19, chapter: 119, verse: 105 }, 'blue');
+});
+
+test.each([
+  ['case and accents are ignored', 'renee CAFE', [CAFE]],
+  ['any apostrophe will do', "god's", [CAFE]],
+  ['words may be in any order, and unfinished', 'caf told', [CAFE]],
+  ['quotation marks are not looked for', '“at the café”', [CAFE]],
+  ['Greek is found without its accents', 'λογος', [GREEK]],
+  ['Chinese is found without spaces', '有道', [GREEK]],
+  ['a per cent sign is only text', '%', [SIGNS]],
+  ['an underscore is only text', 'e_c', [SIGNS]],
+  ['SQL is only text', `' OR 1=1 --`, []],
+  ['every word must be there', 'cafe zebra', []],
+  ['a highlight is found by the words of its verse', 'only begotten', ['yellow']],
+  ['a chapter finds its marks and the notes that cite it', 'romans 8', [CITING, CAFE]],
+  ['a half-typed verse still finds its chapter', 'romans 8:', [CAFE]],
+  ['a verse finds a range that covers it', 'Rom 8:29', [CAFE]],
+  ['a verse outside the range does not', 'Rom 8:31', []],
+  ['a range is found as its card shows it', 'Romans 8:28–30', [CAFE]],
+  ['Psalm 1 is not Psalm 119', 'psalm 1', ['green']],
+  ['John is not 1 John', 'john 3:16', ['yellow']],
+  ['1 John is not John 1', '1 john', [CITING]],
+  ['a short form of a book finds it', 'jn', ['yellow', GREEK]],
+  ['half of a book name is enough', 'psal', ['blue', 'green']],
+  ['a reference and a word narrow each other', 'psalm lamp', ['blue']],
+])('%s', async (_, text, expected) => {
+  expect(gist(await list({ text }))).toEqual(expected);
+});
+
+test('a search of only spaces lists everything', async () => {
+  expect(await list({ text: '  ' })).toHaveLength(7);
+});
+
+test('a pasted page of words is a search like any other', async () => {
+  const text = Array.from({ length: 2_000 }, (_, index) => `word${index}`).join(' ');
+  expect(await list({ text })).toEqual([]);
+});
+
+test('an edited note is found by its new words and not its old ones', async () => {
+  const phone = notePhone();
+  const noteId = await addNote(phone.notes, ROMANS_8_28, 'before');
+  await phone.notes.saveNote({ noteId }, draftOn(ROMANS_8_28, 'after'));
+  expect(await phone.list({ text: 'before' })).toEqual([]);
+  expect(await phone.list({ text: 'after' })).toHaveLength(1);
+});

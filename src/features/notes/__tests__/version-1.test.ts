@@ -1,0 +1,33 @@
+import { readFileSync } from 'node:fs';
+
+import { fromRoot } from '../../../../scripts/paths';
+import { withDatabaseFile } from '../../../../test/database-file';
+import { notePhone } from '../../../../test/note-phone';
+import { ROMANS_8_28, addNote, gist } from './samples';
+
+// Version 1 wrote these two files. They are never regenerated: every release must open them.
+const DATABASE = readFileSync(fromRoot('test/fixtures/notes-v1.db'));
+const EXPORT = readFileSync(fromRoot('test/fixtures/notes-v1.json'), 'utf8');
+
+async function contentsOf({ exported, list }) {
+  const { notes, highlights } = JSON.parse(await exported());
+  const found = [...(await list({ text: 'MEMORISÉ' })), ...(await list({ text: 'begotten' }))];
+  return { notes, highlights, found: gist(found) };
+}
+
+const { notes, highlights } = JSON.parse(EXPORT);
+const CONTENTS = { notes, highlights, found: ['Memorise', 'pink'] };
+
+test('a version 1 database opens, searches and takes a new note', () =>
+  withDatabaseFile(DATABASE, async (db) => {
+    const phone = notePhone({ openUserDatabase: async () => db });
+    expect(await contentsOf(phone)).toMatchObject(CONTENTS);
+    await addNote(phone.notes, ROMANS_8_28, 'Still working');
+    expect(await phone.list()).toHaveLength(9);
+  }));
+
+test('a version 1 export imports', async () => {
+  const phone = notePhone();
+  await phone.importFile(EXPORT);
+  expect(await contentsOf(phone)).toMatchObject(CONTENTS);
+});

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+
+import { createBible } from '@/features/bible';
+import { type ListedMark, type MarkCursor, type MarkQuery, createNotes } from '@/features/notes';
+import type { NotesDependencies } from '@/features/notes/dependencies';
+import type { NoteFiles, PickedFile } from '@/types/files';
+import type { AllMarks } from '@/types/notes';
+
+import { openNodeContent, openNodeDatabase } from '../scripts/node-sqlite';
+
+/** One phone's notes on real SQLite, with a clock that moves on a minute each time it is read. */
+export function notePhone(overrides: Partial<NotesDependencies> = {}) {
+  const db = openNodeDatabase();
+  const saved = new Map<string, string>();
+  const shared: { name: string; json: string }[] = [];
+  const clock = { time: new Date(2027, 0, 7, 9).getTime() };
+  let picked: PickedFile | null = null;
+
+  const files: NoteFiles = {
+    share: async (name, json) => void shared.push({ name, json }),
+    pick: async () => picked,
+  };
+  const dependencies: NotesDependencies = {
+    openUserDatabase: async () => db,
+    preferences: {
+      getItem: async (key) => saved.get(key) ?? null,
+      setItem: async (key, value) => void saved.set(key, value),
+      removeItem: async (key) => void saved.delete(key),
+    },
+    files,
+    bible: createBible(openNodeContent),
+    newId: randomUUID,
+    now: () => new Date((clock.time += 60_000)),
+    ...overrides,
+  };
+  const notes = createNotes(dependencies);
+
+  async function exported(): Promise<string> {
+    await notes.exportMarks();
+    return shared.pop()?.json ?? '';
+  }
+
+  return {
+    notes,
+    db,
+    saved,
+    shared,
+    clock,
+    exported,
+    relaunch: () => createNotes(dependencies),
+    importFile(content: string | Uint8Array) {
+      const bytes = Buffer.from(content);
+      picked = { size: bytes.length, bytes: async () => bytes };
+      return notes.importMarks();
+    },
+    /** Every page of the list. */
+    async list(query: Partial<MarkQuery> = {}) {
+      const items: ListedMark[] = [];
+      let cursor: MarkCursor | undefined;
+      do {
+        const page = await notes.listMarks({ translationId: 'WEB', ...query }, cursor);
+        items.push(...page.items);
+        cursor = page.next;
+      } while (cursor);
+      return items;
+    },
+  };
+}
+
+export function notesFile({ notes = [], highlights = [] }: Partial<AllMarks>): string {
+  return JSON.stringify({ format: 'lampleaf-notes', version: 1, notes, highlights });
+}
