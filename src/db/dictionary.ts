@@ -1,0 +1,85 @@
+import type { Database } from '@/types/database';
+import type { StrongsId, TermRange, WordEntry, WordSummary, WordVersesQuery } from '@/types/words';
+
+import { fromEntryKey, toEntryKey } from './entry-key';
+
+type Prose = { definition: string; kjvUsage: string };
+type StoredEntry = Omit<WordEntry, keyof Prose> & Prose;
+type SummaryRow = Omit<WordSummary, 'id' | 'isUnused'> & { key: number };
+type EntryRow = SummaryRow &
+  Prose & { pronunciation: string; verseCount: number; renderings: string };
+type StoredRendering = [label: string, count: number, verseCount: number];
+
+const SUMMARY_COLUMNS = 'key, language, lemma, transliteration, gloss';
+
+function toSummary({ key, language, lemma, transliteration, gloss }: SummaryRow): WordSummary {
+  return { id: fromEntryKey(key), language, isUnused: lemma === '', lemma, transliteration, gloss };
+}
+
+export async function selectEntry(db: Database, id: StrongsId): Promise<StoredEntry | undefined> {
+  const [row] = await db.query<EntryRow>(
+    `SELECT ${SUMMARY_COLUMNS}, pronunciation, definition, kjv_usage AS kjvUsage,
+            verse_count AS verseCount, renderings
+     FROM entries WHERE key = ?`,
+    [toEntryKey(id)],
+  );
+  if (!row) return undefined;
+  const { pronunciation, definition, kjvUsage } = row;
+  const stored: StoredRendering[] = JSON.parse(row.renderings);
+  const renderings = stored.map(([label, count, verseCount], index) => ({
+    id: index,
+    label,
+    count,
+    verseCount,
+  }));
+  return {
+    ...toSummary(row),
+    pronunciation,
+    definition,
+    kjvUsage,
+    verseCount: row.verseCount,
+    renderings,
+  };
+}
+
+export async function selectVerseCount(
+  db: Database,
+  { id, renderingId }: WordVersesQuery,
+): Promise<number> {
+  const entry = await selectEntry(db, id);
+  return (renderingId === undefined ? entry : entry?.renderings[renderingId])?.verseCount ?? 0;
+}
+
+export async function selectSummaries(db: Database, ids: StrongsId[]): Promise<WordSummary[]> {
+  const rows = await db.query<SummaryRow>(
+    `SELECT ${SUMMARY_COLUMNS} FROM entries
+     WHERE key IN (SELECT value FROM json_each(?)) ORDER BY key`,
+    [JSON.stringify(ids.map(toEntryKey))],
+  );
+  return rows.map(toSummary);
+}
+
+/** Entries that answer the most typed words come first, then those with the highest scores. */
+export async function selectBestMatches(
+  db: Database,
+  ranges: TermRange[],
+  limit: number,
+): Promise<WordSummary[]> {
+  const rows = await db.query<SummaryRow>(
+    `WITH ranges AS MATERIALIZED (
+       SELECT value ->> 'word' AS word, value ->> 'first' AS first, value ->> 'last' AS last,
+              value ->> 'weight' AS weight
+       FROM json_each(?)
+     ), answers AS (
+       SELECT entry, max(score * weight) AS score
+       FROM ranges CROSS JOIN terms ON term BETWEEN first AND last GROUP BY entry, word
+     ), best AS (
+       SELECT entry, count(*) AS words, sum(score) AS total
+       FROM answers GROUP BY entry ORDER BY words DESC, total DESC, entry LIMIT ?
+     )
+     SELECT ${SUMMARY_COLUMNS} FROM best JOIN entries ON key = entry
+     ORDER BY words DESC, total DESC, entry`,
+    [JSON.stringify(ranges), limit],
+  );
+  return rows.map(toSummary);
+}

@@ -1,0 +1,20 @@
+import type { Span } from '@/types/bible';
+import type { WordTag, WordUse } from '@/types/words';
+
+/** Gathers the numbers that share a phrase. The uses are in reading order. */
+export function toTags(uses: WordUse[]): WordTag[] {
+  const tags: WordTag[] = [];
+  for (const { id, phrase } of uses) {
+    const last = tags[tags.length - 1];
+    if (last?.start === phrase.start) last.strongsIds.push(id);
+    else tags.push({ start: phrase.start, end: phrase.end, strongsIds: [id] });
+  }
+  return tags;
+}
+
+/** The words to mark in a verse: those of every use, or of one rendering. */
+export function marksOf(uses: WordUse[], renderingId?: number): Span[] {
+  return uses
+    .filter((use) => renderingId === undefined || use.renderingId === renderingId)
+    .map(({ mark }) => mark);
+}

@@ -1,0 +1,49 @@
+import type { Span, VerseText } from './bible';
+
+/** A Strong's number with its letter and no leading zero: "H430" or "G26". */
+export type StrongsId = string;
+
+/** A KJV phrase and its numbers, the meaningful one first. */
+export type WordTag = Span & { strongsIds: StrongsId[] };
+
+/** Tags by verse number, in reading order. A psalm's title is verse 0. */
+export type ChapterTags = Partial<Record<number, WordTag[]>>;
+
+/** One number on one phrase. `mark` is the part of the phrase that translates it. */
+export type WordUse = { id: StrongsId; phrase: Span; mark: Span; renderingId?: number };
+
+/** A stretch of a definition. A link's text is the id that it opens. */
+export type TextPart = { kind: 'plain' | 'hebrew' | 'link'; text: string };
+
+/** One way that the KJV translates an entry. `count` is of phrases, and a verse may hold several. */
+export type Rendering = { id: number; label: string; count: number; verseCount: number };
+
+export type WordLanguage = 'hebrew' | 'aramaic' | 'greek';
+
+export type WordSummary = {
+  id: StrongsId;
+  language: WordLanguage;
+  /** A number that Strong skipped. All of its texts are empty. */
+  isUnused: boolean;
+  lemma: string;
+  transliteration: string;
+  gloss: string;
+};
+
+export type WordEntry = WordSummary & {
+  pronunciation: string;
+  definition: TextPart[];
+  /** Strong's own list of the KJV's renderings. A few entries have none. */
+  kjvUsage: TextPart[];
+  verseCount: number;
+  /** Counted from the tagged text, commonest first. */
+  renderings: Rendering[];
+};
+
+export type WordVersesQuery = { id: StrongsId; renderingId?: number };
+
+/** A psalm's title is listed as verse 0. */
+export type WordVerse = VerseText & { marks: Span[] };
+
+/** Search terms from `first` to `last` that answer one typed word, and how well. */
+export type TermRange = { word: string; first: string; last: string; weight: number };
