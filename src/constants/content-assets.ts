@@ -1,0 +1,10 @@
+import type { ContentName } from '@/types/database';
+
+/** Made by `npm run content`. */
+export const CONTENT_ASSETS: Record<ContentName, number> = {
+  bible: require('../../assets/content/bible.db'),
+  search: require('../../assets/content/search.db'),
+  study: require('../../assets/content/study.db'),
+  words: require('../../assets/content/words.db'),
+  scan: require('../../assets/content/scan.db'),
+};

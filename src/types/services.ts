@@ -1,0 +1,23 @@
+import type { Analytics } from './analytics';
+import type { Camera } from './camera';
+import type { Database, OpenContent } from './database';
+import type { NoteFiles } from './files';
+import type { Preferences } from './preferences';
+import type { Purchases } from './purchases';
+import type { ScreenReader } from './screen-reader';
+import type { AudioSession, Speaker } from './speech';
+
+/** All that differs between the phone, the preview and the tests. An entry point hands it to the app. */
+export type Services = {
+  openContent: OpenContent;
+  openUserDatabase: () => Promise<Database>;
+  preferences: Preferences;
+  files: NoteFiles;
+  newId: () => string;
+  camera: Camera;
+  speaker: Speaker;
+  audioSession: AudioSession;
+  screenReader: ScreenReader;
+  analytics: Analytics;
+  purchases: Purchases;
+};
