@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Loaded } from '@/components/ui/loaded';
+import { Notice } from '@/components/ui/notice';
+import { ResultList } from '@/components/ui/result-list';
+import { useFeatures } from '@/contexts/features-context';
+import type { ListedMark, MarkCursor, MarkQuery } from '@/features/notes';
+import { usePages } from '@/hooks/use-pages';
+import { useToday } from '@/hooks/use-today';
+import { t } from '@/locales';
+
+import { MarkCard } from './mark-card';
+import { MarkOptions } from './mark-options';
+import { unavailableMessage } from './notes-failure';
+
+export function MarkList(filter: MarkQuery): ReactElement {
+  const { notes } = useFeatures();
+  const today = useToday();
+  const [markInHand, setMarkInHand] = useState<ListedMark>();
+  const query = usePages(['notes', 'list', filter], (cursor?: MarkCursor) =>
+    notes.listMarks(filter, cursor),
+  );
+
+  const unavailable = unavailableMessage(query.error);
+  if (unavailable) {
+    return (
+      <Notice
+        icon="alert-circle-outline"
+        title={t('notes.unavailable.title')}
+        message={unavailable}>
+        <Button label={t('common.retry')} onPress={() => query.refetch()} />
+      </Notice>
+    );
+  }
+
+  const isFiltered = Boolean(filter.kind ?? filter.colour ?? filter.text?.trim());
+  return (
+    <>
+      <Loaded query={query}>
+        {({ pages }) =>
+          pages[0].items.length === 0 ? (
+            <Notice
+              icon={isFiltered ? 'search' : 'bookmark-outline'}
+              message={t(isFiltered ? 'notes.noneMatch' : 'notes.empty')}
+            />
+          ) : (
+            <ResultList
+              subject={JSON.stringify(filter)}
+              paging={query}
+              data={pages.flatMap(({ items }) => items)}
+              keyExtractor={({ kind, id }) => kind + id}
+              getItemType={({ kind }) => kind}
+              renderItem={({ item }) => (
+                <MarkCard mark={item} today={today} onMore={setMarkInHand} />
+              )}
+            />
+          )
+        }
+      </Loaded>
+      {markInHand && <MarkOptions mark={markInHand} onClose={() => setMarkInHand(undefined)} />}
+    </>
+  );
+}

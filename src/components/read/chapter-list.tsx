@@ -1,0 +1,85 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ChapterSteps } from '@/components/ui/chapter-steps';
+import { useFeatures } from '@/contexts/features-context';
+import { type PageRow, paragraphRows, verseRows } from '@/domain/page-rows';
+import type { BookType } from '@/hooks/use-book-type';
+import { useVerseMarks } from '@/hooks/use-verse-marks';
+import { useVerseScroll } from '@/hooks/use-verse-scroll';
+import type { Chapter } from '@/types/bible';
+import type { ChapterTags } from '@/types/words';
+
+import { PageRowView } from './page-row-view';
+import type { PageActions, PageMode } from './row-props';
+
+export type PageProps = {
+  mode: PageMode;
+  type: BookType;
+  actions: PageActions;
+  firstVerse: number;
+  selectedVerse: number | undefined;
+  /** Whether this is the page that the reader sees, rather than one waiting beside it. */
+  isInFront: boolean;
+  onShown: () => void;
+};
+
+type Props = PageProps & { chapter: Chapter; tags?: ChapterTags };
+
+/** One chapter's text. It is laid out once: a new mode, size or first verse needs a new key. */
+export function ChapterList({ chapter, tags, ...page }: Props): ReactElement {
+  const { mode, type, actions, firstVerse, selectedVerse, isInFront, onShown } = page;
+  const { reading } = useFeatures();
+  const { fontScale } = useWindowDimensions();
+  const [rows] = useState(() => (mode === 'print' ? paragraphRows : verseRows)(chapter.verses));
+  const markOf = useVerseMarks(chapter, selectedVerse);
+  const followedVerse = useStore(reading.store, ({ isFollowingSpeech, position }) =>
+    isInFront && isFollowingSpeech ? position.verse : undefined,
+  );
+
+  const listRef = useRef<FlashListRef<PageRow>>(null);
+  const { isLoaded, listProps } = useVerseScroll(listRef, {
+    rows,
+    lineHeight: type.lineHeight * fontScale,
+    firstVerse,
+    followedVerse,
+    onReaderScroll: (verse) => isInFront && reading.scrollTo(verse),
+  });
+
+  useEffect(() => {
+    if (isLoaded) onShown();
+  }, [isLoaded, onShown]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      getItemType={({ kind }) => kind}
+      renderItem={({ item: row }) => (
+        <PageRowView
+          row={row}
+          marks={row.pieces.map(({ verse }) => markOf(verse))}
+          tags={tags?.[row.kind === 'title' ? 0 : row.pieces[0].verse]}
+          mode={mode}
+          type={type}
+          actions={actions}
+        />
+      )}
+      ListFooterComponent={
+        <View style={styles.foot}>
+          {mode === 'screenReader' && (
+            <ChapterSteps from={chapter} onStep={(to) => reading.open({ ...to, verse: 1 })} />
+          )}
+        </View>
+      }
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Leaves room for the button that goes back after a jump.
+  foot: { padding: 16, paddingBottom: 64 },
+});

@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Chip } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { layout } from '@/components/ui/layout';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { CONTROL_TEXT_SCALE, SIZES } from '@/constants/theme';
+import { TRANSLATIONS } from '@/constants/translations';
+import { useFeatures } from '@/contexts/features-context';
+import { usePalette } from '@/contexts/theme-context';
+import { adjacentChapter } from '@/domain/chapters';
+import { chapterLabel } from '@/domain/reference-labels';
+import { useSetting } from '@/hooks/use-setting';
+import { useTranslationId } from '@/hooks/use-translation-id';
+import { t } from '@/locales';
+
+type Props = { onTranslation: () => void; onListen: () => void; onCommentary: () => void };
+
+/** A longer title is set smaller, so that it fits beside four buttons on a narrow phone. */
+const LONGEST_LARGE_TITLE = 10;
+
+function ChapterTitle(): ReactElement {
+  const { reading } = useFeatures();
+  const navigation = useNavigation();
+  const title = useStore(reading.store, ({ position }) => chapterLabel(position));
+
+  function turn(step: 1 | -1): void {
+    const chapter = adjacentChapter(reading.store.getState().position, step);
+    if (chapter) reading.open({ ...chapter, verse: 1 });
+  }
+
+  return (
+    <Touchable
+      label={t('read.chooseChapter', { chapter: title })}
+      accessibilityActions={[
+        { name: 'next', label: t('read.nextChapter') },
+        { name: 'previous', label: t('read.previousChapter') },
+      ]}
+      onAccessibilityAction={({ nativeEvent }) => turn(nativeEvent.actionName === 'next' ? 1 : -1)}
+      onPress={() => navigation.navigate('Picker')}
+      style={layout.shrink}>
+      <Row gap={2}>
+        <Text
+          variant={title.length > LONGEST_LARGE_TITLE ? 'label' : 'heading'}
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
+          style={layout.shrink}>
+          {title}
+        </Text>
+        <Icon name="chevron-down" size={16} />
+      </Row>
+    </Touchable>
+  );
+}
+
+export function ReadToolbar({ onTranslation, onListen, onCommentary }: Props): ReactElement {
+  const { settings, speech } = useFeatures();
+  const navigation = useNavigation();
+  const translation = TRANSLATIONS[useTranslationId()];
+  const showStrongs = useSetting('showStrongs');
+  const isPlaying = useStore(speech.store, ({ status }) => status === 'playing');
+  return (
+    <Row gap={0} style={[styles.toolbar, { borderColor: usePalette().line }]}>
+      <ChapterTitle />
+      <Chip
+        text={translation.id}
+        label={t('read.chooseTranslation', translation)}
+        onPress={onTranslation}
+        style={styles.translation}
+      />
+      <View style={layout.fill} />
+      {translation.hasStrongs && (
+        <IconButton
+          icon="language"
+          label={t('read.strongs')}
+          role="switch"
+          aria-checked={showStrongs}
+          tone={showStrongs ? 'accent' : 'text'}
+          fill={showStrongs ? 'accentTint' : undefined}
+          onPress={() => settings.setState({ showStrongs: !showStrongs })}
+        />
+      )}
+      {isPlaying ? (
+        <IconButton icon="pause-outline" label={t('read.pauseReading')} onPress={speech.pause} />
+      ) : (
+        <IconButton icon="play-outline" label={t('read.readAloud')} onPress={onListen} />
+      )}
+      <IconButton icon="reader-outline" label={t('commentary.title')} onPress={onCommentary} />
+      <IconButton
+        icon="settings-outline"
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    minHeight: SIZES.toolbar,
+    paddingLeft: SIZES.padding,
+    paddingRight: 4,
+    borderBottomWidth: 1,
+  },
+  translation: { marginLeft: 6 },
+});

@@ -1,0 +1,118 @@
+import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { Badge } from '@/components/ui/badge';
+import { FailureNotice } from '@/components/ui/failure-notice';
+import { IconButton } from '@/components/ui/icon-button';
+import { layout } from '@/components/ui/layout';
+import { OVERLAY, SIZES } from '@/constants/theme';
+import { useFeatures } from '@/contexts/features-context';
+import { chapterLabel } from '@/domain/reference-labels';
+import { useCameraDevice } from '@/hooks/use-camera-device';
+import { t } from '@/locales';
+
+import { MatchCard } from './match-card';
+import { TipsCard } from './tips-card';
+
+const STATUS_ICONS = {
+  looking: 'scan-outline',
+  reading: 'reader-outline',
+  matched: 'checkmark-circle',
+} as const;
+
+/** The live camera and what it has found. Unmounting stops the camera and clears its text. */
+export function Scanner({ onCameraError }: { onCameraError: () => void }): ReactElement {
+  const { scan, camera, screenReader } = useFeatures();
+  const { status, offer, showTips, error } = useStore(scan.store);
+  const hasTorch = useCameraDevice()?.hasTorch;
+  const [torchOn, setTorchOn] = useState(false);
+  const insets = useSafeAreaInsets();
+
+  // A layout effect, so that the session has started before the viewfinder's first reading.
+  useLayoutEffect(() => {
+    scan.start();
+    return () => scan.stop();
+  }, [scan]);
+
+  useEffect(() => {
+    if (!offer) return;
+    void impactAsync(ImpactFeedbackStyle.Light);
+    screenReader.announce(t('scan.announce', { chapter: chapterLabel(offer) }));
+  }, [offer, screenReader]);
+
+  if (status === 'failed') return <FailureNotice error={error} onRetry={scan.start} />;
+
+  const stage = status === 'idle' ? 'looking' : status;
+  return (
+    <View style={styles.scanner}>
+      <StatusBar style="light" />
+      <camera.Viewfinder torchOn={torchOn} onReading={scan.read} onError={onCameraError} />
+      <View style={[styles.bar, { paddingTop: insets.top + 6 }]}>
+        <View style={styles.corner} />
+        <View role="status" style={styles.status}>
+          <Badge
+            text={t(`scan.status.${stage}`)}
+            icon={STATUS_ICONS[stage]}
+            fill="card"
+            ink={offer ? 'good' : 'text'}
+          />
+        </View>
+        <View style={styles.corner}>
+          {hasTorch && (
+            <IconButton
+              icon={torchOn ? 'flashlight' : 'flashlight-outline'}
+              label={t('scan.torch')}
+              role="switch"
+              aria-checked={torchOn}
+              fill={torchOn ? 'accent' : 'card'}
+              tone={torchOn ? 'onAccent' : 'text'}
+              onPress={() => setTorchOn(!torchOn)}
+            />
+          )}
+        </View>
+      </View>
+      <View style={styles.guide} />
+      <View style={[layout.column, styles.foot]}>
+        {offer && <MatchCard offer={offer} onReject={scan.reject} />}
+        {!offer && showTips && <TipsCard />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scanner: { flex: 1, overflow: 'hidden', backgroundColor: OVERLAY.ground },
+  bar: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SIZES.padding,
+    paddingBottom: 6,
+    pointerEvents: 'box-none',
+  },
+  corner: { width: SIZES.touch, height: SIZES.touch, pointerEvents: 'box-none' },
+  status: { flex: 1, alignItems: 'center' },
+  // The shadow shades everything outside the frame. Taps pass through, to focus the camera.
+  guide: {
+    flex: 1,
+    marginHorizontal: SIZES.padding,
+    marginTop: 4,
+    marginBottom: 72,
+    borderWidth: 2,
+    borderRadius: SIZES.sheetRadius,
+    borderColor: OVERLAY.ink,
+    boxShadow: `0 0 0 200px ${OVERLAY.shade}`,
+    pointerEvents: 'none',
+  },
+  foot: {
+    position: 'absolute',
+    bottom: 0,
+    maxHeight: '75%',
+    padding: 10,
+    pointerEvents: 'box-none',
+  },
+});

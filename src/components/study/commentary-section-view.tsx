@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { layout } from '@/components/ui/layout';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { FONTS, SIZES } from '@/constants/theme';
+import { passageLabel, verseRangeLabel } from '@/domain/reference-labels';
+import { useBookType } from '@/hooks/use-book-type';
+import { t } from '@/locales';
+import type { Passage } from '@/types/bible';
+import type { CommentarySection } from '@/types/study';
+
+import { Prose } from './prose';
+
+type Props = Pick<ViewProps, 'onLayout'> & {
+  section: CommentarySection;
+  onPassage: (passage: Passage) => void;
+};
+
+export function CommentarySectionView({ section, onPassage, onLayout }: Props): ReactElement {
+  const type = useBookType();
+  const titleType = {
+    fontFamily: FONTS.bookStrong,
+    fontSize: type.fontSize,
+    lineHeight: type.fontSize * 1.35,
+  };
+  return (
+    <View style={styles.section} onLayout={onLayout}>
+      <Row gap={10}>
+        <Chip
+          text={verseRangeLabel(section)}
+          label={t('commentary.readVerses', { passage: passageLabel(section) })}
+          onPress={() => onPassage(section)}
+        />
+        <Text role="heading" style={[titleType, layout.fill]}>
+          {section.title}
+        </Text>
+      </Row>
+      <Prose body={section.body} type={type} onPassage={onPassage} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 4, paddingHorizontal: SIZES.padding, paddingBottom: 22 },
+});

@@ -1,0 +1,75 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { Loaded } from '@/components/ui/loaded';
+import { Sheet } from '@/components/ui/sheet';
+import { UnlockGate } from '@/components/unlock-gate';
+import { chapterLabel } from '@/domain/reference-labels';
+import { coversVerse, toKjvNumbering } from '@/domain/verse-numbering';
+import { useCommentary } from '@/hooks/use-commentary';
+import { useJumpToRead } from '@/hooks/use-jump-to-read';
+import { t } from '@/locales';
+import type { Passage, VerseRef } from '@/types/bible';
+import type { CommentarySection } from '@/types/study';
+
+import { CommentarySectionView } from './commentary-section-view';
+
+type SectionsProps = {
+  sections: CommentarySection[];
+  verse: number;
+  onPassage: (passage: Passage) => void;
+};
+
+function SectionsFromVerse({ sections, verse, onPassage }: SectionsProps): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const [sectionTop, setSectionTop] = useState(0);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: sectionTop, animated: false });
+  }, [sectionTop]);
+
+  return (
+    <ScrollView ref={scroller}>
+      {sections.map((section) => (
+        <CommentarySectionView
+          key={section.verseStart}
+          section={section}
+          onPassage={onPassage}
+          onLayout={
+            coversVerse(section, verse)
+              ? ({ nativeEvent }) => setSectionTop(nativeEvent.layout.y)
+              : undefined
+          }
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+export function CommentarySheet({
+  at,
+  onClose,
+}: {
+  at: VerseRef;
+  onClose: () => void;
+}): ReactElement {
+  const place = toKjvNumbering(at);
+  const query = useCommentary(place);
+  const jumpToRead = useJumpToRead();
+
+  function openPassage(passage: Passage): void {
+    onClose();
+    jumpToRead(passage);
+  }
+
+  return (
+    <Sheet isTall title={t('commentary.on', { subject: chapterLabel(place) })} onClose={onClose}>
+      <UnlockGate isInset>
+        <Loaded query={query}>
+          {(sections) => (
+            <SectionsFromVerse sections={sections} verse={place.verse} onPassage={openPassage} />
+          )}
+        </Loaded>
+      </UnlockGate>
+    </Sheet>
+  );
+}

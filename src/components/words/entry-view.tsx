@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '@/components/ui/layout';
+import { Loaded } from '@/components/ui/loaded';
+import { ResultList } from '@/components/ui/result-list';
+import { SectionLabel } from '@/components/ui/section-label';
+import { Text } from '@/components/ui/text';
+import { VerseResult } from '@/components/ui/verse-result';
+import { useFeatures } from '@/contexts/features-context';
+import { chapterLabel, verseLabel } from '@/domain/reference-labels';
+import type { WordVersesCursor } from '@/features/words';
+import { usePages } from '@/hooks/use-pages';
+import { t } from '@/locales';
+import type { VerseRef } from '@/types/bible';
+import type { Rendering, StrongsId, WordEntry } from '@/types/words';
+
+import { EntryHead } from './entry-head';
+import { RenderingChart } from './rendering-chart';
+
+type Props = {
+  entry: WordEntry;
+  onOpen: (id: StrongsId) => void;
+  onVerse: (verse: VerseRef) => void;
+};
+
+export function EntryView({ entry, onOpen, onVerse }: Props): ReactElement {
+  const { words } = useFeatures();
+  const [rendering, setRendering] = useState<Rendering>();
+  const sought = { id: entry.id, renderingId: rendering?.id };
+  const query = usePages(['word-verses', sought], (cursor?: WordVersesCursor) =>
+    words.loadVerses(sought, cursor),
+  );
+  const verses = t('words.verseCount', { count: (rendering ?? entry).verseCount });
+
+  const head = (
+    <View style={[layout.gutters, styles.head]}>
+      <EntryHead entry={entry} onOpen={onOpen} />
+      {entry.renderings.length > 0 && <SectionLabel>{t('words.renderings')}</SectionLabel>}
+      <RenderingChart renderings={entry.renderings} chosen={rendering} onChoose={setRendering} />
+      <SectionLabel>{t('words.verses')}</SectionLabel>
+      <Text variant="detail" tone="quiet" aria-live="polite">
+        {rendering ? t('words.versesWith', { verses, label: rendering.label }) : verses}
+      </Text>
+    </View>
+  );
+
+  return (
+    <ResultList
+      subject={entry.id}
+      paging={query}
+      data={query.data?.pages.flatMap((page) => page.verses)}
+      ListHeaderComponent={head}
+      ListFooterComponent={<Loaded query={query}>{() => null}</Loaded>}
+      renderItem={({ item }) => (
+        <VerseResult
+          reference={
+            item.verse === 0
+              ? t('words.psalmTitle', { psalm: chapterLabel(item) })
+              : verseLabel(item)
+          }
+          text={item.text}
+          marks={item.marks}
+          onPress={() => onVerse({ ...item, verse: Math.max(item.verse, 1) })}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { gap: 4, paddingBottom: 10 },
+});

@@ -1,0 +1,55 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { layout } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { SectionLabel } from '@/components/ui/section-label';
+import { Text } from '@/components/ui/text';
+import { t } from '@/locales';
+
+import { version } from '../../package.json';
+
+export function AboutScreen(): ReactElement {
+  const credits = Object.values(t('about.credits', { returnObjects: true }));
+  return (
+    <Screen level="overTabs" title={t('about.title')}>
+      <ScrollView contentContainerStyle={layout.stack}>
+        <View style={styles.identity}>
+          <Image source={require('../../assets/icons/icon.png')} alt="" style={styles.icon} />
+          <Text variant="bookTitle">{t('about.name')}</Text>
+          <Text variant="detail" tone="quiet">
+            {t('about.version', { version })}
+          </Text>
+        </View>
+        <SectionLabel>{t('about.privacy')}</SectionLabel>
+        <Card>
+          <Text>{t('about.privacyStatement')}</Text>
+          {Platform.OS !== 'android' && <Text>{t('about.backup')}</Text>}
+        </Card>
+        <SectionLabel>{t('about.writing')}</SectionLabel>
+        <Card>
+          <Text>{t('about.writingStatement')}</Text>
+        </Card>
+        <SectionLabel>{t('about.sources')}</SectionLabel>
+        <Card style={styles.credits}>
+          {credits.map(({ name, credit }) => (
+            <View key={name}>
+              <Text variant="strong">{name}</Text>
+              <Text variant="detail" tone="quiet">
+                {credit}
+              </Text>
+            </View>
+          ))}
+        </Card>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', paddingVertical: 8 },
+  icon: { width: 76, height: 76, marginBottom: 10, borderRadius: 18 },
+  credits: { gap: 14 },
+});

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
+
+import { BookGrid } from '@/components/picker/book-grid';
+import { ChapterNumbers } from '@/components/picker/chapter-numbers';
+import { TypedChoices } from '@/components/picker/typed-choices';
+import { layout } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { BOOKS } from '@/constants/books';
+import { useFeatures } from '@/contexts/features-context';
+import { bookOf } from '@/domain/chapters';
+import { readTypedReference } from '@/domain/typed-reference';
+import { useAndroidBack } from '@/hooks/use-android-back';
+import { t } from '@/locales';
+import type { VerseRef } from '@/types/bible';
+
+export function PickerScreen(): ReactElement {
+  const { reading } = useFeatures();
+  const navigation = useNavigation();
+  const position = useStore(reading.store, (state) => state.position);
+  const [text, setText] = useState('');
+  const [book, setBook] = useState<number>();
+  const showBooks = (): void => setBook(undefined);
+  useAndroidBack(book ? showBooks : undefined);
+  const typed = text.trim() ? readTypedReference(text) : undefined;
+
+  function open(place: VerseRef): void {
+    reading.open(place);
+    navigation.goBack();
+  }
+
+  function search(): void {
+    navigation.navigate(
+      'Tabs',
+      {
+        screen: 'Study',
+        params: { screen: 'Search', params: { text }, initial: false, pop: true },
+      },
+      { pop: true },
+    );
+  }
+
+  function submit(): void {
+    if (typed?.kind === 'chapter' || typed?.kind === 'verse') open(typed.place);
+    if (typed?.kind !== 'books') return;
+    if (typed.books.length === 0) search();
+    if (typed.books.length === 1) setBook(typed.books[0].number);
+  }
+
+  if (book) {
+    return (
+      <Screen key="chapters" level="overTabs" title={bookOf(book).name} onBack={showBooks}>
+        <ScrollView contentContainerStyle={layout.stack}>
+          <ChapterNumbers
+            book={book}
+            current={book === position.book ? position.chapter : undefined}
+            onChoose={(chapter) => open({ book, chapter, verse: 1 })}
+          />
+        </ScrollView>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen level="overTabs" title={t('picker.title')}>
+      <SearchField
+        label={t('picker.field')}
+        value={text}
+        onChangeText={setText}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <ScrollView
+        contentContainerStyle={[layout.stack, typed && layout.belowField]}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag">
+        {typed ? (
+          <TypedChoices
+            text={text.trim()}
+            typed={typed}
+            onOpen={open}
+            onBook={setBook}
+            onSearch={search}
+          />
+        ) : (
+          <BookGrid books={BOOKS} current={position.book} onChoose={setBook} />
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}
