@@ -1,0 +1,48 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Lampleaf preview</title>
+    <style>
+      html,
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      body {
+        display: flex;
+        align-items: center;
+        justify-content: center;
+        background: #2b323c;
+      }
+      #root {
+        display: flex;
+        position: relative;
+        width: 100%;
+        height: 100%;
+        overflow: clip;
+        user-select: none;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      /* A desktop window shows the app at the size of a phone. */
+      @media (min-width: 500px) and (hover: hover) {
+        #root {
+          width: 390px;
+          max-height: 844px;
+          border-radius: 20px;
+        }
+      }
+    </style>
+    <!-- Metro cannot bundle SQLite's WebAssembly build, so the page imports it. -->
+    <script>
+      window.sqliteModule = import('/vendor/sqlite/index.mjs');
+    </script>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
