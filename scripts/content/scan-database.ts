@@ -41,7 +41,7 @@ function* rowsOf(streams: WordStream[], kind: TermKind): Generator<SqlValue[]> {
     const places = new Set<number>();
     for (; hashAt(at) === hash; at += 1) places.add(uses[at] % PLACE_COUNT);
     if (places.size <= kind.maxVerses) {
-      yield [hash, new Uint8Array(new Uint16Array([...places]).buffer)];
+      yield [hash, new Uint8Array(new Uint16Array(places).buffer)];
     }
   }
 }

@@ -1,39 +1,72 @@
+import type { ChapterRef } from '@/types/bible';
 import type { Postings } from '@/types/scan';
 
-import { chapterIndex } from '../chapters';
 import { MAX_CHAPTERS_ON_PAGE } from './header-numbers';
 import type { Match } from './offer';
 import { type Page, headedChapters } from './page';
-import { type ScoredStretch, type Stretch, overlap, stretchOf } from './stretches';
-import { WORD, hashWords, termsOf } from './terms';
+import {
+  type ScoredStretch,
+  type Stretch,
+  chaptersIn,
+  overlap,
+  stretchOf,
+  touches,
+} from './stretches';
+import { SHINGLE, WORD, hashWords, termsOf } from './terms';
 import { fitVerseNumbers } from './verse-numbers';
 
+/** A header is not believed when the wording fits somewhere else this much better. */
 const MAX_DEFICIT = 20;
+const NAME = /\p{Lu}\p{Ll}{3,}/gu;
 
+function around(stretches: Stretch[]): Stretch {
+  return {
+    first: Math.min(...stretches.map(({ first }) => first)),
+    last: Math.max(...stretches.map(({ last }) => last)),
+  };
+}
+
+function isContradicted(named: Stretch, chains: ScoredStretch[]): boolean {
+  const here = chains.find((chain) => overlap(chain, named) > 0);
+  return (chains[0]?.score ?? 0) - (here?.score ?? 0) > MAX_DEFICIT;
+}
+
+/** How many of the page's phrases and names each chapter has. */
+function countSigns(
+  page: Page,
+  postings: Postings,
+  chapters: ChapterRef[],
+): Map<ChapterRef, number> {
+  const names = hashWords(page.text.match(NAME)?.join(' ') ?? '');
+  const terms = new Set([...termsOf(page.words, SHINGLE), ...termsOf(names, WORD)]);
+  const signs = [...postings].filter(([term]) => terms.has(term));
+  return new Map(
+    chapters.map((chapter) => [
+      chapter,
+      signs.filter(([, places]) => touches(places, stretchOf(chapter))).length,
+    ]),
+  );
+}
+
+/** Matches a page by its header and one more sign: verse numbers that fit, a phrase or a name. */
 export function matchByHeader(
   page: Page,
-  shingles: Postings,
-  wording: Postings,
+  postings: Postings,
   chains: ScoredStretch[],
 ): Match | null {
-  const named = page.headers.find(({ stretch }) => stretch)?.stretch;
-  if (!named) return null;
   const chapters = headedChapters(page);
-  const indexes = chapters.map(chapterIndex);
-  const conflict = Math.max(...indexes) - Math.min(...indexes) >= MAX_CHAPTERS_ON_PAGE;
-  const whole: Stretch[] = chapters.map(stretchOf);
-  const here = Math.max(
-    ...chains.filter((c) => whole.some((w) => overlap(w, c) > 0)).map((c) => c.score),
-  );
-  const best = Math.max(...chains.map((c) => c.score));
-  const inside = (places?: Uint16Array): boolean =>
-    !!places?.some((p) => whole.some((w) => p >= w.first && p <= w.last));
+  if (chapters.length === 0) return null;
+  const named = around(chapters.map(stretchOf));
+  if (chaptersIn(named).length > MAX_CHAPTERS_ON_PAGE || isContradicted(named, chains)) return null;
+
   const fits = fitVerseNumbers(page.text, chapters[0]);
-  const phrase = [...shingles.values()].some(inside);
-  const name = termsOf(
-    hashWords((page.text.match(/\p{Lu}\p{Ll}{3,}/gu) ?? []).join(' ')),
-    WORD,
-  ).some((t) => inside(wording.get(t)));
-  if (conflict || best - here > MAX_DEFICIT || !(phrase || name || fits.length > 0)) return null;
-  return { passage: fits.length === 1 ? fits[0] : named, confidence: 'likely' };
+  const fullFits = fits.filter((fit) => chapters.every((one) => chaptersIn(fit).includes(one)));
+  if (fullFits.length === 1) return { passage: fullFits[0], confidence: 'likely' };
+
+  const signs = countSigns(page, postings, chapters);
+  if (fits.length === 0 && Math.max(...signs.values()) === 0) return null;
+  const passage = around(page.headers.flatMap(({ stretch }) => stretch ?? []));
+  // "22, 23" does not say how the page divides between them, as "22:30-23:9" does.
+  const givesVerses = passage.first > named.first || passage.last < named.last;
+  return { passage, chapterScores: givesVerses ? undefined : signs, confidence: 'likely' };
 }

@@ -2,8 +2,8 @@ import type { ChapterRef } from '@/types/bible';
 import type { Postings } from '@/types/scan';
 
 import type { Match } from './offer';
-import { type Page, headedChapters, isHeaded, maxVerseGap } from './page';
-import { type ScoredStretch, type Stretch, chaptersIn, joinNeighbours } from './stretches';
+import { type Page, headedChapters, maxVerseGap } from './page';
+import { type ScoredStretch, chaptersIn, joinNeighbours, touches } from './stretches';
 import { chapterAt } from './verse-places';
 
 const HEADER_BONUS = 5;
@@ -12,14 +12,12 @@ const MIN_LEAD = 1.5;
 const HIGH_SCORE = 15;
 
 /** A verse is taken to be showing when it has this share of the best verse's credit. */
-const MIN_VERSE_SHARE = 0.06;
+const MIN_VERSE_SHARE = 0.08;
 const MAX_SKIPPED_VERSES = 2;
 const MIN_NEIGHBOUR_SHARE = 0.15;
-/** The share of all hits that the passage must account for. Stock phrases scatter instead. */
+/** The passage must hold this share of all hits, and a few more. Stock phrases scatter instead. */
 const MIN_FOCUS = 0.3;
-const MIN_HITS = 4;
-/** The share of a rival's hits that the passage must have too, for the two to be parallels. */
-const MIN_PARALLEL_SHARE = 0.5;
+const FOCUS_MARGIN = 4;
 
 function scoreChapters(page: Page, hits: Uint16Array[]): Map<ChapterRef, number> {
   const scores = new Map(headedChapters(page).map((chapter) => [chapter, HEADER_BONUS]));
@@ -56,38 +54,23 @@ function findRuns(hits: Uint16Array[]): ScoredStretch[] {
   return runs;
 }
 
-function hitsIn({ first, last }: Stretch, hits: Uint16Array[]): Uint16Array[] {
-  return hits.filter((places) => places.some((place) => place >= first && place <= last));
-}
-
-function isParallel(passage: Stretch, rival: Stretch, hits: Uint16Array[]): boolean {
-  const rivalHits = hitsIn(rival, hits);
-  return hitsIn(passage, rivalHits).length >= rivalHits.length * MIN_PARALLEL_SHARE;
-}
-
 /** Matches a page by the runs of four words that it shares with our translations. */
 export function matchByShingles(page: Page, shingles: Postings): Match | null {
   const hits = [...shingles.values()];
-  const chapterScores = scoreChapters(page, hits);
-  const scoreOf = (stretch: Stretch): number =>
-    Math.max(...chaptersIn(stretch).map((chapter) => chapterScores.get(chapter) ?? 0));
+  const [passage, next] = joinNeighbours(findRuns(hits), maxVerseGap(page), MIN_NEIGHBOUR_SHARE);
+  if (!passage || (next && passage.score < next.score * MIN_LEAD)) return null;
+  const ownHits = hits.filter((places) => touches(places, passage));
+  if (ownHits.length < hits.length * MIN_FOCUS + FOCUS_MARGIN) return null;
 
-  const passages = joinNeighbours(findRuns(hits), maxVerseGap(page), MIN_NEIGHBOUR_SHARE);
-  const contenders = passages.filter(({ score }) => score * MIN_LEAD > passages[0].score);
-  const passage = contenders.find((contender) => isHeaded(page, contender)) ?? passages[0];
-  if (!passage) return null;
-
-  const score = scoreOf(passage);
+  // Chapters that share the page are not each other's rivals.
   const showing = chaptersIn(passage);
-  const rivals = passages.filter(
-    (other) =>
-      scoreOf(other) * MIN_LEAD > score &&
-      !chaptersIn(other).some((chapter) => showing.includes(chapter)),
-  );
-  if (score < MIN_SCORE || hitsIn(passage, hits).length < MIN_HITS + hits.length * MIN_FOCUS)
-    return null;
-  if (!rivals.every((rival) => isParallel(passage, rival, hits))) return null;
-
-  const confidence = score >= HIGH_SCORE && rivals.length === 0 ? 'high' : 'likely';
-  return { passage, confidence, parallels: rivals, chapterScores };
+  const chapterScores = scoreChapters(page, hits);
+  let score = 0;
+  let rivalScore = 0;
+  for (const [chapter, points] of chapterScores) {
+    if (showing.includes(chapter)) score = Math.max(score, points);
+    else rivalScore = Math.max(rivalScore, points);
+  }
+  if (score < MIN_SCORE || score < rivalScore * MIN_LEAD) return null;
+  return { passage, chapterScores, confidence: score >= HIGH_SCORE ? 'high' : 'likely' };
 }

@@ -1,7 +1,6 @@
 import type { Postings } from '@/types/scan';
 
-import { CHAPTERS } from '../chapters';
-import { type ScoredStretch, stretchOf } from './stretches';
+import { type ScoredStretch, bestFirst } from './stretches';
 import { PAIR, WORD, termsOf } from './terms';
 import { PLACE_COUNT } from './verse-places';
 
@@ -10,11 +9,13 @@ import { PLACE_COUNT } from './verse-places';
 
 /** A pair's words have already counted singly. */
 const PAIR_WEIGHT = 0.5;
-const COST_PER_WORD = 0.2;
+const COST_PER_WORD = 0.15;
 const COST_PER_VERSE = 1.5;
 const MAX_VERSE_STEP = 2;
+/** About a column of print. */
+const BLOCK_VERSES = 12;
 
-/** A word or pair at position `at` on the page, with the verses that have it. */
+/** A term at position `at` on the page, with the verses that have it. */
 type Clue = { at: number; places: Uint16Array; weight: number };
 
 function findClues(words: number[], postings: Postings): Clue[] {
@@ -68,12 +69,17 @@ function followClues(clues: Clue[]): { scores: Float32Array; firsts: Uint16Array
   return { scores, firsts };
 }
 
-/** The best chain that ends in each chapter, in the order of `CHAPTERS`. */
+/** The best chain that ends in each block of verses, strongest first. */
 export function findChains(words: number[], postings: Postings): ScoredStretch[] {
   const { scores, firsts } = followClues(findClues(words, postings));
-  return CHAPTERS.map(stretchOf).map(({ first, last }) => {
-    let end = first;
-    for (let place = first; place <= last; place += 1) if (scores[place] > scores[end]) end = place;
-    return { first: scores[end] > 0 ? firsts[end] : end, last: end, score: scores[end] };
-  });
+  const chains: ScoredStretch[] = [];
+  for (let block = 0; block < PLACE_COUNT; block += BLOCK_VERSES) {
+    const blockEnd = Math.min(block + BLOCK_VERSES, PLACE_COUNT);
+    let last = block;
+    for (let place = block; place < blockEnd; place += 1) {
+      if (scores[place] > scores[last]) last = place;
+    }
+    if (scores[last] > 0) chains.push({ first: firsts[last], last, score: scores[last] });
+  }
+  return bestFirst(chains, ({ score }) => score);
 }

@@ -11,7 +11,8 @@ export const MAX_CHAPTERS_ON_PAGE = 6;
 function toNumber(numeral: string): number {
   // No printer writes 08: a digit before it was lost.
   if (/\d/.test(numeral)) return numeral.startsWith('0') ? 0 : Number(numeral);
-  const digits = [...numeral].map((letter) => ROMAN_DIGITS[letter]);
+  // The "I." that ends a Roman numeral is often read as "L".
+  const digits = [...numeral.replace(/(i|v|xx)l$/, '$1i')].map((letter) => ROMAN_DIGITS[letter]);
   return digits.reduce((sum, digit, at) => sum + (digit < digits[at + 1] ? -digit : digit), 0);
 }
 

@@ -16,10 +16,14 @@ const CHAPTER_WORD = String.raw`(?:ch|chap|chapter|chapitre|cap|capitulo|kap|kap
 const NUMERAL = String.raw`(?:\d{1,3}|\b[ivxlc]+)`;
 const NUMBERS = String.raw`(?:${CHAPTER_WORD})?(${NUMERAL}(?: ?[-:.,] ?${NUMERAL}){0,3})\.?`;
 
-const HEADER_LINE = new RegExp(`^(?:${PAGE} )??(${NAME})[., ]*(?:${NUMBERS})?(?: ${PAGE})?$`);
+const HEADER_LINE = new RegExp(`^(?:${PAGE} )??(${NAME})[.,]{0,2} ?(?:${NUMBERS})?(?: ${PAGE})?$`);
 const NUMBERS_LINE = new RegExp(`^${NUMBERS}$`);
 /** A footnote's reference ends its sentence, and a line of text can end on a name. */
 const SENTENCE_END = /(:[\d–-]+|\p{Ll}{3})[.,]$/u;
+
+const CITATION = /^\d?\D*\p{Ll} ?\d+[:.]\d+([-–]\d+)?$/u;
+const REFERENCE = /\p{L}\.? ?\d+[:.,] ?\d/u;
+const SHORT_LINE = 24;
 
 /** The line as the patterns expect it, or nothing if it cannot be part of a header. */
 function tidy(line: string): string {
@@ -45,14 +49,30 @@ function numbersElsewhere(book: Book, lines: string[], nameLine: number): Stretc
   return surest?.stretch ?? null;
 }
 
-/** Every line that is a book's name with nothing but chapter, verse and page numbers. */
+/** Margins and footnotes list their references one under another, to this book and that. */
+function isInReferenceList(lines: string[], { line }: Header): boolean {
+  const name = /\p{L}+/u.exec(lines[line])?.[0] ?? '';
+  return [lines[line - 1], lines[line + 1]].some(
+    (other = '') => REFERENCE.test(other) && other.length < SHORT_LINE && !other.includes(name),
+  );
+}
+
+/** "John 3:16" alone could be a header or a cross-reference, so it yields to a surer header. */
+function withoutCitations(headers: Header[], lines: string[]): Header[] {
+  const sure = headers.filter(({ line }) => !CITATION.test(lines[line]));
+  if (sure.some(({ stretch }) => stretch)) return sure;
+  return headers.filter((header) => sure.includes(header) || !isInReferenceList(lines, header));
+}
+
+/** The lines that are a book's name with nothing but chapter, verse and page numbers. */
 export function findHeaders(printedLines: string[]): Header[] {
   const lines = printedLines.map(tidy);
-  return lines.flatMap((text, line) => {
+  const headers = lines.flatMap((text, line) => {
     const [, name, numbers = ''] = HEADER_LINE.exec(text) ?? [];
     const book = name && bookNamed(name);
     if (!book) return [];
     const stretch = readHeaderNumbers(book, numbers) ?? numbersElsewhere(book, lines, line);
     return [{ line, book: book.number, stretch }];
   });
+  return withoutCitations(headers, printedLines);
 }

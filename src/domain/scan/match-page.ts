@@ -18,7 +18,8 @@ export async function matchPage(lines: string[], lookUp: LookUp): Promise<PageOf
   if (exact) return toOffer(exact);
 
   const wording = await lookUp([...termsOf(page.words, WORD), ...termsOf(page.words, PAIR)]);
-  const chains = findChains(page.words, wording);
-  const loose = matchByWording(page, chains) ?? matchByHeader(page, shingles, wording, chains);
+  const postings = new Map([...shingles, ...wording]);
+  const chains = findChains(page.words, postings);
+  const loose = matchByWording(page, postings, chains) ?? matchByHeader(page, postings, chains);
   return loose && toOffer(loose);
 }

@@ -21,6 +21,11 @@ export function overlap(a: Stretch, b: Stretch): number {
   return Math.min(a.last, b.last) - Math.max(a.first, b.first) + 1;
 }
 
+/** Whether any of a term's verses is in the stretch. */
+export function touches(places: Uint16Array, { first, last }: Stretch): boolean {
+  return places.some((place) => place >= first && place <= last);
+}
+
 export function bestFirst<Item>(items: Item[], scoreOf: (item: Item) => number): Item[] {
   return [...items].sort((a, b) => scoreOf(b) - scoreOf(a));
 }

@@ -32,6 +32,8 @@ export function beginVisit(
   const follower = createPageFollower(async (hashes) => selectPostings(await index, hashes));
   let tipsTimer: ReturnType<typeof setTimeout> | undefined;
   let hasEnded = false;
+  /** The page may be turned while an offer waits, and that frame will not be passed on again. */
+  let frameDuringOffer: string[] = [];
 
   const isSearching = (): boolean => !hasEnded && store.getState().offer === null;
 
@@ -48,8 +50,13 @@ export function beginVisit(
     clearTimeout(tipsTimer);
   }
 
-  const match = newestOnly(async (lines: string[]) => {
+  const see = newestOnly(async (lines: string[]) => {
+    frameDuringOffer = store.getState().offer ? lines : [];
     if (!isSearching()) return;
+    const status = lines.some((line) => line.trim()) ? 'reading' : 'looking';
+    if (status !== store.getState().status) store.setState({ status });
+    if (status === 'looking') return;
+
     // A failed lookup costs only this frame: the next one tries again.
     const offer = await follower.see(lines).catch(() => null);
     if (!offer || !isSearching()) return;
@@ -58,18 +65,12 @@ export function beginVisit(
     analytics.track({ name: 'scan_matched', matched: true });
   });
 
-  const read = freshReadings((lines) => {
-    if (!isSearching()) return;
-    const status = lines.some((line) => line.trim()) ? 'reading' : 'looking';
-    if (status !== store.getState().status) store.setState({ status });
-    if (status === 'reading') match(lines);
-  });
-
   function reject(): void {
     const { offer } = store.getState();
     if (!offer) return;
     follower.refuse(offer);
     search();
+    see(frameDuringOffer);
   }
 
   index.catch((error: unknown) => {
@@ -78,5 +79,5 @@ export function beginVisit(
     store.setState({ status: 'failed', showTips: false, error });
   });
   search();
-  return { read, reject, end };
+  return { read: freshReadings(see), reject, end };
 }
