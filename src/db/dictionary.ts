@@ -3,17 +3,22 @@ import type { StrongsId, TermRange, WordEntry, WordSummary, WordVersesQuery } fr
 
 import { fromEntryKey, toEntryKey } from './entry-key';
 
-type Prose = { definition: string; kjvUsage: string };
-type StoredEntry = Omit<WordEntry, keyof Prose> & Prose;
-type SummaryRow = Omit<WordSummary, 'id' | 'isUnused'> & { key: number };
-type EntryRow = SummaryRow &
-  Prose & { pronunciation: string; verseCount: number; renderings: string };
+export type StoredSummary = Omit<WordSummary, 'definition'> & { definition: string };
+type StoredEntry = StoredSummary &
+  Omit<WordEntry, 'definition' | 'kjvUsage'> & { kjvUsage: string };
+type SummaryRow = Omit<StoredSummary, 'id' | 'isUnused'> & { key: number };
+type EntryRow = SummaryRow & {
+  pronunciation: string;
+  kjvUsage: string;
+  verseCount: number;
+  renderings: string;
+};
 type StoredRendering = [label: string, count: number, verseCount: number];
 
-const SUMMARY_COLUMNS = 'key, language, lemma, transliteration, gloss';
+const SUMMARY_COLUMNS = 'key, language, lemma, transliteration, gloss, definition';
 
-function toSummary({ key, language, lemma, transliteration, gloss }: SummaryRow): WordSummary {
-  return { id: fromEntryKey(key), language, isUnused: lemma === '', lemma, transliteration, gloss };
+function toSummary({ key, ...row }: SummaryRow): StoredSummary {
+  return { ...row, id: fromEntryKey(key), isUnused: row.lemma === '' };
 }
 
 export async function selectEntry(db: Database, id: StrongsId): Promise<StoredEntry | undefined> {
@@ -24,7 +29,7 @@ export async function selectEntry(db: Database, id: StrongsId): Promise<StoredEn
     [toEntryKey(id)],
   );
   if (!row) return undefined;
-  const { pronunciation, definition, kjvUsage } = row;
+  const { pronunciation, kjvUsage } = row;
   const stored: StoredRendering[] = JSON.parse(row.renderings);
   const renderings = stored.map(([label, count, verseCount], index) => ({
     id: index,
@@ -35,7 +40,6 @@ export async function selectEntry(db: Database, id: StrongsId): Promise<StoredEn
   return {
     ...toSummary(row),
     pronunciation,
-    definition,
     kjvUsage,
     verseCount: row.verseCount,
     renderings,
@@ -50,7 +54,7 @@ export async function selectVerseCount(
   return (renderingId === undefined ? entry : entry?.renderings[renderingId])?.verseCount ?? 0;
 }
 
-export async function selectSummaries(db: Database, ids: StrongsId[]): Promise<WordSummary[]> {
+export async function selectSummaries(db: Database, ids: StrongsId[]): Promise<StoredSummary[]> {
   const rows = await db.query<SummaryRow>(
     `SELECT ${SUMMARY_COLUMNS} FROM entries
      WHERE key IN (SELECT value FROM json_each(?)) ORDER BY key`,
@@ -64,7 +68,7 @@ export async function selectBestMatches(
   db: Database,
   ranges: TermRange[],
   limit: number,
-): Promise<WordSummary[]> {
+): Promise<StoredSummary[]> {
   const rows = await db.query<SummaryRow>(
     `WITH ranges AS MATERIALIZED (
        SELECT value ->> 'word' AS word, value ->> 'first' AS first, value ->> 'last' AS last,

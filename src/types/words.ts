@@ -28,11 +28,11 @@ export type WordSummary = {
   lemma: string;
   transliteration: string;
   gloss: string;
+  definition: TextPart[];
 };
 
 export type WordEntry = WordSummary & {
   pronunciation: string;
-  definition: TextPart[];
   /** Strong's own list of the KJV's renderings. A few entries have none. */
   kjvUsage: TextPart[];
   verseCount: number;

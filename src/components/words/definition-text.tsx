@@ -10,15 +10,22 @@ import type { StrongsId, TextPart } from '@/types/words';
 const LEFT_TO_RIGHT = '\u200e';
 const isolateHebrew = (text: string): string => `\u2067${text}\u2069`;
 
-type Props = { parts: TextPart[]; onOpen: (id: StrongsId) => void };
+type Props = {
+  parts: TextPart[];
+  /** Without this, the text is a short preview whose numbers are not links. */
+  onOpen?: (id: StrongsId) => void;
+};
 
 export function DefinitionText({ parts, onOpen }: Props): ReactElement {
   const { accent } = usePalette();
   return (
-    <Text style={styles.definition}>
+    <Text
+      tone={onOpen ? 'text' : 'quiet'}
+      numberOfLines={onOpen ? undefined : 2}
+      style={[styles.definition, !onOpen && styles.preview]}>
       {LEFT_TO_RIGHT}
       {parts.map(({ kind, text }, index) => {
-        if (kind === 'plain') return text;
+        if (kind === 'plain' || (kind === 'link' && !onOpen)) return text;
         if (kind === 'hebrew')
           return (
             <NestedText key={index} style={styles.hebrew}>
@@ -30,7 +37,7 @@ export function DefinitionText({ parts, onOpen }: Props): ReactElement {
             key={index}
             role="link"
             style={[styles.link, { color: accent }]}
-            onPress={() => onOpen(text)}>
+            onPress={() => onOpen?.(text)}>
             {text}
           </NestedText>
         );
@@ -41,6 +48,7 @@ export function DefinitionText({ parts, onOpen }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   definition: { fontFamily: FONTS.greek, lineHeight: 27 },
+  preview: { fontSize: 14, lineHeight: 22 },
   hebrew: { fontFamily: FONTS.hebrew, fontSize: 19 },
   link: { textDecorationLine: 'underline' },
 });

@@ -15,6 +15,7 @@ import { usePalette } from '@/contexts/theme-context';
 import { t } from '@/locales';
 import type { StrongsId, WordSummary } from '@/types/words';
 
+import { DefinitionText } from './definition-text';
 import { OriginalWord } from './original-word';
 
 type Opens = { onOpen: (id: StrongsId) => void };
@@ -35,9 +36,8 @@ function WordResult({ word, onOpen }: Opens & { word: WordSummary }): ReactEleme
         <Text style={[styles.serif, layout.shrink]}>{word.transliteration}</Text>
         <OriginalWord word={word} size={18} />
       </Row>
-      <Text variant="detail" tone="quiet" numberOfLines={2} style={styles.serif}>
-        {gloss}
-      </Text>
+      <Text variant="label">{gloss}</Text>
+      {!word.isUnused && <DefinitionText parts={word.definition} />}
     </Touchable>
   );
 }

@@ -50,7 +50,8 @@ export function createWords({ openContent, bible }: Dependencies): Words {
       return loadVersesPage(await openContent('words'), bible, query, cursor);
     },
     async search(typed) {
-      return searchDictionary(await openContent('words'), typed);
+      const found = await searchDictionary(await openContent('words'), typed);
+      return found.map((word) => ({ ...word, definition: toTextParts(word.definition) }));
     },
   };
 }

@@ -1,11 +1,10 @@
-import { selectBestMatches, selectSummaries } from '@/db/dictionary';
+import { type StoredSummary, selectBestMatches, selectSummaries } from '@/db/dictionary';
 import { typedIds, typedTermRanges } from '@/domain/words/typed-query';
 import type { Database } from '@/types/database';
-import type { WordSummary } from '@/types/words';
 
 const MOST_RESULTS = 50;
 
-export async function searchDictionary(db: Database, typed: string): Promise<WordSummary[]> {
+export async function searchDictionary(db: Database, typed: string): Promise<StoredSummary[]> {
   const ids = typedIds(typed);
   if (ids.length > 0) return selectSummaries(db, ids);
 
