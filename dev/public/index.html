@@ -28,6 +28,15 @@
       * {
         scrollbar-width: none;
       }
+      /* react-native-web colours a switch's thumb teal when it is on, as no phone does. */
+      div:has(+ input[role='switch']) {
+        background: #fff !important;
+      }
+      /* On a phone, a screen under another keeps its layout, and so its lists keep their place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A desktop window shows the app at the size of a phone. */
       @media (min-width: 500px) and (hover: hover) {
         #root {

@@ -17,6 +17,8 @@ export type TypedReference =
 const parser = new bcv_parser(english).set_options({
   passage_existence_strategy: 'none',
   book_alone_strategy: 'first_chapter',
+  zero_chapter_strategy: 'upgrade',
+  zero_verse_strategy: 'upgrade',
   osis_compaction_strategy: 'bc',
   sequence_combination_strategy: 'combine',
 });

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 
 import { CrashGuard } from '@/components/ui/crash-guard';
 
-type Layout = { navigation: { canGoBack(): boolean; goBack(): void }; children: ReactElement };
+type Layout = { route: { name: string }; navigation: { goBack(): void }; children: ReactElement };
 
 /** Every navigator's `screenLayout`, so that a crash in one screen leaves the others working. */
-export function guardScreen({ navigation, children }: Layout): ReactElement {
+export function guardScreen({ route, navigation, children }: Layout): ReactElement {
+  const isFirstScreen = route.name === 'Tabs' || route.name === 'Read';
   return (
-    <CrashGuard onLeave={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+    <CrashGuard onLeave={isFirstScreen ? undefined : () => navigation.goBack()}>
       {children}
     </CrashGuard>
   );

@@ -9,7 +9,7 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { t } from '@/locales';
 
-import { version } from '../../package.json';
+import { expo } from '../../app.json';
 
 export function AboutScreen(): ReactElement {
   const credits = Object.values(t('about.credits', { returnObjects: true }));
@@ -20,7 +20,7 @@ export function AboutScreen(): ReactElement {
           <Image source={require('../../assets/icons/icon.png')} alt="" style={styles.icon} />
           <Text variant="bookTitle">{t('about.name')}</Text>
           <Text variant="detail" tone="quiet">
-            {t('about.version', { version })}
+            {t('about.version', { version: expo.version })}
           </Text>
         </View>
         <SectionLabel>{t('about.privacy')}</SectionLabel>

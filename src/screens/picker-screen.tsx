@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -14,8 +14,30 @@ import { useFeatures } from '@/contexts/features-context';
 import { bookOf } from '@/domain/chapters';
 import { readTypedReference } from '@/domain/typed-reference';
 import { useAndroidBack } from '@/hooks/use-android-back';
+import { useOpeningOffset } from '@/hooks/use-opening-offset';
 import { t } from '@/locales';
 import type { VerseRef } from '@/types/bible';
+
+/** Opens at the testament being read. */
+function AllBooks({
+  current,
+  onChoose,
+}: {
+  current: number;
+  onChoose: (book: number) => void;
+}): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const openHere = useOpeningOffset(scroller);
+  return (
+    <ScrollView
+      ref={scroller}
+      contentContainerStyle={layout.stack}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag">
+      <BookGrid books={BOOKS} current={current} onChoose={onChoose} onCurrentLayout={openHere} />
+    </ScrollView>
+  );
+}
 
 export function PickerScreen(): ReactElement {
   const { reading } = useFeatures();
@@ -73,11 +95,10 @@ export function PickerScreen(): ReactElement {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
-      <ScrollView
-        contentContainerStyle={[layout.stack, typed && layout.belowField]}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag">
-        {typed ? (
+      {typed ? (
+        <ScrollView
+          contentContainerStyle={[layout.stack, layout.belowField]}
+          keyboardShouldPersistTaps="handled">
           <TypedChoices
             text={text.trim()}
             typed={typed}
@@ -85,10 +106,10 @@ export function PickerScreen(): ReactElement {
             onBook={setBook}
             onSearch={search}
           />
-        ) : (
-          <BookGrid books={BOOKS} current={position.book} onChoose={setBook} />
-        )}
-      </ScrollView>
+        </ScrollView>
+      ) : (
+        <AllBooks current={position.book} onChoose={setBook} />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   type SharedValue,
@@ -25,15 +25,16 @@ type Props = Omit<PageProps, 'firstVerse' | 'onShown'> & {
 type LeafProps = {
   index: number;
   shown: SharedValue<number>;
+  width: SharedValue<number>;
   isCurrent: boolean;
   children: ReactNode;
 };
 
 const LAST_INDEX = CHAPTERS.length - 1;
 
-function Leaf({ index, shown, isCurrent, children }: LeafProps): ReactElement {
+function Leaf({ index, shown, width, isCurrent, children }: LeafProps): ReactElement {
   const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: `${(index - shown.get()) * 100}%` }],
+    transform: [{ translateX: (index - shown.get()) * width.get() }],
   }));
   return (
     <Animated.View
@@ -56,7 +57,7 @@ export function ChapterPager({
   const current = chapterIndex(position);
   // The index of the chapter in view, which is fractional during a swipe.
   const shown = useSharedValue(current);
-  const width = useSharedValue(1);
+  const width = useSharedValue(useWindowDimensions().width);
   const [isCurrentDrawn, setIsCurrentDrawn] = useState(false);
   const indices = isCurrentDrawn ? [current - 1, current, current + 1] : [current];
 
@@ -86,7 +87,7 @@ export function ChapterPager({
           .map((index) => {
             const isCurrent = index === current;
             return (
-              <Leaf key={index} index={index} shown={shown} isCurrent={isCurrent}>
+              <Leaf key={index} index={index} shown={shown} width={width} isCurrent={isCurrent}>
                 <ChapterPage
                   translationId={position.translationId}
                   chapterRef={CHAPTERS[index]}

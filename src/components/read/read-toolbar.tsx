@@ -1,34 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip } from '@/components/ui/chip';
+import { FittedLabel } from '@/components/ui/fitted-label';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
-import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { CONTROL_TEXT_SCALE, SIZES } from '@/constants/theme';
+import { SIZES } from '@/constants/theme';
 import { TRANSLATIONS } from '@/constants/translations';
 import { useFeatures } from '@/contexts/features-context';
 import { usePalette } from '@/contexts/theme-context';
 import { adjacentChapter } from '@/domain/chapters';
 import { chapterLabel } from '@/domain/reference-labels';
+import { useMeasuredWidth } from '@/hooks/use-measured-width';
 import { useSetting } from '@/hooks/use-setting';
 import { useTranslationId } from '@/hooks/use-translation-id';
 import { t } from '@/locales';
 
 type Props = { onTranslation: () => void; onListen: () => void; onCommentary: () => void };
 
-/** A longer title is set smaller, so that it fits beside four buttons on a narrow phone. */
-const LONGEST_LARGE_TITLE = 10;
+const GAP = 6;
+const CHEVRON_WIDTH = 18;
+/** With less room than this, the title goes without its chevron. */
+const ROOMY_WIDTH = 110;
 
-function ChapterTitle(): ReactElement {
+function ChapterTitle({ width }: { width: number }): ReactElement {
   const { reading } = useFeatures();
   const navigation = useNavigation();
   const title = useStore(reading.store, ({ position }) => chapterLabel(position));
+
+  const isRoomy = width >= ROOMY_WIDTH;
 
   function turn(step: 1 | -1): void {
     const chapter = adjacentChapter(reading.store.getState().position, step);
@@ -46,15 +51,12 @@ function ChapterTitle(): ReactElement {
       onPress={() => navigation.navigate('Picker')}
       style={layout.shrink}>
       <Row gap={2}>
-        <Text
-          variant={title.length > LONGEST_LARGE_TITLE ? 'label' : 'heading'}
-          numberOfLines={2}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
-          style={layout.shrink}>
-          {title}
-        </Text>
-        <Icon name="chevron-down" size={16} />
+        <FittedLabel
+          text={title}
+          variant="heading"
+          width={isRoomy ? width - CHEVRON_WIDTH : width}
+        />
+        {isRoomy && <Icon name="chevron-down" size={16} />}
       </Row>
     </Touchable>
   );
@@ -65,17 +67,20 @@ export function ReadToolbar({ onTranslation, onListen, onCommentary }: Props): R
   const navigation = useNavigation();
   const translation = TRANSLATIONS[useTranslationId()];
   const showStrongs = useSetting('showStrongs');
+  const [width, measure] = useMeasuredWidth(Infinity);
+  const [chipWidth, measureChip] = useMeasuredWidth(0);
   const isPlaying = useStore(speech.store, ({ status }) => status === 'playing');
   return (
     <Row gap={0} style={[styles.toolbar, { borderColor: usePalette().line }]}>
-      <ChapterTitle />
-      <Chip
-        text={translation.id}
-        label={t('read.chooseTranslation', translation)}
-        onPress={onTranslation}
-        style={styles.translation}
-      />
-      <View style={layout.fill} />
+      <Row gap={GAP} style={layout.fill} onLayout={measure}>
+        <ChapterTitle width={width - GAP - chipWidth} />
+        <Chip
+          text={translation.id}
+          label={t('read.chooseTranslation', translation)}
+          onPress={onTranslation}
+          onLayout={measureChip}
+        />
+      </Row>
       {translation.hasStrongs && (
         <IconButton
           icon="language"
@@ -106,8 +111,6 @@ const styles = StyleSheet.create({
   toolbar: {
     minHeight: SIZES.toolbar,
     paddingLeft: SIZES.padding,
-    paddingRight: 4,
     borderBottomWidth: 1,
   },
-  translation: { marginLeft: 6 },
 });

@@ -14,6 +14,7 @@ import { useFeatures } from '@/contexts/features-context';
 import { usePalette } from '@/contexts/theme-context';
 import { verseLabel } from '@/domain/reference-labels';
 import { useAndroidBack } from '@/hooks/use-android-back';
+import { useTranslationId } from '@/hooks/use-translation-id';
 import { t } from '@/locales';
 
 /** After a jump, one tap or Android's Back returns to where the reader was. */
@@ -22,9 +23,11 @@ export function WayBack(): ReactElement | null {
   const { accent } = usePalette();
   const origin = useStore(reading.store, ({ trail }) => trail.at(-1));
   useAndroidBack(useIsFocused() && origin ? reading.goBack : undefined);
+  const translationId = useTranslationId();
   if (!origin) return null;
 
-  const label = t('read.backTo', { place: verseLabel(origin) });
+  const wording = origin.translationId === translationId ? 'read.backTo' : 'read.backToOther';
+  const label = t(wording, { place: verseLabel(origin), translationId: origin.translationId });
   return (
     <Row gap={0} style={[styles.pill, { backgroundColor: accent }]}>
       <Touchable label={label} onPress={reading.goBack} style={styles.back}>

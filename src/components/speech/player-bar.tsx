@@ -4,16 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip } from '@/components/ui/chip';
+import { FittedLabel } from '@/components/ui/fitted-label';
 import { IconButton } from '@/components/ui/icon-button';
 import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPEECH_RATES } from '@/constants/settings';
-import { CONTROL_TEXT_SCALE, SIZES } from '@/constants/theme';
+import { SIZES } from '@/constants/theme';
 import { useFeatures } from '@/contexts/features-context';
 import { usePalette } from '@/contexts/theme-context';
 import { verseLabel } from '@/domain/reference-labels';
+import { useMeasuredWidth } from '@/hooks/use-measured-width';
 import { useSetting } from '@/hooks/use-setting';
 import { t } from '@/locales';
 
@@ -23,6 +25,7 @@ export function PlayerBar(): ReactElement | null {
   const rate = useSetting('speechRate');
   const navigation = useNavigation();
   const { ground, line } = usePalette();
+  const [titleWidth, measure] = useMeasuredWidth(Infinity);
   if (!position) return null;
 
   const place = verseLabel(position);
@@ -50,10 +53,9 @@ export function PlayerBar(): ReactElement | null {
         <Touchable
           label={t('speech.show', { place })}
           onPress={showSpokenVerse}
-          style={layout.fill}>
-          <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
-            {place}
-          </Text>
+          onLayout={measure}
+          style={styles.title}>
+          <FittedLabel text={place} variant="label" width={titleWidth} />
         </Touchable>
         <Chip
           text={t('speech.rate', { rate })}
@@ -77,5 +79,6 @@ export function PlayerBar(): ReactElement | null {
 
 const styles = StyleSheet.create({
   bar: { paddingVertical: 10, paddingLeft: SIZES.padding, paddingRight: 4, borderTopWidth: 1 },
+  title: { flex: 1, marginRight: 4 },
   problem: { paddingBottom: 6, paddingRight: 12 },
 });

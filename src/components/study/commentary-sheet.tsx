@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Loaded } from '@/components/ui/loaded';
@@ -8,6 +8,7 @@ import { chapterLabel } from '@/domain/reference-labels';
 import { coversVerse, toKjvNumbering } from '@/domain/verse-numbering';
 import { useCommentary } from '@/hooks/use-commentary';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
+import { useOpeningOffset } from '@/hooks/use-opening-offset';
 import { t } from '@/locales';
 import type { Passage, VerseRef } from '@/types/bible';
 import type { CommentarySection } from '@/types/study';
@@ -22,10 +23,7 @@ type SectionsProps = {
 
 function SectionsFromVerse({ sections, verse, onPassage }: SectionsProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
-  const [sectionTop, setSectionTop] = useState(0);
-  useEffect(() => {
-    scroller.current?.scrollTo({ y: sectionTop, animated: false });
-  }, [sectionTop]);
+  const openHere = useOpeningOffset(scroller);
 
   return (
     <ScrollView ref={scroller}>
@@ -34,11 +32,7 @@ function SectionsFromVerse({ sections, verse, onPassage }: SectionsProps): React
           key={section.verseStart}
           section={section}
           onPassage={onPassage}
-          onLayout={
-            coversVerse(section, verse)
-              ? ({ nativeEvent }) => setSectionTop(nativeEvent.layout.y)
-              : undefined
-          }
+          onLayout={coversVerse(section, verse) ? openHere : undefined}
         />
       ))}
     </ScrollView>

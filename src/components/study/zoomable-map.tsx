@@ -8,7 +8,7 @@ import { t } from '@/locales';
 import type { MapItem } from '@/types/study';
 
 /** Zooming stops while there are still this many of the picture's pixels to a point. */
-const LEAST_PIXELS_PER_POINT = 1.5;
+const LEAST_PIXELS_PER_POINT = 2.25;
 const LEAST_ZOOM = 2;
 
 export function ZoomableMap({ map }: { map: MapItem }): ReactElement {
@@ -24,7 +24,7 @@ export function ZoomableMap({ map }: { map: MapItem }): ReactElement {
           <Image
             source={image}
             accessible
-            alt={t('maps.picture', map)}
+            accessibilityLabel={t('maps.picture', map)}
             allowDownscaling={false}
             draggable={false}
             style={fitted}

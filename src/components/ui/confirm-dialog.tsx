@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
 
 import { OVERLAY } from '@/constants/theme';
 import { t } from '@/locales';
@@ -33,7 +33,7 @@ export function ConfirmDialog({
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onCancel}>
-      <View style={styles.shade}>
+      <ScrollView bounces={false} contentContainerStyle={styles.shade}>
         <Card role="alertdialog" aria-label={title} style={styles.dialog}>
           <Icon name="trash-outline" size={32} tone="danger" />
           <Text role="heading" variant="heading" style={styles.text}>
@@ -47,14 +47,14 @@ export function ConfirmDialog({
             <Button kind="danger" label={confirmLabel} onPress={onConfirm} />
           </ButtonRow>
         </Card>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   shade: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: 20,

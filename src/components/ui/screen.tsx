@@ -67,6 +67,11 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: SIZES.toolbar, paddingLeft: 4, paddingRight: SIZES.padding },
+  bar: {
+    minHeight: SIZES.toolbar,
+    paddingVertical: 4,
+    paddingLeft: 4,
+    paddingRight: SIZES.padding,
+  },
   tabBar: { paddingLeft: SIZES.padding, marginTop: 8 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SIZES } from '@/constants/theme';
+import { CONTROL_TEXT_SCALE, SIZES } from '@/constants/theme';
 import { t } from '@/locales';
 
 import { Card } from './card';
@@ -23,6 +23,7 @@ export function SearchField(props: Props): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
         maxLength={MOST_CHARACTERS}
         style={styles.field}
         {...props}

@@ -30,7 +30,7 @@ type Props = {
   children: ReactNode;
 };
 
-const TALL = ['88%'];
+const GRIP_HEIGHT = 20;
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
@@ -58,7 +58,7 @@ export function Sheet({ title, isTall, onBack, onClose, children }: Props): Reac
   const modal = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const { card } = usePalette();
-  useCoverApp();
+  const tallHeight = useCoverApp().height - insets.top - SIZES.toolbar;
   useAndroidBack(onBack ?? onClose);
   useEffect(() => {
     Keyboard.dismiss();
@@ -69,7 +69,11 @@ export function Sheet({ title, isTall, onBack, onClose, children }: Props): Reac
     <View
       role="dialog"
       aria-label={title}
-      style={[layout.column, isTall && layout.fill, { paddingBottom: insets.bottom }]}>
+      style={[
+        layout.column,
+        isTall && { height: tallHeight - GRIP_HEIGHT },
+        { paddingBottom: insets.bottom },
+      ]}>
       <Row gap={0} style={styles.header}>
         {onBack && (
           <IconButton
@@ -99,7 +103,7 @@ export function Sheet({ title, isTall, onBack, onClose, children }: Props): Reac
       accessible={false}
       accessibilityRole="none"
       stackBehavior="push"
-      snapPoints={isTall ? TALL : undefined}
+      snapPoints={isTall ? [tallHeight] : undefined}
       enableDynamicSizing={!isTall}
       // Dragging by the content holds it at its top while the sheet opens.
       enableContentPanningGesture={!isTall}
@@ -115,7 +119,7 @@ export function Sheet({ title, isTall, onBack, onClose, children }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  grip: { alignItems: 'center', paddingVertical: 8 },
+  grip: { height: GRIP_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handle: { width: 40, height: 4, borderRadius: 2 },
   header: { paddingLeft: SIZES.padding, paddingRight: 4, paddingBottom: 2 },
   back: { marginLeft: -12 },
