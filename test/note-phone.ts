@@ -7,6 +7,7 @@ import type { NoteFiles, PickedFile } from '@/types/files';
 import type { AllMarks } from '@/types/notes';
 
 import { openNodeContent, openNodeDatabase } from '../scripts/node-sqlite';
+import { memoryPreferences } from './memory-preferences';
 
 /** One phone's notes on real SQLite, with a clock that moves on a minute each time it is read. */
 export function notePhone(overrides: Partial<NotesDependencies> = {}) {
@@ -22,11 +23,7 @@ export function notePhone(overrides: Partial<NotesDependencies> = {}) {
   };
   const dependencies: NotesDependencies = {
     openUserDatabase: async () => db,
-    preferences: {
-      getItem: async (key) => saved.get(key) ?? null,
-      setItem: async (key, value) => void saved.set(key, value),
-      removeItem: async (key) => void saved.delete(key),
-    },
+    preferences: memoryPreferences(saved),
     files,
     bible: createBible(openNodeContent),
     newId: randomUUID,

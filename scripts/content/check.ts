@@ -10,6 +10,7 @@ import {
   findReferenceFaults,
   findRepeatedRuns,
 } from './checks/prose';
+import { findTagFaults } from './checks/strongs-tags';
 import { lengthFaults, wordCount } from './checks/word-count';
 import { readTranslation } from './usfm';
 import { readCommentary, readDevotionals } from './writings';
@@ -58,6 +59,7 @@ const faults = [
   ...units.flatMap(findReferenceFaults),
   ...findQuotationFaults(units, scripture),
   ...findRepeatedRuns(units),
+  ...findTagFaults(),
 ];
 
 for (const fault of faults) console.error(fault);
