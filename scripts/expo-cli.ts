@@ -1,21 +1,20 @@
-import { type ExecFileSyncOptions, execFileSync } from 'node:child_process';
+import { type ChildProcess, type SpawnOptions, spawn } from 'node:child_process';
 
 import { fromRoot } from './paths';
 
-/** Runs the Expo CLI with no network, the same way on every system, and returns what it printed. */
-export function runExpo(args: string[], options: ExecFileSyncOptions = {}): string {
-  return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+const OFFLINE = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+};
+
+/** Starts the Expo CLI with no network, the same way on every system. */
+export function spawnExpo(args: string[], options: SpawnOptions = {}): ChildProcess {
+  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: fromRoot(),
     stdio: 'inherit',
+    env: { ...process.env, ...OFFLINE },
     ...options,
-    encoding: 'utf8',
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
-      BROWSER: 'none',
-      ...options.env,
-    },
   });
 }

@@ -9,3 +9,6 @@ export function fromRoot(...parts: string[]): string {
 export function contentDatabasePath(name: ContentName): string {
   return fromRoot('assets', 'content', `${name}.db`);
 }
+
+/** What Chromium's fake camera shows in the browser tests: one JPEG, which it takes for a video. */
+export const CAMERA_PICTURE = fromRoot('test-results', 'john-3.mjpeg');

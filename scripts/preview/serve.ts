@@ -1,6 +1,6 @@
-import { runExpo } from '../expo-cli';
-import { copyVendorFiles } from './vendor-files';
+import { startPreviewServer } from './server';
 
-copyVendorFiles();
-console.log('Starting the preview. Its first page takes up to a minute to bundle.');
-runExpo(['start', 'dev', '--web', '--localhost', ...process.argv.slice(2)]);
+console.log('Starting the preview. Its first page takes about a minute to bundle.');
+const server = startPreviewServer(process.argv.slice(2), 'inherit');
+server.on('exit', (code) => process.exit(code));
+process.on('SIGTERM', () => server.kill());

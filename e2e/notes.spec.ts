@@ -1,0 +1,112 @@
+import { expect, test } from './support/app';
+
+async function startNote(app, text) {
+  await app.open('/read/WEB/ROM/8/28');
+  await app.expectAtTop(28);
+  await app.verse(28).click();
+  await app.tap('Add note');
+  await app.control('Your note', 'textbox').fill(text);
+}
+
+async function addNote(app, text) {
+  await startNote(app, text);
+  await app.tap('Save');
+  await expect(app.control('Notes on verse 28', 'link')).toBeVisible();
+}
+
+async function importFile(app, page, file) {
+  const chooser = page.waitForEvent('filechooser');
+  await app.tap(/^Import notes/);
+  await (await chooser).setFiles(file);
+}
+
+test('acceptance 8: a note survives a relaunch and opens its verse', async ({ app }) => {
+  await addNote(app, 'Memorise');
+  await app.open('/read/WEB/GEN/1');
+  await app.tab('Notes');
+  await app.tap('Note on Romans 8:28: Memorise');
+  await app.expectChapter('Romans 8');
+  await app.expectAtTop(28);
+});
+
+test('acceptance 9: an edit persists, and deleting empties the list', async ({ app }) => {
+  await addNote(app, 'Memorise');
+  await app.tab('Notes');
+  await app.tap(/^Edit or delete/);
+  await app.tap('Edit note');
+  await app.control('Your note', 'textbox').fill('Memorise by Sunday');
+  await app.tap('Save');
+  await expect(app.control(/Memorise by Sunday/)).toBeVisible();
+  await app.open();
+  await app.tab('Notes');
+  await expect(app.control(/Memorise by Sunday/)).toBeVisible();
+  await app.tap(/^Edit or delete/);
+  await app.tap('Delete note');
+  await app.tap('Delete');
+  await expect(app.text('No notes or highlights yet — tap any verse to start.')).toBeVisible();
+});
+
+test('a draft survives the app being killed', async ({ app }) => {
+  await startNote(app, 'Half a thought');
+  await app.open();
+  await app.expectAtTop(28);
+  await app.verse(28).click();
+  await app.tap('Add note');
+  await expect(app.control('Your note', 'textbox')).toHaveValue('Half a thought');
+});
+
+test('a note’s range can be widened', async ({ app }) => {
+  await startNote(app, 'The golden chain');
+  await app.tap('Change verses');
+  await app.tap('Last verse: increase');
+  await app.tap('Close');
+  await app.tap('Save');
+  await app.tab('Notes');
+  await expect(app.control('Note on Romans 8:28–29: The golden chain')).toBeVisible();
+});
+
+test('a verse’s marker leads to its note', async ({ app }) => {
+  await addNote(app, 'Memorise');
+  await app.tap('Notes on verse 28', 'link');
+  await app.tap(/^Memorise,/);
+  await expect(app.control('Your note', 'textbox')).toHaveValue('Memorise');
+});
+
+test('opening a highlight switches to its translation', async ({ app }) => {
+  await app.open('/read/KJV/PSA/23');
+  await app.verse(2).click();
+  await app.tap('Highlight green', 'radio');
+  await expect(app.verse(2)).toHaveCSS('background-color', 'rgb(205, 238, 214)');
+  await app.open('/read/WEB/GEN/1');
+  await app.tab('Notes');
+  await app.tap('Only green highlights', 'radio');
+  await app.tap(/^Highlight on Psalm 23:2, green, KJV/);
+  await expect(app.verse(2)).toContainText('He maketh me');
+});
+
+test('an export brings the notes to a new phone', async ({ app, page }) => {
+  await addNote(app, 'Memorise');
+  await app.tap('Settings');
+  const download = page.waitForEvent('download');
+  await app.tap(/^Export notes/);
+  const file = await (await download).path();
+
+  await page.evaluate(() => caches.delete('lampleaf'));
+  await app.open();
+  await app.tap('Settings');
+  await importFile(app, page, file);
+  await expect(app.text('Added 1 note and 0 highlights.')).toBeVisible();
+});
+
+test('a foreign file gets a message naming the cause', async ({ app, page }) => {
+  await app.open();
+  await app.tap('Settings');
+  await importFile(app, page, {
+    name: 'list.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from('["milk"]'),
+  });
+  await expect(
+    app.text('Nothing was imported. The file is not a Lampleaf notes export.'),
+  ).toBeVisible();
+});

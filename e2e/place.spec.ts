@@ -1,0 +1,81 @@
+import { expect, test } from './support/app';
+
+for (const [name, path, verse] of [
+  ['Psalm 119:105', 'PSA/119', 105],
+  ['Acts 7:30', 'ACT/7', 30],
+]) {
+  test.describe(name, () => {
+    test.beforeEach(async ({ app }) => {
+      await app.open(`/read/WEB/${path}/${verse}`);
+      await app.expectAtTop(verse);
+    });
+
+    test('stays at the top after a relaunch', async ({ app }) => {
+      await app.open();
+      await app.expectAtTop(verse);
+    });
+
+    test('stays at the top in each translation', async ({ app }) => {
+      for (const translation of [/^King James/, /^American/, /^Bible in Basic/]) {
+        const before = await app.verse(verse + 1).textContent();
+        await app.tap(/choose a translation/);
+        await app.tap(translation, 'radio');
+        await expect(app.verse(verse + 1)).not.toHaveText(before);
+        await app.expectAtTop(verse);
+      }
+    });
+
+    test('stays at the top at 14 pt and at 28 pt', async ({ app }) => {
+      for (const [button, taps] of [
+        ['Font size: decrease', 4],
+        ['Font size: increase', 14],
+      ]) {
+        await app.tap('Settings');
+        for (let tap = 0; tap < taps; tap += 1) await app.tap(button);
+        await expect(app.control(button)).toBeDisabled();
+        await app.tap('Back');
+        await app.expectAtTop(verse);
+      }
+    });
+
+    test('stays at the top in another theme', async ({ app }) => {
+      await app.tap('Settings');
+      await app.tap('Dark', 'radio');
+      await app.tap('Back');
+      await app.expectAtTop(verse);
+    });
+  });
+}
+
+test('a verse reached by scrolling is restored at launch', async ({ app, page }) => {
+  const savedVerse = () =>
+    page.evaluate(() => JSON.parse(localStorage.position ?? '{}').verse ?? 1);
+  await app.open();
+  await app.scroll(1500);
+  await expect.poll(savedVerse).toBeGreaterThan(12);
+  const verse = await savedVerse();
+  await expect(app.verse(verse)).toBeInViewport();
+  await app.open();
+  await app.expectAtTop(verse);
+});
+
+test('KJV Acts 8:37 becomes verse 36 in the WEB', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await app.open('/read/KJV/ACT/8/37');
+  await app.tap(/choose a translation/);
+  await app.tap(/^World English/, 'radio');
+  await expect(app.verse(37)).toHaveCount(0);
+  await app.expectAtTop(36);
+});
+
+test('one tap returns from a jump', async ({ app }) => {
+  await app.open('/read/WEB/ACT/7/30');
+  await app.tab('Study');
+  await app.tap(/^Search,/);
+  await app.type('"Jesus wept"');
+  await app.tap(/^John 11:35/, 'link');
+  await app.expectAtTop(35);
+  await app.tap('Back to Acts 7:30');
+  await app.expectChapter('Acts 7');
+  await app.expectAtTop(30);
+});

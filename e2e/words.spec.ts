@@ -1,0 +1,51 @@
+import { expect, test } from './support/app';
+
+async function openElohim(app) {
+  await app.open('/read/KJV/GEN/1');
+  await app.tap('Strong’s numbers', 'switch');
+  await app.verse(1).getByText('God', { exact: true }).click();
+}
+
+test('acceptance 6: "God" in Genesis 1:1 opens H430', async ({ app }) => {
+  await openElohim(app);
+  await expect(app.sheet).toContainText('H430');
+  await expect(app.sheet).toContainText('gods in the ordinary sense');
+});
+
+test('acceptance 7: the dictionary finds G26, and nothing for zzzz', async ({ app }) => {
+  await app.open();
+  await app.tab('Study');
+  await app.tap(/^Dictionary,/);
+  await app.type('G26');
+  await expect(app.control(/^[GH]\d+ /, 'link')).toHaveCount(1);
+  await expect(app.control(/^G26 /, 'link')).toContainText('affection or benevolence');
+  await app.type('zzzz');
+  await expect(app.text('No entry found.')).toBeVisible();
+});
+
+test('only the KJV has the Strong’s toggle', async ({ app }) => {
+  await app.open();
+  await expect(app.control('Strong’s numbers', 'switch')).toHaveCount(0);
+});
+
+test('a number in a definition is a link, with a way back', async ({ app }) => {
+  await openElohim(app);
+  await app.tap('H433', 'link');
+  await expect(app.sheet).toContainText('a deity or the Deity');
+  await app.tap('Back');
+  await expect(app.sheet).toContainText('gods in the ordinary sense');
+});
+
+test('tapping a bar narrows the verses to that rendering', async ({ app }) => {
+  await openElohim(app);
+  await app.tap(/^gods?, /, 'radio');
+  await app.tap(/^Genesis 3:5,/, 'link');
+  await app.expectChapter('Genesis 3');
+});
+
+test('with tags on, the verse number opens the verse sheet', async ({ app }) => {
+  await app.open('/read/KJV/GEN/1');
+  await app.tap('Strong’s numbers', 'switch');
+  await app.tap(/^Verse 2\./);
+  await expect(app.sheet).toContainText('Genesis 1:2');
+});
