@@ -12,7 +12,7 @@ beforeEach(() => {
 
 /** Does something, then lets the reads, timers and redraws that it set off finish. */
 export async function settle(action = () => {}) {
-  await act(async () => action());
+  await act(async () => void action());
   for (let round = 0; round < 4; round += 1) await act(() => jest.advanceTimersByTimeAsync(50));
 }
 

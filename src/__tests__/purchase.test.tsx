@@ -15,7 +15,7 @@ test.each([
       [/choose a translation/],
       [/^King James/, 'radio'],
       ['Strong’s numbers', 'switch'],
-      ['created H1254'],
+      ['In the beginning H7225'],
     ],
   ],
   ['the maps', [['Study', 'tab']]],

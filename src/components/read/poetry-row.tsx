@@ -4,9 +4,10 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { usePalette } from '@/contexts/theme-context';
 import { wordSpans } from '@/domain/spans';
 
+import { NoteMarker } from './note-marker';
 import type { RowProps } from './row-props';
 import { verseBlockStyle } from './verse-block';
-import { NoteMarker, StyledWords, VerseNumber } from './verse-parts';
+import { StyledWords, VerseNumber } from './verse-parts';
 
 /** A line of poetry. Text has no hanging indent, so its words wrap as boxes and the first is pulled back. */
 export function PoetryRow({ row, marks, type, actions }: RowProps): ReactElement {
@@ -34,15 +35,7 @@ export function PoetryRow({ row, marks, type, actions }: RowProps): ReactElement
             <StyledWords piece={piece} span={word} fontSize={type.fontSize} />
           </Text>
         ))}
-        {hasNote && piece.closesVerse && (
-          <Text style={type}>
-            <NoteMarker
-              verse={verse}
-              fontSize={type.fontSize}
-              onPress={() => actions.openVerseSheet(verse)}
-            />
-          </Text>
-        )}
+        {hasNote && <NoteMarker piece={piece} type={type} actions={actions} />}
       </View>
     </Pressable>
   );

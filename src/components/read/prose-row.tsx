@@ -3,8 +3,9 @@ import { Text } from 'react-native';
 
 import { usePalette } from '@/contexts/theme-context';
 
+import { NoteMarker } from './note-marker';
 import type { RowProps } from './row-props';
-import { NoteMarker, StyledWords, VerseNumber } from './verse-parts';
+import { StyledWords, VerseNumber } from './verse-parts';
 
 export function ProseRow({ row, marks, type, actions }: RowProps): ReactElement {
   const palette = usePalette();
@@ -24,13 +25,7 @@ export function ProseRow({ row, marks, type, actions }: RowProps): ReactElement 
               {piece.opensVerse && <VerseNumber verse={verse} isTinted={tint !== undefined} />}
               <StyledWords piece={piece} fontSize={type.fontSize} />
             </Text>
-            {hasNote && piece.closesVerse && (
-              <NoteMarker
-                verse={verse}
-                fontSize={type.fontSize}
-                onPress={() => actions.openVerseSheet(verse)}
-              />
-            )}
+            {hasNote && <NoteMarker piece={piece} type={type} actions={actions} />}
           </Fragment>
         );
       })}

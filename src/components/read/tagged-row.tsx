@@ -10,9 +10,10 @@ import { taggedPhrases } from '@/domain/tagged-phrases';
 import { t } from '@/locales';
 import type { WordTag } from '@/types/words';
 
+import { NoteMarker } from './note-marker';
 import type { RowProps } from './row-props';
 import { verseBlockStyle } from './verse-block';
-import { NoteMarker, StyledWords } from './verse-parts';
+import { StyledWords } from './verse-parts';
 
 /** A verse with Strong's numbers under its words. Its number opens what a tap on the verse would. */
 export function TaggedRow({
@@ -70,15 +71,7 @@ export function TaggedRow({
           </Touchable>
         );
       })}
-      {isVerse && hasNote && (
-        <Text style={wordType}>
-          <NoteMarker
-            verse={verse}
-            fontSize={type.fontSize}
-            onPress={() => actions.openVerseSheet(verse)}
-          />
-        </Text>
-      )}
+      {hasNote && <NoteMarker piece={piece} type={type} actions={actions} />}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
@@ -6,12 +5,11 @@ import { FONTS } from '@/constants/theme';
 import { usePalette } from '@/contexts/theme-context';
 import type { Piece } from '@/domain/page-rows';
 import { cutAtSpans } from '@/domain/spans';
-import { t } from '@/locales';
 import type { Span } from '@/types/bible';
 
 // React Native has no superscript style.
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
-const NO_BREAK_SPACE = '\u00a0';
+export const NO_BREAK_SPACE = '\u00a0';
 const SMALL_CAPITAL_SCALE = 0.8;
 
 type WordsProps = { piece: Piece; span?: Span; fontSize: number };
@@ -49,17 +47,6 @@ export function VerseNumber({
   return (
     <Text style={[styles.number, { color: isTinted ? palette.text : palette.quiet }]}>
       {digits + NO_BREAK_SPACE}
-    </Text>
-  );
-}
-
-type MarkerProps = { verse: number; fontSize: number; onPress: () => void };
-
-export function NoteMarker({ verse, fontSize, onPress }: MarkerProps): ReactElement {
-  return (
-    <Text role="link" aria-label={t('read.notesOnVerse', { verse })} onPress={onPress}>
-      {NO_BREAK_SPACE}
-      <Ionicons name="document-text" size={fontSize * 0.8} color={usePalette().accent} />
     </Text>
   );
 }
