@@ -13,7 +13,7 @@ import {
   touches,
 } from './stretches';
 import { SHINGLE, WORD, hashWords, termsOf } from './terms';
-import { fitVerseNumbers } from './verse-numbers';
+import { fitVerseNumbers, hasVerseNumbersOf } from './verse-numbers';
 
 /** A header is not believed when the wording fits somewhere else this much better. */
 const MAX_DEFICIT = 20;
@@ -59,12 +59,13 @@ export function matchByHeader(
   const named = around(chapters.map(stretchOf));
   if (chaptersIn(named).length > MAX_CHAPTERS_ON_PAGE || isContradicted(named, chains)) return null;
 
-  const fits = fitVerseNumbers(page.text, chapters[0]);
-  const fullFits = fits.filter((fit) => chapters.every((one) => chaptersIn(fit).includes(one)));
-  if (fullFits.length === 1) return { passage: fullFits[0], confidence: 'likely' };
+  const fits = fitVerseNumbers(page.text, chapters[0]).filter((fit) =>
+    chapters.every((chapter) => chaptersIn(fit).includes(chapter)),
+  );
+  if (fits.length === 1) return { passage: fits[0], confidence: 'likely' };
 
   const signs = countSigns(page, postings, chapters);
-  if (fits.length === 0 && Math.max(...signs.values()) === 0) return null;
+  if (!chapters.some((one) => signs.get(one) || hasVerseNumbersOf(page.text, one))) return null;
   const passage = around(page.headers.flatMap(({ stretch }) => stretch ?? []));
   // "22, 23" does not say how the page divides between them, as "22:30-23:9" does.
   const givesVerses = passage.first > named.first || passage.last < named.last;

@@ -1,20 +1,18 @@
 import type { ChapterRef } from '@/types/bible';
 import type { Postings } from '@/types/scan';
 
-import type { Match } from './offer';
+import { MIN_LEAD, type Match } from './offer';
 import { type Page, headedChapters, maxVerseGap } from './page';
 import { type ScoredStretch, chaptersIn, joinNeighbours, touches } from './stretches';
 import { chapterAt } from './verse-places';
 
 const HEADER_BONUS = 5;
 const MIN_SCORE = 6;
-const MIN_LEAD = 1.5;
 const HIGH_SCORE = 15;
 
 /** A verse is taken to be showing when it has this share of the best verse's credit. */
 const MIN_VERSE_SHARE = 0.08;
 const MAX_SKIPPED_VERSES = 2;
-const MIN_NEIGHBOUR_SHARE = 0.15;
 /** The passage must hold this share of all hits, and a few more. Stock phrases scatter instead. */
 const MIN_FOCUS = 0.3;
 const FOCUS_MARGIN = 4;
@@ -57,7 +55,7 @@ function findRuns(hits: Uint16Array[]): ScoredStretch[] {
 /** Matches a page by the runs of four words that it shares with our translations. */
 export function matchByShingles(page: Page, shingles: Postings): Match | null {
   const hits = [...shingles.values()];
-  const [passage, next] = joinNeighbours(findRuns(hits), maxVerseGap(page), MIN_NEIGHBOUR_SHARE);
+  const [passage, next] = joinNeighbours(findRuns(hits), maxVerseGap(page));
   if (!passage || (next && passage.score < next.score * MIN_LEAD)) return null;
   const ownHits = hits.filter((places) => touches(places, passage));
   if (ownHits.length < hits.length * MIN_FOCUS + FOCUS_MARGIN) return null;

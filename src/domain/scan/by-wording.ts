@@ -1,7 +1,7 @@
 import type { ChapterRef } from '@/types/bible';
 import type { Postings } from '@/types/scan';
 
-import type { Match } from './offer';
+import { MIN_LEAD, type Match } from './offer';
 import { type Page, isHeaded, maxVerseGap } from './page';
 import {
   type ScoredStretch,
@@ -12,18 +12,14 @@ import {
   stretchOf,
   touches,
 } from './stretches';
+import { SHINGLE, termsOf } from './terms';
 
 /** Few chains can be true ones, so the one ranked here shows what this page scores by chance. */
 const CHANCE_RANK = 12;
-/** A rare word and its neighbour score this, however few others the frame has. */
-const MIN_CHANCE = 13;
+/** Two rare words score about this, however few others the frame has. */
+const MIN_CHANCE = 17;
 /** How far above that the luckiest false chains reach. Only what a chain has beyond it counts. */
-const LUCK = 1.9;
-const MIN_SURPLUS = 6;
-/** A longer frame needs more, or a page that only quotes a verse would match. */
-const MIN_SURPLUS_PER_WORD = 0.03;
-const MIN_NEIGHBOUR_SHARE = 0.15;
-const MIN_LEAD = 1.5;
+const LUCK = 2;
 /** The share of a rival's terms that the passage must have too, for the two to be parallels. */
 const MIN_PARALLEL_SHARE = 0.5;
 /** Parallels closer than this are tied, and are offered only when most of a page is in view. */
@@ -54,6 +50,13 @@ function scoreChapters(chains: ScoredStretch[]): Map<ChapterRef, number> {
   return scores;
 }
 
+/** Shingles from elsewhere. A book that only echoes the Bible has many, and study notes have few. */
+function countStrays(page: Page, postings: Postings, passage: Stretch): number {
+  return [...new Set(termsOf(page.words, SHINGLE))]
+    .map((shingle) => postings.get(shingle))
+    .filter((places) => places && !touches(places, passage)).length;
+}
+
 function isParallel(passage: Stretch, rival: Stretch, postings: Postings): boolean {
   const rivalTerms = [...postings.values()].filter((places) => touches(places, rival));
   const shared = rivalTerms.filter((places) => touches(places, passage));
@@ -67,9 +70,9 @@ export function matchByWording(
   chains: ScoredStretch[],
 ): Match | null {
   const runs = aboveChance(chains);
-  const passages = joinNeighbours(runs, maxVerseGap(page), MIN_NEIGHBOUR_SHARE);
+  const passages = joinNeighbours(runs, maxVerseGap(page));
   const [best] = passages;
-  if (!best || best.score < MIN_SURPLUS + page.words.length * MIN_SURPLUS_PER_WORD) return null;
+  if (!best || best.score < countStrays(page, postings, best)) return null;
 
   const contenders = passages.filter(({ score }) => score * MIN_LEAD > best.score);
   const headed = contenders.find((contender) => isHeaded(page, contender));

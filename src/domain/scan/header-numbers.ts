@@ -36,12 +36,14 @@ function readSide({ number: book }: Book, text: string): Stretch | null {
 export function readHeaderNumbers(book: Book, numbers: string): Stretch | null {
   if (book.chapterCount === 1) return stretchOf({ book: book.number, chapter: 1 });
 
-  const [from, to = ''] = numbers.split('-');
+  const [from, to] = numbers.split('-');
   const start = readSide(book, from);
+  if (!start || !to) return start;
+
   // In "6:6-36" the range ends at a verse of the same chapter.
   const endsAtVerse = /\d[:.,] ?\d/.test(from) && !/\d[:.,] ?\d/.test(to);
   const end = readSide(book, endsAtVerse ? `${parseInt(from, 10)}:${to}` : to);
-  if (!start || !end || end.last < start.first) return start;
+  if (!end || end.last < start.first) return start;
   const range = { first: start.first, last: end.last };
   return chaptersIn(range).length <= MAX_CHAPTERS_ON_PAGE ? range : start;
 }

@@ -4,6 +4,9 @@ import type { OfferAlternative, PageOffer } from '@/types/scan';
 import { type Stretch, bestFirst, chaptersIn, overlap, stretchOf } from './stretches';
 import { verseAt } from './verse-places';
 
+/** How far a passage must be ahead of every other to be offered alone. */
+export const MIN_LEAD = 1.5;
+
 export type Match = {
   passage: Stretch;
   confidence: PageOffer['confidence'];

@@ -8,6 +8,9 @@ import { chapterAt, placeOf } from './verse-places';
 export type Stretch = { first: number; last: number };
 export type ScoredStretch = Stretch & { score: number };
 
+/** A run much weaker than its neighbour is an echo of it, and not itself in view. */
+const MIN_NEIGHBOUR_SHARE = 0.15;
+
 export function stretchOf(chapter: ChapterRef): Stretch {
   return { first: placeOf(chapter, 1), last: placeOf(chapter, lastVerseOf(chapter)) };
 }
@@ -30,21 +33,14 @@ export function bestFirst<Item>(items: Item[], scoreOf: (item: Item) => number):
   return [...items].sort((a, b) => scoreOf(b) - scoreOf(a));
 }
 
-/**
- * Joins runs of verses that one frame could show together, such as parts of two columns, and
- * ranks the results. A run joins a stronger one if it has `minShare` of that one's score.
- */
-export function joinNeighbours(
-  runs: ScoredStretch[],
-  maxGap: number,
-  minShare: number,
-): ScoredStretch[] {
+/** Joins runs that one frame could show together, such as parts of two columns, best first. */
+export function joinNeighbours(runs: ScoredStretch[], maxGap: number): ScoredStretch[] {
   const passages: ScoredStretch[] = [];
   for (const run of bestFirst(runs, ({ score }) => score)) {
     const near = passages.find((passage) => -overlap(passage, run) <= maxGap);
     if (!near) {
       passages.push({ ...run });
-    } else if (run.score >= near.score * minShare) {
+    } else if (run.score >= near.score * MIN_NEIGHBOUR_SHARE) {
       near.first = Math.min(near.first, run.first);
       near.last = Math.max(near.last, run.last);
       near.score += run.score;

@@ -1,6 +1,7 @@
 import type { ChapterRef } from '@/types/bible';
 
 import { CHAPTERS, chapterIndex } from '../chapters';
+import { lastVerseOf } from '../verse-numbering';
 import { type Stretch, stretchOf } from './stretches';
 import { placeOf } from './verse-places';
 
@@ -10,9 +11,19 @@ const MIN_NUMBERS = 3;
 /** Other traditions number a psalm's title, or move a verse to the next chapter. */
 const NUMBERING_SLACK = 2;
 
+function numbersIn(text: string): number[] {
+  return (text.match(/(?:^|\s)[1-9]\d{0,2}(?![\d:,])/g) ?? []).map(Number);
+}
+
+/** Whether the text numbers three verses in a row that the chapter has. */
+export function hasVerseNumbersOf(text: string, chapter: ChapterRef): boolean {
+  const numbers = new Set(numbersIn(text).filter((number) => number <= lastVerseOf(chapter)));
+  return [...numbers].some((number) => numbers.has(number + 1) && numbers.has(number + 2));
+}
+
 /** The numbers in a text that count up from, or to, one nearby. Others are not verse numbers. */
 function findVerseNumbers(text: string): number[] {
-  const numbers = (text.match(/(?:^|\s)[1-9]\d{0,2}(?![\d:,])/g) ?? []).map(Number);
+  const numbers = numbersIn(text);
   const isStep = (from: number, to: number): boolean => to > from && to - from <= MAX_STEP;
   const counting = numbers.filter(
     (number, at) => isStep(numbers[at - 1], number) || isStep(number, numbers[at + 1]),

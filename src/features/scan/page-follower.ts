@@ -1,19 +1,27 @@
 import { isSameChapter } from '@/domain/chapters';
 import { type LookUp, matchPage } from '@/domain/scan/match-page';
 import { extendSweep, isAnotherPage } from '@/domain/scan/sweep';
-import type { ChapterRef } from '@/types/bible';
+import { placeOf } from '@/domain/scan/verse-places';
+import type { ChapterRef, VerseRef } from '@/types/bible';
 import type { PageOffer } from '@/types/scan';
 
 type PageFollower = {
   see(frame: string[]): Promise<PageOffer | null>;
   /** Stops offering this chapter for the page in view. */
-  refuse(chapter: ChapterRef): void;
+  refuse(offer: PageOffer): void;
 };
+
+/** A badly read frame can seem to be another page, but it matches much the same verses. */
+const MIN_VERSES_ON_PAGE = 15;
+
+function versesApart(a: VerseRef, b: VerseRef): number {
+  return Math.abs(placeOf(a, a.verse) - placeOf(b, b.verse));
+}
 
 /** Gathers evidence over the frames of one page, and starts afresh when the page is turned. */
 export function createPageFollower(lookUp: LookUp): PageFollower {
   let sweep: string[] = [];
-  let refused: ChapterRef[] = [];
+  let refused: VerseRef[] = [];
   // Kept apart from the sweep, which one blurred frame can restart.
   let refusedPage: string[] = [];
 
@@ -31,14 +39,15 @@ export function createPageFollower(lookUp: LookUp): PageFollower {
       const offer = await match(frame);
       if (!offer || refused.length === 0) return offer;
 
-      if (isAnotherPage(refusedPage, frame)) refused = [];
+      const hasMoved = refused.every((no) => versesApart(no, offer) >= MIN_VERSES_ON_PAGE);
+      if (hasMoved && isAnotherPage(refusedPage, frame)) refused = [];
       else refusedPage = extendSweep(refusedPage, frame);
       if (!isWelcome(offer)) return null;
       return { ...offer, alternatives: offer.alternatives.filter(isWelcome) };
     },
-    refuse(chapter) {
+    refuse(offer) {
       refusedPage = refused.length === 0 ? sweep : extendSweep(refusedPage, sweep);
-      refused.push(chapter);
+      refused.push(offer);
       sweep = [];
     },
   };
