@@ -57,7 +57,6 @@ const screenReader: ScreenReader = {
     listener(SCENARIO.screenReader === 'on');
     return () => {};
   },
-  announce() {},
 };
 
 export function createPreviewServices(): Services {

@@ -47,7 +47,7 @@ export function createTestServices() {
     camera: createFakeCamera(),
     speaker: createFakeSpeaker('android'),
     audioSession: createFakeAudioSession('android'),
-    screenReader: { watch: () => () => {}, announce: jest.fn() },
+    screenReader: { watch: () => () => {} },
     analytics: createFakeAnalytics(),
     purchases: createFakePurchases('unlocked'),
   };

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderApp, settle, tap } from '../../test/render-app';
 
@@ -22,8 +23,8 @@ async function scanJohn3() {
 }
 
 test('a match is announced to screen readers', async () => {
-  const { screenReader } = await scanJohn3();
-  expect(screenReader.announce.mock.calls).toEqual([['Match found: John 3']]);
+  await scanJohn3();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Match found: John 3');
 });
 
 test('reopening Scan never offers the previous page', async () => {

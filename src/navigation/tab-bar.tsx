@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { PlayerBar } from '@/components/speech/player-bar';
 import { Icon } from '@/components/ui/icon';
@@ -20,6 +20,9 @@ const ICONS = {
   Today: 'sunny',
   Notes: 'bookmark',
 } as const;
+
+// VoiceOver has no trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The tabs, with the read-aloud player above them while it is in use. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -47,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             return (
               <Touchable
                 key={name}
-                role="tab"
+                role={TAB_ROLE}
                 label={t(`tabs.${name}`)}
                 aria-selected={isCurrent}
                 onPress={open}

@@ -8,5 +8,4 @@ export const deviceScreenReader: ScreenReader = {
     const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', listener);
     return () => subscription.remove();
   },
-  announce: (message) => AccessibilityInfo.announceForAccessibility(message),
 };

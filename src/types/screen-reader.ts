@@ -1,5 +1,4 @@
 export type ScreenReader = {
   /** Reports whether one is on, now and at each change, until the returned function is called. */
   watch(listener: (isOn: boolean) => void): () => void;
-  announce(message: string): void;
 };

@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { AnnouncedText } from '@/components/ui/announced-text';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { layout } from '@/components/ui/layout';
@@ -9,7 +10,6 @@ import { QuotedPassage } from '@/components/ui/quoted-passage';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { Stepper } from '@/components/ui/stepper';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_NOTE_LENGTH } from '@/constants/notes';
 import { useFeatures } from '@/contexts/features-context';
@@ -61,9 +61,9 @@ export function NoteForm({ draft, failure, onChange, onDiscard }: Props): ReactE
         {onDiscard && <Chip label={t('notes.discardDraft')} onPress={onDiscard} />}
       </Row>
       {alert ? (
-        <Text role="alert" aria-live="polite" variant="detail" tone="danger">
+        <AnnouncedText variant="detail" tone="danger">
           {alert}
-        </Text>
+        </AnnouncedText>
       ) : null}
       <Card style={styles.paper}>
         <TextField

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AnnouncedText } from '@/components/ui/announced-text';
 import { ListRow } from '@/components/ui/list-row';
-import { Text } from '@/components/ui/text';
 import { useFeatures } from '@/contexts/features-context';
 import type { ImportResult } from '@/features/notes';
 import { t } from '@/locales';
@@ -33,10 +33,9 @@ function importReport(result: ImportResult): Report {
 
 /** Export and import. What happened stays on the screen, since a toast could be missed. */
 export function TransferRows(): ReactElement {
-  const { notes, screenReader } = useFeatures();
+  const { notes } = useFeatures();
   const transfer = useMutation({
     mutationFn: (run: () => Promise<Report>) => run(),
-    onSuccess: (report) => report && screenReader.announce(report.message),
   });
 
   function exportAll(): Promise<Report> {
@@ -73,13 +72,12 @@ export function TransferRows(): ReactElement {
         onPress={() => transfer.mutate(importAll)}
       />
       {report && (
-        <Text
-          role="status"
+        <AnnouncedText
           variant="label"
           tone={report.isFailure ? 'danger' : 'good'}
           style={styles.report}>
           {report.message}
-        </Text>
+        </AnnouncedText>
       )}
     </>
   );

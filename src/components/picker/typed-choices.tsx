@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { AnnouncedText } from '@/components/ui/announced-text';
 import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
 import { chapterLabel, verseLabel } from '@/domain/reference-labels';
 import type { TypedReference } from '@/domain/typed-reference';
 import { t } from '@/locales';
@@ -33,18 +33,18 @@ export function TypedChoices({ text, typed, onOpen, onBook, onSearch }: Props): 
     }
     case 'noSuchChapter':
       return (
-        <Text role="alert" tone="danger">
+        <AnnouncedText tone="danger">
           {t('picker.noSuchChapter', { book: typed.book.name, count: typed.book.chapterCount })}
-        </Text>
+        </AnnouncedText>
       );
     case 'noSuchVerse':
       return (
-        <Text role="alert" tone="danger">
+        <AnnouncedText tone="danger">
           {t('picker.noSuchVerse', {
             chapter: chapterLabel(typed.chapter),
             verses: typed.lastVerse,
           })}
-        </Text>
+        </AnnouncedText>
       );
     case 'books':
       return (

@@ -56,6 +56,8 @@ export function ChapterList({ chapter, tags, ...page }: Props): ReactElement {
     <FlashList
       ref={listRef}
       data={rows}
+      // With keys, the list holds the text still while rows above it are first measured.
+      keyExtractor={(_, index) => String(index)}
       getItemType={({ kind }) => kind}
       renderItem={({ item: row }) => (
         <PageRowView

@@ -26,7 +26,7 @@ export function NoteMarker({
       onPress={() => actions.openVerseSheet(verse)}
       style={type}>
       {NO_BREAK_SPACE}
-      <Ionicons name="document-text" size={type.fontSize * 0.8} color={accent} />
+      <Ionicons allowFontScaling name="document-text" size={type.fontSize * 0.8} color={accent} />
     </Text>
   );
 }

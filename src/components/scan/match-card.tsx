@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+import { type ReactElement, useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
@@ -13,6 +14,7 @@ import { CONTROL_TEXT_SCALE, SIZES } from '@/constants/theme';
 import { TRANSLATIONS } from '@/constants/translations';
 import { chapterLabel } from '@/domain/reference-labels';
 import { passageOf } from '@/domain/verse-numbering';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
 import { useSetting } from '@/hooks/use-setting';
 import { t } from '@/locales';
@@ -31,6 +33,11 @@ export function MatchCard({
   const open = (place: VerseRef): void => jumpToRead(passageOf(place), translationId);
   const reasons = [...new Set(offer.alternatives.map(({ reason }) => reason))];
   const isHigh = offer.confidence === 'high';
+  useAnnouncement(t('scan.announce', { chapter: chapterLabel(offer) }));
+  useEffect(() => {
+    void impactAsync(ImpactFeedbackStyle.Light);
+  }, []);
+
   return (
     <Card style={styles.card}>
       <ScrollView alwaysBounceVertical={false}>

@@ -1,6 +1,5 @@
-import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -11,7 +10,6 @@ import { IconButton } from '@/components/ui/icon-button';
 import { layout } from '@/components/ui/layout';
 import { OVERLAY, SIZES } from '@/constants/theme';
 import { useFeatures } from '@/contexts/features-context';
-import { chapterLabel } from '@/domain/reference-labels';
 import { useCameraDevice } from '@/hooks/use-camera-device';
 import { t } from '@/locales';
 
@@ -26,7 +24,7 @@ const STATUS_ICONS = {
 
 /** The live camera and what it has found. Unmounting stops the camera and clears its text. */
 export function Scanner({ onCameraError }: { onCameraError: () => void }): ReactElement {
-  const { scan, camera, screenReader } = useFeatures();
+  const { scan, camera } = useFeatures();
   const { status, offer, showTips, error } = useStore(scan.store);
   const hasTorch = useCameraDevice()?.hasTorch;
   const [torchOn, setTorchOn] = useState(false);
@@ -37,12 +35,6 @@ export function Scanner({ onCameraError }: { onCameraError: () => void }): React
     scan.start();
     return () => scan.stop();
   }, [scan]);
-
-  useEffect(() => {
-    if (!offer) return;
-    void impactAsync(ImpactFeedbackStyle.Light);
-    screenReader.announce(t('scan.announce', { chapter: chapterLabel(offer) }));
-  }, [offer, screenReader]);
 
   if (status === 'failed') return <FailureNotice error={error} onRetry={scan.start} />;
 

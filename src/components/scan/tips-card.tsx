@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { t } from '@/locales';
 
 const TIPS = [
@@ -15,8 +16,9 @@ const TIPS = [
 ] as const;
 
 export function TipsCard(): ReactElement {
+  useAnnouncement(t('scan.tips.title'));
   return (
-    <Card aria-live="polite" style={layout.shrink}>
+    <Card style={layout.shrink}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.tips}>
         <Text role="heading" variant="strong">
           {t('scan.tips.title')}

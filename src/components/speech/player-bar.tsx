@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AnnouncedText } from '@/components/ui/announced-text';
 import { Chip } from '@/components/ui/chip';
 import { FittedLabel } from '@/components/ui/fitted-label';
 import { IconButton } from '@/components/ui/icon-button';
 import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
-import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPEECH_RATES } from '@/constants/settings';
 import { SIZES } from '@/constants/theme';
@@ -40,14 +40,9 @@ export function PlayerBar(): ReactElement | null {
   return (
     <View role="toolbar" style={[styles.bar, { backgroundColor: ground, borderColor: line }]}>
       {problem && (
-        <Text
-          role="alert"
-          aria-live="polite"
-          variant="detail"
-          tone="danger"
-          style={[layout.column, styles.problem]}>
+        <AnnouncedText variant="detail" tone="danger" style={[layout.column, styles.problem]}>
           {t(`speech.problems.${problem}`)}
-        </Text>
+        </AnnouncedText>
       )}
       <Row gap={0} style={layout.column}>
         <Touchable

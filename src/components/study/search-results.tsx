@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AnnouncedText } from '@/components/ui/announced-text';
 import { Loaded } from '@/components/ui/loaded';
 import { Notice } from '@/components/ui/notice';
 import { ResultList } from '@/components/ui/result-list';
-import { Text } from '@/components/ui/text';
 import { VerseResult } from '@/components/ui/verse-result';
 import { SIZES } from '@/constants/theme';
 import { useFeatures } from '@/contexts/features-context';
@@ -38,9 +38,9 @@ export function SearchResults(sought: SearchQuery): ReactElement {
             paging={query}
             data={pages.flatMap(({ verses }) => verses)}
             ListHeaderComponent={
-              <Text variant="detail" tone="quiet" aria-live="polite" style={styles.count}>
+              <AnnouncedText variant="detail" tone="quiet" style={styles.count}>
                 {t('search.count', { count: pages[0].total, translationId })}
-              </Text>
+              </AnnouncedText>
             }
             renderItem={({ item }) => (
               <VerseResult

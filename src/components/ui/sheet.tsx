@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -45,6 +46,11 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+/** The library's own is a stop for screen readers that does nothing. */
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background, { backgroundColor: usePalette().card }]} />;
+}
+
 function Handle(): ReactElement {
   return (
     <View style={styles.grip}>
@@ -57,7 +63,7 @@ function Handle(): ReactElement {
 export function Sheet({ title, isTall, onBack, onClose, children }: Props): ReactElement {
   const modal = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
-  const { card } = usePalette();
+
   const tallHeight = useCoverApp().height - insets.top - SIZES.toolbar;
   useAndroidBack(onBack ?? onClose);
   useEffect(() => {
@@ -110,7 +116,7 @@ export function Sheet({ title, isTall, onBack, onClose, children }: Props): Reac
       topInset={insets.top}
       backdropComponent={Backdrop}
       handleComponent={Handle}
-      backgroundStyle={{ backgroundColor: card, borderRadius: SIZES.sheetRadius }}
+      backgroundComponent={Background}
       // An unmounted sheet also reports its dismissal, by which time another may be open.
       onDismiss={() => modal.current && onClose()}>
       {isTall ? content : <BottomSheetScrollView>{content}</BottomSheetScrollView>}
@@ -119,6 +125,7 @@ export function Sheet({ title, isTall, onBack, onClose, children }: Props): Reac
 }
 
 const styles = StyleSheet.create({
+  background: { borderRadius: SIZES.sheetRadius, pointerEvents: 'none' },
   grip: { height: GRIP_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handle: { width: 40, height: 4, borderRadius: 2 },
   header: { paddingLeft: SIZES.padding, paddingRight: 4, paddingBottom: 2 },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { t } from '@/locales';
 
@@ -16,6 +16,11 @@ type Props = {
 };
 
 export function Stepper({ label, value, min, max, onChange }: Props): ReactElement {
+  function stepTo(next: number): void {
+    onChange(next);
+    AccessibilityInfo.announceForAccessibility(String(next));
+  }
+
   return (
     <Row wraps spreads>
       <Text>{label}</Text>
@@ -26,9 +31,9 @@ export function Stepper({ label, value, min, max, onChange }: Props): ReactEleme
           fill="accentTint"
           label={t('common.decrease', { label })}
           disabled={value <= min}
-          onPress={() => onChange(value - 1)}
+          onPress={() => stepTo(value - 1)}
         />
-        <Text variant="strong" aria-live="polite" style={styles.value}>
+        <Text variant="strong" style={styles.value}>
           {value}
         </Text>
         <IconButton
@@ -37,7 +42,7 @@ export function Stepper({ label, value, min, max, onChange }: Props): ReactEleme
           fill="accentTint"
           label={t('common.increase', { label })}
           disabled={value >= max}
-          onPress={() => onChange(value + 1)}
+          onPress={() => stepTo(value + 1)}
         />
       </Row>
     </Row>

@@ -39,7 +39,7 @@ export function EntryView({ entry, onOpen, onVerse }: Props): ReactElement {
       {entry.renderings.length > 0 && <SectionLabel>{t('words.renderings')}</SectionLabel>}
       <RenderingChart renderings={entry.renderings} chosen={rendering} onChoose={setRendering} />
       <SectionLabel>{t('words.verses')}</SectionLabel>
-      <Text variant="detail" tone="quiet" aria-live="polite">
+      <Text variant="detail" tone="quiet">
         {rendering ? t('words.versesWith', { verses, label: rendering.label }) : verses}
       </Text>
     </View>
