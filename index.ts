@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
-import { createElement } from 'react';
+import { type ReactElement, createElement } from 'react';
 
 import { App } from '@/app';
 import { deviceCamera } from '@/services/camera/device-camera';
@@ -11,6 +11,7 @@ import { deviceScreenReader } from '@/services/device-screen-reader';
 import { deviceSpeaker } from '@/services/device-speaker';
 import { createNoteFiles } from '@/services/note-files';
 import { paidDownload } from '@/services/paid-download';
+import { useFreshRuntime } from '@/services/use-fresh-runtime';
 import type { Services } from '@/types/services';
 
 const services: Services = {
@@ -28,4 +29,9 @@ const services: Services = {
   purchases: paidDownload,
 };
 
-registerRootComponent(() => createElement(App, { services }));
+function Lampleaf(): ReactElement {
+  useFreshRuntime();
+  return createElement(App, { services });
+}
+
+registerRootComponent(Lampleaf);
