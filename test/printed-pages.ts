@@ -5,10 +5,6 @@ import { openNodeContent } from '../scripts/node-sqlite';
 
 const LINE = /\S.{0,41}(?= |$)/g;
 
-export function toLines(text: string): string[] {
-  return text.match(LINE) ?? [];
-}
-
 /** Part of a chapter as a faultless recogniser would read it, verse numbers and all. */
 export async function printedLines(
   translationId: TranslationId,
@@ -20,5 +16,6 @@ export async function printedLines(
   const bible = createBible(openNodeContent);
   const { verses } = await bible.loadChapter(translationId, { book, chapter });
   const showing = verses.filter(({ verse }) => verse >= from && verse <= to);
-  return toLines(showing.map(({ verse, text }) => `${verse} ${text}`).join(' '));
+  const printed = showing.map(({ verse, text }) => `${verse} ${text}`).join(' ');
+  return printed.match(LINE) ?? [];
 }

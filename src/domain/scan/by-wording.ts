@@ -50,7 +50,7 @@ function scoreChapters(chains: ScoredStretch[]): Map<ChapterRef, number> {
   return scores;
 }
 
-/** Shingles from elsewhere. A book that only echoes the Bible has many, and study notes have few. */
+/** Shingles from elsewhere. A book that only echoes the Bible has many; study notes have few. */
 function countStrays(page: Page, postings: Postings, passage: Stretch): number {
   return [...new Set(termsOf(page.words, SHINGLE))]
     .map((shingle) => postings.get(shingle))

@@ -20,7 +20,9 @@ const HEADER_LINE = new RegExp(`^(?:${PAGE} )??(${NAME})[.,]{0,2} ?(?:${NUMBERS}
 const NUMBERS_LINE = new RegExp(`^${NUMBERS}$`);
 /** A footnote's reference ends its sentence, and a line of text can end on a name. */
 const SENTENCE_END = /(:[\d–-]+|\p{Ll}{3})[.,]$/u;
-
+/** Beyond "Song of Songs" and "Gospel according to", small initials mean running text. */
+const RUNNING_TEXT = /^\P{L}*\p{Ll}|( \p{Ll}.*){3}/u;
+/** A whole line such as "Isaiah 40:3": no capitals and no page number to mark it as a header. */
 const CITATION = /^\d?\D*\p{Ll} ?\d+[:.]\d+([-–]\d+)?$/u;
 const REFERENCE = /\p{L}\.? ?\d+[:.,] ?\d/u;
 const SHORT_LINE = 24;
@@ -28,8 +30,7 @@ const SHORT_LINE = 24;
 /** The line as the patterns expect it, or nothing if it cannot be part of a header. */
 function tidy(line: string): string {
   if (line.length > MAX_HEADER_LENGTH || SENTENCE_END.test(line)) return '';
-  // Beyond "Song of Songs" and "Gospel according to", small initials mean running text.
-  if (/^[\d\W]*[a-z]|( [a-z].*){3}/.test(line.normalize('NFD'))) return '';
+  if (RUNNING_TEXT.test(line)) return '';
   return foldText(line)
     .replace(/[–—]/g, '-')
     .replace(/[\s|•·]+/g, ' ')
@@ -53,7 +54,7 @@ function numbersElsewhere(book: Book, lines: string[], nameLine: number): Stretc
 function isInReferenceList(lines: string[], { line }: Header): boolean {
   const name = /\p{L}+/u.exec(lines[line])?.[0] ?? '';
   return [lines[line - 1], lines[line + 1]].some(
-    (other = '') => REFERENCE.test(other) && other.length < SHORT_LINE && !other.includes(name),
+    (other = '') => other.length < SHORT_LINE && REFERENCE.test(other) && !other.includes(name),
   );
 }
 

@@ -5,7 +5,7 @@ const MAX_LINES = 120;
 /** A smaller frame can miss what was seen before without the page having turned. */
 const MIN_SHINGLES_TO_TELL = 15;
 /** Two frames of one page share more of their shingles than this, and two pages fewer. */
-const SAME_PAGE_SHARE = 0.1;
+const SAME_PAGE_SHARE = 0.05;
 /** A line read again, with new mistakes, keeps at least this share of its word pairs. */
 const SAME_LINE_SHARE = 0.4;
 

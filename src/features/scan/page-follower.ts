@@ -11,6 +11,8 @@ type PageFollower = {
   refuse(offer: PageOffer): void;
 };
 
+/** A steady hand adds only misread lines to the sweep, which are not worth a second match. */
+const MIN_SWEEP_GAIN = 1.25;
 /** A badly read frame can seem to be another page, but it matches much the same verses. */
 const MIN_VERSES_ON_PAGE = 15;
 
@@ -28,10 +30,10 @@ export function createPageFollower(lookUp: LookUp): PageFollower {
   const isWelcome = (ref: ChapterRef): boolean => !refused.some((no) => isSameChapter(no, ref));
 
   async function match(frame: string[]): Promise<PageOffer | null> {
-    const isAfresh = sweep.length === 0 || isAnotherPage(sweep, frame);
-    sweep = isAfresh ? frame : extendSweep(sweep, frame);
+    sweep = isAnotherPage(sweep, frame) ? frame : extendSweep(sweep, frame);
+    const sweepHasMore = sweep.length > frame.length * MIN_SWEEP_GAIN;
     const offer = await matchPage(frame, lookUp);
-    return offer || isAfresh ? offer : matchPage(sweep, lookUp);
+    return !offer && sweepHasMore ? matchPage(sweep, lookUp) : offer;
   }
 
   return {
