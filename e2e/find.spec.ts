@@ -39,3 +39,11 @@ test('search results go on past their first page', async ({ app }) => {
     await expect(app.control(/^Genesis 3:/, 'link').first()).toBeVisible({ timeout: 500 });
   }).toPass();
 });
+
+test('a reference typed into search opens too', async ({ app }) => {
+  await app.type('love');
+  await app.tap('Search for “love”');
+  await app.control('Search the WEB', 'searchbox').fill('John 3:16');
+  await app.tap('Open John 3:16');
+  await app.expectAtTop(16);
+});

@@ -79,3 +79,18 @@ test('one tap returns from a jump', async ({ app }) => {
   await app.expectChapter('Acts 7');
   await app.expectAtTop(30);
 });
+
+test('after landing, each paragraph follows the last with no overlap or hole', async ({ app }) => {
+  await app.open('/read/WEB/ROM/8/28');
+  await app.expectAtTop(28);
+  const [above, below] = [await app.verse(30).boundingBox(), await app.verse(31).boundingBox()];
+  expect(below.y - above.y - above.height).toBeCloseTo(18, -1);
+});
+
+test('a chapter’s last verse lands clear of the way back', async ({ app }) => {
+  await app.open('/read/WEB/MAT/11/30');
+  const button = await app.control(/^Back to/).boundingBox();
+  await expect
+    .poll(() => app.verse(30).evaluate((verse) => verse.getBoundingClientRect().bottom))
+    .toBeLessThan(button.y);
+});

@@ -3,7 +3,8 @@ import { type Page, test as base, expect } from '@playwright/test';
 /** The preview, as a user handles it. */
 function drive(page: Page) {
   const control = (name, role = 'button') => page.getByRole(role, { name, exact: true });
-  const verse = (number) => page.getByTestId('page').getByTestId(`verse-${number}`).first();
+  const verseParts = (number) => page.getByTestId('page').getByTestId(`verse-${number}`);
+  const verse = (number) => verseParts(number).first();
 
   return {
     control,
@@ -44,7 +45,11 @@ function drive(page: Page) {
     /** The verse begins within the page's first three lines of text, or just under its heading. */
     async expectAtTop(number) {
       const linesDown = () =>
-        verse(number).evaluate((element) => {
+        verseParts(number).evaluateAll((parts) => {
+          // The list recycles its rows, so a verse's first line need not be its first element.
+          const [element] = parts.sort(
+            (a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top,
+          );
           const pageTop = element.closest('[data-testid=page]').getBoundingClientRect().top;
           const { lineHeight } = getComputedStyle(element.querySelector('[dir]') ?? element);
           return Math.floor(

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useFeatures } from '@/contexts/features-context';
-import { coversVerse, nearestVerse } from '@/domain/verse-numbering';
+import { standsFor } from '@/domain/verse-numbering';
 import type { Chapter } from '@/types/bible';
 import type { HighlightColour, Note } from '@/types/notes';
 
@@ -18,13 +18,8 @@ export function useChapterMarks({ translationId, book, chapter, verses }: Chapte
     queryFn: () => notes.loadChapterMarks(translationId, { book, chapter }),
   });
 
-  // A note on a verse that this translation lacks is shown on the nearest one.
-  function isOn(note: Note, verse: number): boolean {
-    return coversVerse(note, verse) || nearestVerse(verses, note.verseEnd).verse === verse;
-  }
-
   return {
     colourOf: (verse) => data?.highlights[verse],
-    notesOn: (verse) => data?.notes.filter((note) => isOn(note, verse)) ?? [],
+    notesOn: (verse) => data?.notes.filter((note) => standsFor(verses, verse, note)) ?? [],
   };
 }

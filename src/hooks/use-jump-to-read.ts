@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 
 import { useFeatures } from '@/contexts/features-context';
 import { firstVerseOf } from '@/domain/verse-numbering';
@@ -11,6 +12,7 @@ export function useJumpToRead(): (passage: Passage, translationId?: TranslationI
   return (passage, translationId) => {
     const current = reading.store.getState().position.translationId;
     reading.jump({ ...firstVerseOf(passage), translationId: translationId ?? current }, passage);
+    Keyboard.dismiss();
     navigation.navigate('Tabs', { screen: 'Read' }, { pop: true });
   };
 }

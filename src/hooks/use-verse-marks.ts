@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import type { Tone } from '@/constants/theme';
 import { useFeatures } from '@/contexts/features-context';
 import { isSameChapter } from '@/domain/chapters';
-import { coversVerse } from '@/domain/verse-numbering';
+import { standsFor } from '@/domain/verse-numbering';
 import type { Chapter } from '@/types/bible';
 
 import { useChapterMarks } from './use-chapter-marks';
@@ -26,7 +26,8 @@ export function useVerseMarks(
 
   return (verse) => {
     const isSpoken = verse === spokenVerse;
-    const isInHand = verse === selectedVerse || (sought !== null && coversVerse(sought, verse));
+    const isInHand =
+      verse === selectedVerse || (sought !== null && standsFor(chapter.verses, verse, sought));
     const restingTint = colourOf(verse) ?? (isInHand ? 'accentTint' : undefined);
     return {
       tint: isSpoken ? 'accentTint' : restingTint,

@@ -3,7 +3,9 @@ import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'rea
 
 import type { PageRow } from '@/domain/page-rows';
 import { nearestVerse } from '@/domain/verse-numbering';
-import { type VerseStart, findVerseStarts, offsetOfVerse } from '@/domain/verse-offsets';
+import { type VerseStart, findVerseStarts } from '@/domain/verse-offsets';
+
+import { verseRuler } from './verse-ruler';
 
 type List = FlashListRef<PageRow>;
 
@@ -14,101 +16,87 @@ type Options = {
   firstVerse: number;
   /** A verse to keep in view. */
   followedVerse: number | undefined;
+  onLanded: () => void;
   /** Reports the top verse, but only when the reader scrolled to it. */
   onReaderScroll: (verse: number) => void;
 };
 
 type VerseScroll = {
-  isLoaded: boolean;
-  listProps: Pick<
-    FlashListProps<PageRow>,
-    'initialScrollIndex' | 'onLoad' | 'onScroll' | 'onScrollBeginDrag'
-  >;
+  /** While this is so, the list is not yet at its first verse and should not be seen. */
+  isLanding: boolean;
+  listProps: Pick<FlashListProps<PageRow>, 'onLoad' | 'onScroll' | 'onScrollBeginDrag'>;
 };
 
-/** Ties a chapter's list to verse numbers: lands on one, follows one, and reports the top one. */
+const FRAME_MS = 16;
+/** Long enough for a glide to end, or for the rows around a jump to be measured. */
+const STEERING_FRAMES = 25;
+
+/**
+ * Ties a chapter's list to verse numbers: lands on one, follows one, and reports the top one.
+ * The list's `initialScrollIndex` leaves later rows overlapping, and its `scrollToIndex` draws
+ * several screens on the way, so this scrolls by offset.
+ */
 export function useVerseScroll(listRef: RefObject<List | null>, options: Options): VerseScroll {
-  const { rows, lineHeight, firstVerse, followedVerse, onReaderScroll } = options;
+  const { rows, lineHeight, firstVerse, followedVerse, onLanded, onReaderScroll } = options;
   const starts = findVerseStarts(rows);
+  const firstStart = nearestVerse(starts, firstVerse);
   const [isLoaded, setIsLoaded] = useState(false);
-  const steeringTo = useRef<VerseStart | null>(nearestVerse(starts, firstVerse));
+  const [isLanding, setIsLanding] = useState(firstStart !== starts[0]);
+  const hasLanded = isLoaded && !isLanding;
+  const steeringTo = useRef<VerseStart | null>(null);
   // A chapter's last verses cannot reach the top, so the top verse counts only once it changes.
   const restingVerse = useRef(firstVerse);
 
-  function offsetOf(list: List, start: VerseStart): number {
-    const box = list.getLayout(start.row);
-    return box ? offsetOfVerse(start, box, lineHeight) : Infinity;
-  }
-
-  function topVerse(list: List): number {
-    const readingLine = list.getAbsoluteLastScrollOffset() + lineHeight / 2;
-    const row = list.computeVisibleIndices().endIndex;
-    const top = starts.findLast(
-      (start) => start.row <= row && offsetOf(list, start) <= readingLine,
-    );
-    return (top ?? starts[0]).verse;
-  }
-
-  function isInView(list: List, start: VerseStart): boolean {
-    const top = list.getAbsoluteLastScrollOffset();
-    const next = starts[starts.indexOf(start) + 1];
-    const end = next
-      ? offsetOf(list, next) + 2 * lineHeight
-      : list.getChildContainerDimensions().height;
-    return offsetOf(list, start) >= top - 1 && end <= top + list.getWindowSize().height;
-  }
-
-  async function steerTo(list: List, start: VerseStart, isAnimated: boolean): Promise<void> {
+  async function steerTo(list: List, start: VerseStart): Promise<void> {
+    const ruler = verseRuler(list, starts, lineHeight);
+    const glides = hasLanded && !steeringTo.current && ruler.isDrawn(start);
     steeringTo.current = start;
-    // Rows are measured only once drawn, so the first pass can land short and the second is exact.
-    for (const animated of [isAnimated, false]) {
-      const viewOffset = offsetOf(list, start) - (list.getLayout(start.row)?.y ?? 0);
-      await list.scrollToIndex({ index: start.row, viewOffset, animated });
+    for (let frame = 0; frame < STEERING_FRAMES; frame += 1) {
+      // Rows have estimated heights until they are drawn, so a jump is corrected on every frame.
+      if (frame === 0 || !glides)
+        list.scrollToOffset({ offset: ruler.offsetOf(start), animated: glides });
+      await new Promise((resolve) => setTimeout(resolve, FRAME_MS));
       if (steeringTo.current !== start) return;
+      if (ruler.hasReached(start)) setIsLanding(false);
     }
-    restingVerse.current = topVerse(list);
+    setIsLanding(false);
+    restingVerse.current = ruler.topVerse();
     steeringTo.current = null;
   }
 
-  const land = useEffectEvent(() => {
-    const start = nearestVerse(starts, firstVerse);
-    if (start === starts[0]) steeringTo.current = null;
-    else if (listRef.current) void steerTo(listRef.current, start, false);
-  });
+  function reportTopVerse(evenIfSame: boolean): void {
+    if (!isLoaded || !listRef.current || steeringTo.current) return;
+    const verse = verseRuler(listRef.current, starts, lineHeight).topVerse();
+    if (evenIfSame || verse !== restingVerse.current) onReaderScroll(verse);
+    restingVerse.current = verse;
+  }
 
   const reveal = useEffectEvent((verse: number) => {
     const list = listRef.current;
     const start = nearestVerse(starts, verse);
-    if (isLoaded && list && !isInView(list, start)) void steerTo(list, start, true);
+    if (list && !verseRuler(list, starts, lineHeight).isInView(start)) void steerTo(list, start);
   });
 
   useEffect(() => {
-    if (isLoaded) land();
-  }, [isLoaded]);
+    if (hasLanded) onLanded();
+  }, [hasLanded, onLanded]);
 
   useEffect(() => {
-    if (followedVerse !== undefined) reveal(followedVerse);
-  }, [followedVerse]);
-
-  function report(verse: number): void {
-    restingVerse.current = verse;
-    onReaderScroll(verse);
-  }
+    if (hasLanded && followedVerse !== undefined) reveal(followedVerse);
+  }, [hasLanded, followedVerse]);
 
   return {
-    isLoaded,
+    isLanding,
     listProps: {
-      // For as long as this is set, the list keeps returning to the top of that row.
-      initialScrollIndex: isLoaded ? undefined : nearestVerse(starts, firstVerse).row,
-      onLoad: () => setIsLoaded(true),
+      onLoad() {
+        setIsLoaded(true);
+        if (isLanding && listRef.current) void steerTo(listRef.current, firstStart);
+      },
+      onScroll: () => reportTopVerse(false),
       onScrollBeginDrag() {
         steeringTo.current = null;
-        if (listRef.current) report(topVerse(listRef.current));
-      },
-      onScroll() {
-        if (steeringTo.current || !listRef.current) return;
-        const verse = topVerse(listRef.current);
-        if (verse !== restingVerse.current) report(verse);
+        setIsLanding(false);
+        reportTopVerse(true);
       },
     },
   };

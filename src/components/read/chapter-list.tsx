@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -40,22 +40,20 @@ export function ChapterList({ chapter, tags, ...page }: Props): ReactElement {
   );
 
   const listRef = useRef<FlashListRef<PageRow>>(null);
-  const { isLoaded, listProps } = useVerseScroll(listRef, {
+  const { isLanding, listProps } = useVerseScroll(listRef, {
     rows,
     lineHeight: type.lineHeight * fontScale,
     firstVerse,
     followedVerse,
+    onLanded: onShown,
     onReaderScroll: (verse) => isInFront && reading.scrollTo(verse),
   });
-
-  useEffect(() => {
-    if (isLoaded) onShown();
-  }, [isLoaded, onShown]);
 
   return (
     <FlashList
       ref={listRef}
       data={rows}
+      style={isLanding ? styles.landing : undefined}
       // With keys, the list holds the text still while rows above it are first measured.
       keyExtractor={(_, index) => String(index)}
       getItemType={({ kind }) => kind}
@@ -82,6 +80,7 @@ export function ChapterList({ chapter, tags, ...page }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  landing: { opacity: 0 },
   // Leaves room for the button that goes back after a jump.
   foot: { padding: 16, paddingBottom: 64 },
 });
