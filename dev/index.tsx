@@ -3,7 +3,10 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/app';
 
+import { ignoreDragClicks } from './ignore-drag-clicks';
 import { createPreviewServices } from './preview-services';
+
+ignoreDragClicks();
 
 const services = createPreviewServices();
 

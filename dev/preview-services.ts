@@ -41,13 +41,13 @@ function chooseSpeaker(): Speaker {
   };
 }
 
-/** With `?disk=full`, the first attempt fails and Retry succeeds. */
+/** With `?disk=full`, there is no room until the first tap. */
 function chooseContent(): OpenContent {
   let isFull = SCENARIO.disk === 'full';
+  addEventListener('pointerdown', () => (isFull = false), { once: true });
   return async (name) => {
-    if (!isFull) return openBrowserContent(name);
-    isFull = false;
-    throw new DiskFullError(name);
+    if (isFull) throw new DiskFullError(name);
+    return openBrowserContent(name);
   };
 }
 

@@ -21,6 +21,7 @@ const PICTURE: CSSProperties = {
   width: '100%',
   height: '100%',
   objectFit: 'cover',
+  objectPosition: 'top',
 };
 const MENU: CSSProperties = {
   position: 'absolute',

@@ -15,7 +15,7 @@
         display: flex;
         align-items: center;
         justify-content: center;
-        background: #2b323c;
+        background: #2b323c !important;
       }
       #root {
         display: flex;

@@ -20,7 +20,7 @@ const USUAL_PLACES = [
 /** The browser's path. If there is none, says so and ends the process. */
 export function requireChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const onPath = PATH.split(path.delimiter).flatMap((folder) =>
+  const onPath = PATH.split(path.delimiter).flatMap((folder: string) =>
     NAMES.map((name) => path.join(folder, name)),
   );
   const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : [...onPath, ...USUAL_PLACES]).find(existsSync);

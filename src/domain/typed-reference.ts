@@ -4,12 +4,13 @@ import * as english from 'bible-passage-reference-parser/esm/lang/en.js';
 import { BOOKS } from '@/constants/books';
 import type { Book, ChapterRef, VerseRef } from '@/types/bible';
 
+import { chapterLabel, verseLabel } from './reference-labels';
 import { lastVerseOf, toOurNumbering, verseExists } from './verse-numbering';
 
 export type TypedReference =
   /** No chapter was typed. These are the books that the text could mean, if any. */
   | { kind: 'books'; books: Book[] }
-  | { kind: 'chapter' | 'verse'; place: VerseRef }
+  | { kind: 'chapter' | 'verse'; place: VerseRef; label: string }
   | { kind: 'noSuchChapter'; book: Book }
   | { kind: 'noSuchVerse'; chapter: ChapterRef; lastVerse: number };
 
@@ -57,5 +58,6 @@ export function readTypedReference(text: string): TypedReference {
   const lastVerse = lastVerseOf(ref);
   if (lastVerse === 0) return { kind: 'noSuchChapter', book };
   if (!verseExists(ref)) return { kind: 'noSuchVerse', chapter: ref, lastVerse };
-  return { kind: verse ? 'verse' : 'chapter', place: ref };
+  if (verse) return { kind: 'verse', place: ref, label: verseLabel(ref) };
+  return { kind: 'chapter', place: ref, label: chapterLabel(ref) };
 }

@@ -2,6 +2,7 @@ import { VERSE_COUNTS } from '@/constants/verse-counts';
 import type { ChapterRef, Passage, Verse, VerseRef } from '@/types/bible';
 import type { Mark } from '@/types/notes';
 
+import { isSameChapter } from './chapters';
 import { chapterLabel, verseLabel } from './reference-labels';
 
 /** Verses that other Bibles number and none of ours do, with where their words are. */
@@ -44,6 +45,16 @@ export function passageOfMark(mark: Mark): Passage {
 /** The verse itself or, where a translation lacks it, the nearest lower one. */
 export function nearestVerse<Item extends { verse: number }>(verses: Item[], wanted: number): Item {
   return verses.findLast(({ verse }) => verse <= wanted) ?? verses[0];
+}
+
+/** A chapter opens at the place given if that lies in it, and otherwise at its start. */
+export function openingVerse(chapter: ChapterRef, place: VerseRef | null): number {
+  return place && isSameChapter(place, chapter) ? place.verse : 1;
+}
+
+/** Whether a verse is in a passage, or is the nearest to one that the translation lacks. */
+export function standsFor(verses: Verse[], verse: number, passage: Passage): boolean {
+  return coversVerse(passage, verse) || nearestVerse(verses, passage.verseEnd).verse === verse;
 }
 
 export function coversVerse({ verseStart, verseEnd }: Passage, verse: number): boolean {

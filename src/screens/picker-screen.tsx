@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BookGrid } from '@/components/picker/book-grid';
@@ -33,7 +33,7 @@ function AllBooks({
       ref={scroller}
       contentContainerStyle={layout.stack}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag">
+      onScrollBeginDrag={() => Keyboard.dismiss()}>
       <BookGrid books={BOOKS} current={current} onChoose={onChoose} onCurrentLayout={openHere} />
     </ScrollView>
   );
@@ -66,7 +66,7 @@ export function PickerScreen(): ReactElement {
   }
 
   function submit(): void {
-    if (typed?.kind === 'chapter' || typed?.kind === 'verse') open(typed.place);
+    if (typed && 'place' in typed) open(typed.place);
     if (typed?.kind !== 'books') return;
     if (typed.books.length === 0) search();
     if (typed.books.length === 1) setBook(typed.books[0].number);

@@ -1,19 +1,42 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { SearchResults } from '@/components/study/search-results';
+import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { layout } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
+import { readTypedReference } from '@/domain/typed-reference';
+import { passageOf } from '@/domain/verse-numbering';
+import type { SearchQuery } from '@/features/search';
+import { useJumpToRead } from '@/hooks/use-jump-to-read';
 import { useTranslationId } from '@/hooks/use-translation-id';
 import { t } from '@/locales';
 import type { Testament } from '@/types/bible';
 import type { StudyRoutes } from '@/types/navigation';
 
 const SCOPES = [undefined, 'OT', 'NT'] as const;
+
+function Found(query: SearchQuery): ReactElement {
+  const jumpToRead = useJumpToRead();
+  if (!query.text.trim()) return <Notice icon="search" message={t('search.hint')} />;
+  // The texts spell out their numbers, so digits suggest a reference.
+  const typed = /\d/.test(query.text) ? readTypedReference(query.text) : undefined;
+  if (!typed || !('place' in typed)) return <SearchResults {...query} />;
+  return (
+    <View style={layout.stack}>
+      <Button
+        icon="book-outline"
+        label={t('picker.open', { place: typed.label })}
+        onPress={() => jumpToRead(passageOf(typed.place))}
+      />
+    </View>
+  );
+}
 
 export function SearchScreen({
   route,
@@ -39,11 +62,7 @@ export function SearchScreen({
           />
         ))}
       </Row>
-      {text.trim() ? (
-        <SearchResults text={text} translationId={translationId} testament={testament} />
-      ) : (
-        <Notice icon="search" message={t('search.hint')} />
-      )}
+      <Found text={text} translationId={translationId} testament={testament} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AnnouncedText } from '@/components/ui/announced-text';
 import { Card } from '@/components/ui/card';
@@ -49,7 +49,7 @@ export function NoteForm({ draft, failure, onChange, onDiscard }: Props): ReactE
 
   return (
     <View style={[layout.fill, layout.gutters, styles.form]}>
-      <ScrollView style={styles.verses} keyboardDismissMode="on-drag">
+      <ScrollView style={styles.verses} onScrollBeginDrag={() => Keyboard.dismiss()}>
         <NoteVerses passage={draft} />
       </ScrollView>
       <Row wraps spreads>

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 
 import { AnnouncedText } from '@/components/ui/announced-text';
 import { Button } from '@/components/ui/button';
-import { chapterLabel, verseLabel } from '@/domain/reference-labels';
+import { bookOf } from '@/domain/chapters';
+import { chapterLabel } from '@/domain/reference-labels';
 import type { TypedReference } from '@/domain/typed-reference';
 import { t } from '@/locales';
-import type { VerseRef } from '@/types/bible';
+import type { ChapterRef, VerseRef } from '@/types/bible';
 
 import { BookGrid } from './book-grid';
 
@@ -17,20 +18,23 @@ type Props = {
   onSearch: () => void;
 };
 
+function shortestName(chapter: ChapterRef): string {
+  const { name, chapterCount } = bookOf(chapter.book);
+  return chapterCount === 1 ? name : chapterLabel(chapter);
+}
+
 /** What the picker offers for typed text: a place, a reason why not, or books and a search. */
 export function TypedChoices({ text, typed, onOpen, onBook, onSearch }: Props): ReactElement {
   switch (typed.kind) {
     case 'chapter':
-    case 'verse': {
-      const place = typed.kind === 'verse' ? verseLabel(typed.place) : chapterLabel(typed.place);
+    case 'verse':
       return (
         <Button
           icon="book-outline"
-          label={t('picker.open', { place })}
+          label={t('picker.open', { place: typed.label })}
           onPress={() => onOpen(typed.place)}
         />
       );
-    }
     case 'noSuchChapter':
       return (
         <AnnouncedText tone="danger">
@@ -41,7 +45,7 @@ export function TypedChoices({ text, typed, onOpen, onBook, onSearch }: Props): 
       return (
         <AnnouncedText tone="danger">
           {t('picker.noSuchVerse', {
-            chapter: chapterLabel(typed.chapter),
+            chapter: shortestName(typed.chapter),
             verses: typed.lastVerse,
           })}
         </AnnouncedText>

@@ -12,13 +12,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { CHAPTERS, chapterIndex } from '@/domain/chapters';
 import { turnOfDrag } from '@/domain/page-turn';
-import type { ChapterRef, ReadingPosition } from '@/types/bible';
+import { openingVerse } from '@/domain/verse-numbering';
+import type { ChapterRef, ReadingPosition, VerseRef } from '@/types/bible';
 
 import type { PageProps } from './chapter-list';
 import { ChapterPage } from './chapter-page';
 
 type Props = Omit<PageProps, 'firstVerse' | 'onShown'> & {
   position: ReadingPosition;
+  turnedFrom: VerseRef | null;
   onTurn: (to: ChapterRef) => void;
 };
 
@@ -49,6 +51,7 @@ function Leaf({ index, shown, width, isCurrent, children }: LeafProps): ReactEle
 /** The open chapter, with the chapters on either side drawn ready for a swipe. */
 export function ChapterPager({
   position,
+  turnedFrom,
   onTurn,
   selectedVerse,
   isInFront,
@@ -91,7 +94,7 @@ export function ChapterPager({
                 <ChapterPage
                   translationId={position.translationId}
                   chapterRef={CHAPTERS[index]}
-                  firstVerse={isCurrent ? position.verse : 1}
+                  firstVerse={openingVerse(CHAPTERS[index], isCurrent ? position : turnedFrom)}
                   selectedVerse={isCurrent ? selectedVerse : undefined}
                   isInFront={isCurrent && isInFront}
                   onShown={() => setIsCurrentDrawn(true)}

@@ -63,13 +63,15 @@ function ChapterTitle({ width }: { width: number }): ReactElement {
 }
 
 export function ReadToolbar({ onTranslation, onListen, onCommentary }: Props): ReactElement {
-  const { settings, speech } = useFeatures();
+  const { settings, speech, reading } = useFeatures();
   const navigation = useNavigation();
   const translation = TRANSLATIONS[useTranslationId()];
   const showStrongs = useSetting('showStrongs');
   const [width, measure] = useMeasuredWidth(Infinity);
   const [chipWidth, measureChip] = useMeasuredWidth(0);
   const isPlaying = useStore(speech.store, ({ status }) => status === 'playing');
+  // Away from the spoken verse, the button offers to read from here. The player can still pause.
+  const isFollowing = useStore(reading.store, ({ isFollowingSpeech }) => isFollowingSpeech);
   return (
     <Row gap={0} style={[styles.toolbar, { borderColor: usePalette().line }]}>
       <Row gap={GAP} style={layout.fill} onLayout={measure}>
@@ -92,7 +94,7 @@ export function ReadToolbar({ onTranslation, onListen, onCommentary }: Props): R
           onPress={() => settings.setState({ showStrongs: !showStrongs })}
         />
       )}
-      {isPlaying ? (
+      {isPlaying && isFollowing ? (
         <IconButton icon="pause-outline" label={t('read.pauseReading')} onPress={speech.pause} />
       ) : (
         <IconButton icon="play-outline" label={t('read.readAloud')} onPress={onListen} />

@@ -35,7 +35,10 @@ export function Reader({ actions, selectedVerse }: Props): ReactElement {
   const { isPending } = useChapter(latest.position.translationId, latest.position);
 
   // A hidden list cannot be scrolled into place, and the old page stays until the new text is read.
-  const { position, arrivals, sought } = useLatestWhile(latest, isFocused && !isPending);
+  const { position, arrivals, sought, turnedFrom } = useLatestWhile(
+    latest,
+    isFocused && !isPending,
+  );
   const fontSize = useLatestWhile(useSetting('fontSize'), isFocused);
   const type = useBookTypeAt(fontSize);
   const mode = usePageMode(position.translationId);
@@ -50,6 +53,7 @@ export function Reader({ actions, selectedVerse }: Props): ReactElement {
     <ChapterPager
       key={[arrivals, mode, fontSize, fontScale, width].join()}
       position={position}
+      turnedFrom={turnedFrom}
       mode={mode}
       type={type}
       actions={actions}

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
 
 type Props<Item> = FlashListProps<Item> & {
   /** Names what is listed. When it changes, the list returns to its top. */
@@ -21,7 +22,7 @@ export function ResultList<Item>({ subject, paging, ...list }: Props<Item>): Rea
     <FlashList
       ref={listRef}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       maintainVisibleContentPosition={NO_ANCHOR}
       onEndReachedThreshold={1}
       onEndReached={() => paging?.hasNextPage && paging.fetchNextPage({ cancelRefetch: false })}

@@ -28,11 +28,14 @@ const CONFIG: ToastConfig = { plain: ({ text1 }) => <Bubble message={text1} /> }
 
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast type="plain" config={CONFIG} topOffset={top + SIZES.toolbar + 8} />;
+  return (
+    <Toast type="plain" swipeable={false} config={CONFIG} topOffset={top + SIZES.toolbar + 8} />
+  );
 }
 
 const styles = StyleSheet.create({
   bubble: {
+    pointerEvents: 'none',
     maxWidth: '90%',
     paddingHorizontal: SIZES.padding,
     paddingVertical: 12,

@@ -5,7 +5,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { TRANSLATION_IDS } from '@/constants/translations';
 import type { SavedValue } from '@/db/saved-value';
 import { isSameChapter } from '@/domain/chapters';
-import { verseExists } from '@/domain/verse-numbering';
+import { openingVerse, passageOf, verseExists } from '@/domain/verse-numbering';
 import type { Analytics } from '@/types/analytics';
 import type { ChapterRef, Passage, ReadingPosition, TranslationId, VerseRef } from '@/types/bible';
 
@@ -18,6 +18,8 @@ export type ReadingState = {
   sought: Passage | null;
   /** Where the reader was before each jump, the latest last. */
   trail: ReadingPosition[];
+  /** The page just swiped away, which keeps its place in case the reader swipes back. */
+  turnedFrom: VerseRef | null;
   isFollowingSpeech: boolean;
 };
 
@@ -54,14 +56,12 @@ export async function loadReading(saved: SavedValue, analytics: Analytics): Prom
     arrivals: 0,
     sought: null,
     trail: [],
+    turnedFrom: null,
     isFollowingSpeech: false,
   }));
   store.subscribe(({ position }, before) => {
     if (!shallow(position, before.position)) saved.save(position);
   });
-
-  // The page just swiped away keeps its place, so swiping back returns to it.
-  let turnedFrom: VerseRef | undefined;
 
   function move(to: Partial<ReadingPosition>, changes: Partial<ReadingState> = {}): void {
     const { translationId, book, chapter, verse } = { ...store.getState().position, ...to };
@@ -73,13 +73,17 @@ export async function loadReading(saved: SavedValue, analytics: Analytics): Prom
   }
 
   function arrive(at: Partial<ReadingPosition>, changes: Partial<ReadingState> = {}): void {
-    turnedFrom = undefined;
-    move(at, { arrivals: store.getState().arrivals + 1, sought: null, ...changes });
+    move(at, {
+      arrivals: store.getState().arrivals + 1,
+      sought: null,
+      turnedFrom: null,
+      ...changes,
+    });
   }
 
   return {
     store,
-    open: (ref) => arrive(ref, { trail: [] }),
+    open: (ref) => arrive(ref, { trail: [], sought: ref.verse > 1 ? passageOf(ref) : null }),
     jump(to, sought) {
       const { position, trail } = store.getState();
       arrive(to, {
@@ -94,9 +98,8 @@ export async function loadReading(saved: SavedValue, analytics: Analytics): Prom
     forgetTrail: () => store.setState({ trail: [] }),
     forgetSought: () => store.setState({ sought: null }),
     turnTo(chapter) {
-      const verse = turnedFrom && isSameChapter(turnedFrom, chapter) ? turnedFrom.verse : 1;
-      turnedFrom = store.getState().position;
-      move({ ...chapter, verse });
+      const { position, turnedFrom } = store.getState();
+      move({ ...chapter, verse: openingVerse(chapter, turnedFrom) }, { turnedFrom: position });
     },
     scrollTo: (verse) => move({ verse }),
     follow(spoken) {
