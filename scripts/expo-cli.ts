@@ -1,4 +1,5 @@
 import { type ChildProcess, type SpawnOptions, spawn } from 'node:child_process';
+import { once } from 'node:events';
 
 import { fromRoot } from './paths';
 
@@ -17,4 +18,9 @@ export function spawnExpo(args: string[], options: SpawnOptions = {}): ChildProc
     env: { ...process.env, ...OFFLINE },
     ...options,
   });
+}
+
+export async function runExpo(args: string[], options?: SpawnOptions): Promise<void> {
+  const [exitCode] = await once(spawnExpo(args, options), 'exit');
+  if (exitCode !== 0) throw new Error(`expo ${args.join(' ')} failed`);
 }

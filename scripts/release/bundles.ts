@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { readFileSync, statSync } from 'node:fs';
 
-import { spawnExpo } from '../expo-cli';
+import { runExpo } from '../expo-cli';
 import { fromRoot } from '../paths';
 
 type Metadata = { fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }> };
 
 const NOT_FOR_PHONES =
   /^\/?(dev|test|e2e|scripts)\/|^\/?src\/.*__tests__|tesseract|sqlite-wasm|sqlite3-wasm/;
+/** Hermes ships no compiler for Linux on Arm. */
+const BYTECODE_FLAGS =
+  process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 const MOST_ASSET_BYTES = 90_000_000;
 
 function readExported<Json>(file: string): Json {
@@ -17,11 +19,7 @@ function readExported<Json>(file: string): Json {
 
 /** Exports both phones' bundles, and checks what went into them. */
 export async function checkBundles(): Promise<void> {
-  const [exitCode] = await once(
-    spawnExpo(['export', '-p', 'ios', '-p', 'android', '--source-maps']),
-    'exit',
-  );
-  assert.equal(exitCode, 0, 'The export failed');
+  await runExpo(['export', '-p', 'ios', '-p', 'android', '--source-maps', ...BYTECODE_FLAGS]);
 
   for (const [platform, { bundle, assets }] of Object.entries(
     readExported<Metadata>('metadata.json').fileMetadata,

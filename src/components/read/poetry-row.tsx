@@ -1,13 +1,27 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { PixelRatio, Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { usePalette } from '@/contexts/theme-context';
+import type { Piece } from '@/domain/page-rows';
 import { wordSpans } from '@/domain/spans';
+import type { Span } from '@/types/bible';
 
 import { NoteMarker } from './note-marker';
 import type { RowProps } from './row-props';
 import { verseBlockStyle } from './verse-block';
 import { StyledWords, VerseNumber } from './verse-parts';
+
+const NARROWEST_LINE = 250;
+const WIDE_CHARACTER_EMS = 0.58;
+
+/** The opening words, which fit one line on any phone, share a box so that there are fewer to draw. */
+function wrappingBoxes(piece: Piece, fontSize: number): Span[] {
+  const sureToFit = piece.start + NARROWEST_LINE / (fontSize * WIDE_CHARACTER_EMS);
+  const later = wordSpans(piece.text, piece).filter(
+    ({ end }, index) => index > 0 && end > sureToFit,
+  );
+  return [{ start: piece.start, end: later[0]?.start ?? piece.end }, ...later];
+}
 
 /** A line of poetry. Text has no hanging indent, so its words wrap as boxes and the first is pulled back. */
 export function PoetryRow({ row, marks, type, actions }: RowProps): ReactElement {
@@ -15,7 +29,7 @@ export function PoetryRow({ row, marks, type, actions }: RowProps): ReactElement
   const [piece] = row.pieces;
   const [{ tint, isSpoken, hasNote }] = marks;
   const { verse } = piece;
-  const words = wordSpans(piece.text, piece);
+  const words = wrappingBoxes(piece, type.fontSize * PixelRatio.getFontScale());
   const overflowIndent = type.fontSize * 1.7;
   const firstIndent = row.kind === 'indent' ? type.fontSize * 0.85 : 0;
   return (

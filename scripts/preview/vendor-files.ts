@@ -1,7 +1,5 @@
-import type { ChildProcess, StdioOptions } from 'node:child_process';
 import { cpSync } from 'node:fs';
 
-import { spawnExpo } from '../expo-cli';
 import { fromRoot } from '../paths';
 
 const PACKAGE_FOLDERS = {
@@ -12,15 +10,10 @@ const PACKAGE_FOLDERS = {
 };
 
 /** Puts the WebAssembly builds that the preview loads at run time where its server finds them. */
-function copyVendorFiles(): void {
+export function copyVendorFiles(): void {
   for (const [name, folder] of Object.entries(PACKAGE_FOLDERS)) {
     cpSync(fromRoot('node_modules', folder), fromRoot('dev/public/vendor', name), {
       recursive: true,
     });
   }
-}
-
-export function startPreviewServer(flags: string[], stdio: StdioOptions): ChildProcess {
-  copyVendorFiles();
-  return spawnExpo(['start', 'dev', '--web', '--localhost', ...flags], { stdio });
 }
