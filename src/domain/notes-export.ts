@@ -14,7 +14,8 @@ function halve({ notes, highlights }: AllMarks): AllMarks[] {
 export function writeNotesFiles(marks: AllMarks, exportedAt: Date): string[] {
   const { format, version, maxBytes } = NOTES_FILE;
   const json = `${JSON.stringify({ format, version, exportedAt, ...marks }, null, 2)}\n`;
-  const fits = new TextEncoder().encode(json).length <= maxBytes;
+  // UTF-8 takes at most three bytes for each of a string's units, so most files need no encoding.
+  const fits = json.length * 3 <= maxBytes || new TextEncoder().encode(json).length <= maxBytes;
   if (fits || marks.notes.length + marks.highlights.length === 1) return [json];
   return halve(marks).flatMap((half) => writeNotesFiles(half, exportedAt));
 }

@@ -16,7 +16,7 @@ type Options = {
   firstVerse: number;
   /** A verse to keep in view. */
   followedVerse: number | undefined;
-  onLanded: () => void;
+
   /** Reports the top verse, but only when the reader scrolled to it. */
   onReaderScroll: (verse: number) => void;
 };
@@ -24,6 +24,9 @@ type Options = {
 type VerseScroll = {
   /** While this is so, the list is not yet at its first verse and should not be seen. */
   isLanding: boolean;
+  hasLanded: boolean;
+  /** The row that holds the first verse. */
+  firstRow: number;
   listProps: Pick<FlashListProps<PageRow>, 'onLoad' | 'onScroll' | 'onScrollBeginDrag'>;
 };
 
@@ -37,7 +40,7 @@ const STEERING_FRAMES = 25;
  * several screens on the way, so this scrolls by offset.
  */
 export function useVerseScroll(listRef: RefObject<List | null>, options: Options): VerseScroll {
-  const { rows, lineHeight, firstVerse, followedVerse, onLanded, onReaderScroll } = options;
+  const { rows, lineHeight, firstVerse, followedVerse, onReaderScroll } = options;
   const starts = findVerseStarts(rows);
   const firstStart = nearestVerse(starts, firstVerse);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -78,15 +81,13 @@ export function useVerseScroll(listRef: RefObject<List | null>, options: Options
   });
 
   useEffect(() => {
-    if (hasLanded) onLanded();
-  }, [hasLanded, onLanded]);
-
-  useEffect(() => {
     if (hasLanded && followedVerse !== undefined) reveal(followedVerse);
   }, [hasLanded, followedVerse]);
 
   return {
     isLanding,
+    hasLanded,
+    firstRow: firstStart.row,
     listProps: {
       onLoad() {
         setIsLoaded(true);

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -28,6 +28,11 @@ export type PageProps = {
 
 type Props = PageProps & { chapter: Chapter; tags?: ChapterTags };
 
+/** More than a screen holds. */
+const ROWS_NEAR_LANDING = 40;
+/** The neighbouring chapters wait this long, so that drawing them does not hold this one up. */
+const TIME_TO_PAINT_MS = 100;
+
 /** One chapter's text. It is laid out once: a new mode, size or first verse needs a new key. */
 export function ChapterList({ chapter, tags, ...page }: Props): ReactElement {
   const { mode, type, actions, firstVerse, selectedVerse, isInFront, onShown } = page;
@@ -40,14 +45,36 @@ export function ChapterList({ chapter, tags, ...page }: Props): ReactElement {
   );
 
   const listRef = useRef<FlashListRef<PageRow>>(null);
-  const { isLanding, listProps } = useVerseScroll(listRef, {
+  const { isLanding, hasLanded, firstRow, listProps } = useVerseScroll(listRef, {
     rows,
     lineHeight: type.lineHeight * fontScale,
     firstVerse,
     followedVerse,
-    onLanded: onShown,
+
     onReaderScroll: (verse) => isInFront && reading.scrollTo(verse),
   });
+
+  useEffect(() => {
+    if (!hasLanded) return;
+    const timer = setTimeout(onShown, TIME_TO_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [hasLanded, onShown]);
+
+  function renderRow({ item: row, index }: { item: PageRow; index: number }): ReactElement {
+    // The list lays out its top before it can scroll, and nobody will see those rows.
+    if (isLanding && index < firstRow - ROWS_NEAR_LANDING)
+      return <View style={{ height: 2 * type.lineHeight }} />;
+    return (
+      <PageRowView
+        row={row}
+        marks={row.pieces.map(({ verse }) => markOf(verse))}
+        tags={tags?.[row.kind === 'title' ? 0 : row.pieces[0].verse]}
+        mode={mode}
+        type={type}
+        actions={actions}
+      />
+    );
+  }
 
   return (
     <FlashList
@@ -57,16 +84,7 @@ export function ChapterList({ chapter, tags, ...page }: Props): ReactElement {
       // With keys, the list holds the text still while rows above it are first measured.
       keyExtractor={(_, index) => String(index)}
       getItemType={({ kind }) => kind}
-      renderItem={({ item: row }) => (
-        <PageRowView
-          row={row}
-          marks={row.pieces.map(({ verse }) => markOf(verse))}
-          tags={tags?.[row.kind === 'title' ? 0 : row.pieces[0].verse]}
-          mode={mode}
-          type={type}
-          actions={actions}
-        />
-      )}
+      renderItem={renderRow}
       ListFooterComponent={
         <View style={styles.foot}>
           {mode === 'screenReader' && (
