@@ -37,6 +37,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A browser would scroll the pager sideways to show a focused element. */
+      div:has(> [data-testid='page']) {
+        overflow: clip !important;
+      }
       /* A desktop window shows the app at the size of a phone. */
       @media (min-width: 500px) and (hover: hover) {
         #root {
