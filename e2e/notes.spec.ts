@@ -110,3 +110,19 @@ test('a foreign file gets a message naming the cause', async ({ app, page }) => 
     app.text('Nothing was imported. The file is not a Lampleaf notes export.'),
   ).toBeVisible();
 });
+
+test('a note on KJV Acts 8:37 lists, opens and edits while reading the WEB', async ({ app }) => {
+  await app.open('/read/KJV/ACT/8/37');
+  await app.verse(37).click();
+  await app.tap('Add note');
+  await app.control('Your note', 'textbox').fill('Only in some manuscripts');
+  await app.tap('Save');
+  await app.tap(/choose a translation/);
+  await app.tap(/^World English/, 'radio');
+  await app.tab('Notes');
+  await app.tap(/^Note on Acts 8:37/);
+  await app.tap('Notes on verse 36', 'link');
+  await app.tap(/^Only in some manuscripts/);
+  await expect(app.text('Acts 8:37 · KJV')).toBeVisible();
+  await expect(app.control('Save')).toBeEnabled();
+});

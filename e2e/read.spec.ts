@@ -80,3 +80,10 @@ test('a screen reader can turn the chapter', async ({ app }) => {
   await app.tap('Next: Psalm 118');
   await app.expectChapter('Psalm 118');
 });
+
+test('the first launch follows the phone’s dark theme', async ({ app, page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await app.open();
+  await app.tap('Settings');
+  await expect(app.control('Dark', 'radio')).toBeChecked();
+});
