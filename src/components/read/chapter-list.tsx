@@ -23,19 +23,23 @@ export type PageProps = {
   selectedVerse: number | undefined;
   /** Whether this is the page that the reader sees, rather than one waiting beside it. */
   isInFront: boolean;
+  /** Until the open chapter has been painted, nothing beyond the screen is drawn. */
+  drawsAhead: boolean;
   onShown: () => void;
 };
 
 type Props = PageProps & { chapter: Chapter; tags?: ChapterTags };
 
+/** The list's own default on a phone. */
+const DRAW_DISTANCE = 250;
 /** More than a screen holds. */
 const ROWS_NEAR_LANDING = 40;
-/** The neighbouring chapters wait this long, so that drawing them does not hold this one up. */
+/** What is off the screen waits this long, so that drawing it does not hold up what is on it. */
 const TIME_TO_PAINT_MS = 100;
 
 /** One chapter's text. It is laid out once: a new mode, size or first verse needs a new key. */
 export function ChapterList({ chapter, tags, ...page }: Props): ReactElement {
-  const { mode, type, actions, firstVerse, selectedVerse, isInFront, onShown } = page;
+  const { mode, type, actions, firstVerse, selectedVerse, isInFront, drawsAhead, onShown } = page;
   const { reading } = useFeatures();
   const { fontScale } = useWindowDimensions();
   const [rows] = useState(() => (mode === 'print' ? paragraphRows : verseRows)(chapter.verses));
@@ -80,6 +84,7 @@ export function ChapterList({ chapter, tags, ...page }: Props): ReactElement {
     <FlashList
       ref={listRef}
       data={rows}
+      drawDistance={drawsAhead ? DRAW_DISTANCE : 0}
       style={isLanding ? styles.landing : undefined}
       // With keys, the list holds the text still while rows above it are first measured.
       keyExtractor={(_, index) => String(index)}

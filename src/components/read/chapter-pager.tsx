@@ -18,7 +18,7 @@ import type { ChapterRef, ReadingPosition, VerseRef } from '@/types/bible';
 import type { PageProps } from './chapter-list';
 import { ChapterPage } from './chapter-page';
 
-type Props = Omit<PageProps, 'firstVerse' | 'onShown'> & {
+type Props = Omit<PageProps, 'firstVerse' | 'drawsAhead' | 'onShown'> & {
   position: ReadingPosition;
   turnedFrom: VerseRef | null;
   onTurn: (to: ChapterRef) => void;
@@ -97,6 +97,7 @@ export function ChapterPager({
                   firstVerse={openingVerse(CHAPTERS[index], isCurrent ? position : turnedFrom)}
                   selectedVerse={isCurrent ? selectedVerse : undefined}
                   isInFront={isCurrent && isInFront}
+                  drawsAhead={isCurrentDrawn}
                   onShown={() => setIsCurrentDrawn(true)}
                   {...page}
                 />
