@@ -16,11 +16,6 @@ const UPSERT = `${insertObjects('notes', { ...COLUMNS, searchText: 'search_text'
     verse_start = excluded.verse_start, verse_end = excluded.verse_end,
     text = excluded.text, search_text = excluded.search_text`;
 
-export async function selectNote(db: Database, id: string): Promise<Note | null> {
-  const [note] = await selectObjects<Note>(db, `${SELECT} WHERE id = ?`, [id]);
-  return note ?? null;
-}
-
 export function selectChapterNotes(db: Database, { book, chapter }: ChapterRef): Promise<Note[]> {
   const sql = `${SELECT} WHERE book = ? AND chapter = ? ORDER BY verse_start, created_at`;
   return selectObjects(db, sql, [book, chapter]);

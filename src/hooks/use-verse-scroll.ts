@@ -16,7 +16,6 @@ type Options = {
   firstVerse: number;
   /** A verse to keep in view. */
   followedVerse: number | undefined;
-
   /** Reports the top verse, but only when the reader scrolled to it. */
   onReaderScroll: (verse: number) => void;
 };

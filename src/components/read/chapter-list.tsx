@@ -54,7 +54,6 @@ export function ChapterList({ chapter, tags, ...page }: Props): ReactElement {
     lineHeight: type.lineHeight * fontScale,
     firstVerse,
     followedVerse,
-
     onReaderScroll: (verse) => isInFront && reading.scrollTo(verse),
   });
 

@@ -1,10 +1,10 @@
 import { selectChapterColours } from '@/db/highlights';
 import { type MarkCursor, selectMarks } from '@/db/mark-list';
-import { selectChapterNotes, selectNote } from '@/db/notes';
+import { selectChapterNotes } from '@/db/notes';
 import { readMarkSearch } from '@/domain/mark-search';
 import { passageOf } from '@/domain/verse-numbering';
 import type { ChapterRef, Passage, TranslationId } from '@/types/bible';
-import type { ChapterMarks, HighlightColour, Mark, Note, Quote } from '@/types/notes';
+import type { ChapterMarks, HighlightColour, Mark, Quote } from '@/types/notes';
 
 import type { NotesContext } from './dependencies';
 import { type QuoteRequest, loadQuotes } from './quotes';
@@ -23,7 +23,6 @@ export type MarkPage = { items: ListedMark[]; next?: MarkCursor };
 
 export type Finding = {
   loadChapterMarks(translationId: TranslationId, chapter: ChapterRef): Promise<ChapterMarks>;
-  loadNote(noteId: string): Promise<Note | null>;
   /** A passage's verses, from another translation if this one lacks the first of them. */
   loadQuote(translationId: TranslationId, passage: Passage): Promise<Quote>;
   /** Newest first. Pass a page's `next` to get the page after it. */
@@ -48,7 +47,6 @@ export function createFinding({ database, bible }: NotesContext): Finding {
         highlights: await selectChapterColours(db, translationId, chapter),
         notes: await selectChapterNotes(db, chapter),
       })),
-    loadNote: (noteId) => database.read((db) => selectNote(db, noteId)),
     async loadQuote(translationId, passage) {
       const [quote] = await loadQuotes(bible, [{ ...passage, translationId }]);
       return quote;

@@ -1,6 +1,11 @@
 import { notePhone } from '../../../../test/note-phone';
 import { JOHN_3_16, ROMANS_8_28, addHighlight, addNote, draftOn, gist } from './samples';
 
+async function storedNote(notes, noteId) {
+  const marks = await notes.loadChapterMarks('WEB', ROMANS_8_28);
+  return marks.notes.find(({ id }) => id === noteId) ?? null;
+}
+
 test('a note is still there after a relaunch, in every translation', async () => {
   const { notes, relaunch } = notePhone();
   const id = await addNote(notes, ROMANS_8_28, 'Memorise');
@@ -22,10 +27,10 @@ test('a chapter has only its own notes, in verse order', async () => {
 test('an edit changes the text and range, and keeps when the note was made', async () => {
   const { notes, clock } = notePhone();
   const noteId = await addNote(notes, ROMANS_8_28, 'Memorise');
-  const first = await notes.loadNote(noteId);
+  const first = await storedNote(notes, noteId);
   await notes.saveNote({ noteId }, draftOn(ROMANS_8_28, 'Memorised', 30));
   const updatedAt = new Date(clock.time).toISOString();
-  expect(await notes.loadNote(noteId)).toEqual({
+  expect(await storedNote(notes, noteId)).toEqual({
     ...first,
     text: 'Memorised',
     verseEnd: 30,
@@ -39,7 +44,7 @@ test('an edit is dated after the last one even if the clock has gone back', asyn
   const savedAt = clock.time;
   clock.time = 0;
   await notes.saveNote({ noteId }, draftOn(ROMANS_8_28, 'second'));
-  expect(Date.parse((await notes.loadNote(noteId)).updatedAt)).toBe(savedAt + 1);
+  expect(Date.parse((await storedNote(notes, noteId)).updatedAt)).toBe(savedAt + 1);
 });
 
 test('deleting a note leaves the others', async () => {
@@ -47,7 +52,7 @@ test('deleting a note leaves the others', async () => {
   const noteId = await addNote(notes, ROMANS_8_28, 'one');
   await addNote(notes, ROMANS_8_28, 'two');
   await notes.deleteNote(noteId);
-  expect(await notes.loadNote(noteId)).toBeNull();
+  expect(await storedNote(notes, noteId)).toBeNull();
   expect(gist(await list())).toEqual(['two']);
 });
 
@@ -68,7 +73,7 @@ test.each([
   'בְּרֵאשִׁית 太初有道 👩🏽‍🌾',
 ])('the text %j is stored as typed', async (text) => {
   const { notes } = notePhone();
-  const note = await notes.loadNote(await addNote(notes, ROMANS_8_28, text));
+  const note = await storedNote(notes, await addNote(notes, ROMANS_8_28, text));
   expect(note.text).toBe(text);
 });
 
