@@ -35,9 +35,13 @@ function drive(page: Page) {
       await send('touchEnd', []);
     },
 
+    /** In steps, as a finger does. One leap would land among rows that have only estimated heights. */
     async scroll(distance) {
       await page.mouse.move(195, 500);
-      await page.mouse.wheel(0, distance);
+      for (let moved = 0; moved < distance; moved += 100) {
+        await page.mouse.wheel(0, 100);
+        await page.waitForTimeout(50);
+      }
     },
 
     expectChapter: (label) => expect(control(`${label}, choose a chapter`)).toBeVisible(),
