@@ -1,7 +1,6 @@
 import { toVerseKey } from '@/db/verse-key';
 import { plainSpelling } from '@/domain/words/spelling';
 import type { Span } from '@/types/bible';
-import type { StrongsId } from '@/types/words';
 
 import { type MarkedText, readTranslation } from '../usfm';
 
@@ -16,21 +15,8 @@ export type PhraseWord = Span & {
   endsClause: boolean;
 };
 
-/** Numbers that the tagging has for the article, G3588, by a slip of the finger. */
-const MISTYPED_ARTICLES = ['G388', 'G3488', 'G3688'];
-
-function mendIds(ids: StrongsId[]): StrongsId[] {
-  const mended = ids.map((id) => (ids.length > 1 && MISTYPED_ARTICLES.includes(id) ? 'G3588' : id));
-  return [...new Set(mended)];
-}
-
 function toTaggedText(key: number, { text, tags }: MarkedText, isTitle: boolean): TaggedText {
-  return {
-    key,
-    text,
-    isTitle,
-    tags: tags.map((tag) => ({ ...tag, strongsIds: mendIds(tag.strongsIds) })),
-  };
+  return { key, text, isTitle, tags };
 }
 
 export function readTaggedTexts(): TaggedText[] {
