@@ -62,6 +62,7 @@ export const SCAN_RECIPE: Recipe = {
     'scripts/content/scan-database.ts',
     'src/constants/verse-counts.ts',
     'src/domain/fold-text.ts',
+    'src/domain/rewrite-text.ts',
     'src/domain/scan/terms.ts',
     'src/domain/scan/verse-places.ts',
     'src/domain/scan/words.ts',

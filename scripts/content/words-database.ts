@@ -122,6 +122,7 @@ export const WORDS_RECIPE: Recipe = {
     'src/db/packed-uses.ts',
     'src/db/word-uses.ts',
     'src/domain/fold-text.ts',
+    'src/domain/rewrite-text.ts',
     'src/domain/words/small-words.ts',
     'src/domain/words/spelling.ts',
   ],

@@ -1,4 +1,5 @@
 import { foldText } from '../fold-text';
+import { type Rewrite, rewriteText } from '../rewrite-text';
 
 /** Words that translations swap for one another, under the one that stands for them all. */
 const SAME_WORDS: Record<string, string> = {
@@ -19,13 +20,13 @@ const SAME_WORDS: Record<string, string> = {
 };
 
 /** Applied in order. The result need not be English, only the same for page and index. */
-const REWRITES: [RegExp, string][] = [
+const REWRITES: Rewrite[] = [
   // A hyphen joins, whether it breaks a word at the line's end or divides a name like Beth-el.
   [/[-‐¬\u00ad](?: *\n *)?(?=[a-z])|'/g, ''],
   [/([a-z])0(?=[a-z])/g, '$1o'],
   [/\|/g, ' i '],
   [/[^a-z]+/g, ' '],
-  ...Object.entries(SAME_WORDS).map(([word, others]): [RegExp, string] => [
+  ...Object.entries(SAME_WORDS).map(([word, others]): Rewrite => [
     new RegExp(`\\b(?:${others})\\b`, 'g'),
     word,
   ]),
@@ -39,6 +40,6 @@ const REWRITES: [RegExp, string][] = [
 
 /** The words of a text, without the differences that printers and translators make. */
 export function toWords(text: string): string[] {
-  const plain = REWRITES.reduce((result, [from, to]) => result.replace(from, to), foldText(text));
+  const plain = rewriteText(foldText(text), REWRITES);
   return plain.match(/[a-z]+/g) ?? [];
 }

@@ -1,9 +1,8 @@
 import { foldText } from '../fold-text';
-
-type Rule = [pattern: RegExp, replacement: string];
+import { type Rewrite, rewriteText } from '../rewrite-text';
 
 /** Strong writes a long vowel with its silent letter, as in ʼĕlôhîym and shâlôwm, and one s as ç. */
-const STRONGS_HABITS: Rule[] = [
+const STRONGS_HABITS: Rewrite[] = [
   [/([îê])y|([ôû])w/gi, '$1$2'],
   [/ç/gi, 's'],
 ];
@@ -12,7 +11,7 @@ const HEBREW_FINALS = 'ךםןףץ';
 const HEBREW_MEDIALS = 'כמנפצ';
 
 /** Letters that transliterations disagree on, each brought to one spelling. Order matters. */
-const SOUND_RULES: Rule[] = [
+const SOUND_RULES: Rewrite[] = [
   [/(?!^)[וי]/g, ''],
   [/(e)[iy]|(i)y|([ou])w/g, '$1$2$3'],
   [/ph|f/g, 'p'],
@@ -27,16 +26,9 @@ const SOUND_RULES: Rule[] = [
   [/([aeiou])h$/, '$1'],
 ];
 
-function applyRules(text: string, rules: Rule[]): string {
-  return rules.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
-}
-
 /** A text's words as people type them: no case, points, accents, breathings or final forms. */
 export function plainWords(text: string): string[] {
-  const plain = foldText(applyRules(text.normalize('NFC'), STRONGS_HABITS))
+  const plain = foldText(rewriteText(text.normalize('NFC'), STRONGS_HABITS))
     .replace(/['ʻʾʿ]/g, '')
     .replace(/[ךםןףץ]/g, (final) => HEBREW_MEDIALS[HEBREW_FINALS.indexOf(final)]);
   return plain.match(/[\p{L}\d]+/gu) ?? [];
@@ -55,5 +47,5 @@ export function plainSpelling(name: string): string {
 export function soundKeys(plain: string): string[] {
   if (!/^[a-zא-ת]+$/.test(plain)) return [];
   const readings = new Set(['h', 'k'].map((sound) => plain.replace(/[ck]h/g, sound)));
-  return [...readings].map((reading) => `~${applyRules(reading, SOUND_RULES)}`);
+  return [...readings].map((reading) => `~${rewriteText(reading, SOUND_RULES)}`);
 }
