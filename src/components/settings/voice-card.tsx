@@ -10,6 +10,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { SPEECH_RATES } from '@/constants/settings';
 import { useFeatures } from '@/contexts/features-context';
+import { chooseVoice } from '@/domain/voices';
 import { useIsForeground } from '@/hooks/use-is-foreground';
 import { useSetting } from '@/hooks/use-setting';
 import { t } from '@/locales';
@@ -37,7 +38,7 @@ export function VoiceCard(): ReactElement {
     enabled: useIsForeground(),
   });
   const voices = query.data ?? [];
-  const chosen = voices.find(({ id }) => id === voiceId) ?? voices.at(0);
+  const chosen = chooseVoice(voices, voiceId);
 
   return (
     <Card style={styles.card}>
