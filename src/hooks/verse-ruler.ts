@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 
+import { SIZES } from '@/constants/theme';
 import type { PageRow } from '@/domain/page-rows';
 import { type VerseStart, offsetOfVerse } from '@/domain/verse-offsets';
 
@@ -13,9 +14,6 @@ type VerseRuler = {
   /** Whether the whole verse can be read. */
   isInView(start: VerseStart): boolean;
 };
-
-/** The foot of the page may be under the button that goes back after a jump. */
-const COVERED_FOOT = 64;
 
 /** Measures verses against a list as it is laid out and scrolled at the moment of asking. */
 export function verseRuler(
@@ -50,7 +48,7 @@ export function verseRuler(
     },
     isInView(start) {
       const top = list.getAbsoluteLastScrollOffset();
-      const bottom = top + list.getWindowSize().height - COVERED_FOOT;
+      const bottom = top + list.getWindowSize().height - SIZES.wayBack;
       const next = starts[starts.indexOf(start) + 1];
       const end = next
         ? offsetOf(next) + 2 * lineHeight

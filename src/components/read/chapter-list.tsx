@@ -4,6 +4,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ChapterSteps } from '@/components/ui/chapter-steps';
+import { SIZES } from '@/constants/theme';
 import { useFeatures } from '@/contexts/features-context';
 import { type PageRow, paragraphRows, verseRows } from '@/domain/page-rows';
 import type { BookType } from '@/hooks/use-book-type';
@@ -103,6 +104,5 @@ export function ChapterList({ chapter, tags, ...page }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   landing: { opacity: 0 },
-  // Leaves room for the button that goes back after a jump.
-  foot: { padding: 16, paddingBottom: 64 },
+  foot: { padding: SIZES.padding, paddingBottom: SIZES.wayBack },
 });
