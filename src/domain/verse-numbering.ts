@@ -1,6 +1,5 @@
 import { VERSE_COUNTS } from '@/constants/verse-counts';
-import type { ChapterRef, Passage, Verse, VerseRef } from '@/types/bible';
-import type { Mark } from '@/types/notes';
+import type { ChapterRef, VerseRef } from '@/types/bible';
 
 import { isSameChapter } from './chapters';
 import { chapterLabel, verseLabel } from './reference-labels';
@@ -30,18 +29,6 @@ export function toKjvNumbering(ref: VerseRef): VerseRef {
   return isMovedDoxology ? { book: ref.book, chapter: 16, verse: ref.verse + 1 } : ref;
 }
 
-export function firstVerseOf({ book, chapter, verseStart }: Passage): VerseRef {
-  return { book, chapter, verse: verseStart };
-}
-
-export function passageOf({ book, chapter, verse }: VerseRef): Passage {
-  return { book, chapter, verseStart: verse, verseEnd: verse };
-}
-
-export function passageOfMark(mark: Mark): Passage {
-  return mark.kind === 'note' ? mark : passageOf(mark);
-}
-
 /** The verse itself or, where a translation lacks it, the nearest lower one. */
 export function nearestVerse<Item extends { verse: number }>(verses: Item[], wanted: number): Item {
   return verses.findLast(({ verse }) => verse <= wanted) ?? verses[0];
@@ -50,18 +37,4 @@ export function nearestVerse<Item extends { verse: number }>(verses: Item[], wan
 /** A chapter opens at the place given if that lies in it, and otherwise at its start. */
 export function openingVerse(chapter: ChapterRef, place: VerseRef | null): number {
   return place && isSameChapter(place, chapter) ? place.verse : 1;
-}
-
-/** Whether a verse is in a passage, or is the nearest to one that the translation lacks. */
-export function standsFor(verses: Verse[], verse: number, passage: Passage): boolean {
-  return coversVerse(passage, verse) || nearestVerse(verses, passage.verseEnd).verse === verse;
-}
-
-export function coversVerse({ verseStart, verseEnd }: Passage, verse: number): boolean {
-  return verse >= verseStart && verse <= verseEnd;
-}
-
-/** Those of a passage's verses that the translation has, which may be none. */
-export function versesInPassage(verses: Verse[], passage: Passage): Verse[] {
-  return verses.filter(({ verse }) => coversVerse(passage, verse));
 }

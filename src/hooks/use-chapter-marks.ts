@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useFeatures } from '@/contexts/features-context';
-import { standsFor } from '@/domain/verse-numbering';
+import { standsFor } from '@/domain/passages';
 import type { Chapter } from '@/types/bible';
 import type { HighlightColour, Note } from '@/types/notes';
 

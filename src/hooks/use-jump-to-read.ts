@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 
 import { useFeatures } from '@/contexts/features-context';
-import { firstVerseOf } from '@/domain/verse-numbering';
+import { firstVerseOf } from '@/domain/passages';
 import type { Passage, TranslationId } from '@/types/bible';
 
 /** Shows a passage in Read, with a way back. The translation stays unless one is named. */

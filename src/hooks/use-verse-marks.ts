@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import type { Tone } from '@/constants/theme';
 import { useFeatures } from '@/contexts/features-context';
 import { isSameChapter } from '@/domain/chapters';
-import { standsFor } from '@/domain/verse-numbering';
+import { standsFor } from '@/domain/passages';
 import type { Chapter } from '@/types/bible';
 
 import { useChapterMarks } from './use-chapter-marks';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { NoteEditor } from '@/components/notes/note-editor';
 import { Loaded } from '@/components/ui/loaded';
 import { useFeatures } from '@/contexts/features-context';
-import { firstVerseOf } from '@/domain/verse-numbering';
+import { firstVerseOf } from '@/domain/passages';
 import type { RootRoutes } from '@/types/navigation';
 
 export function NoteEditorScreen({

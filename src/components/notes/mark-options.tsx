@@ -5,8 +5,8 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { useFeatures } from '@/contexts/features-context';
+import { passageOfMark } from '@/domain/passages';
 import { passageLabel } from '@/domain/reference-labels';
-import { passageOfMark } from '@/domain/verse-numbering';
 import { t } from '@/locales';
 import type { Mark, Note } from '@/types/notes';
 

@@ -11,7 +11,7 @@ import { QuotedPassage } from '@/components/ui/quoted-passage';
 import { Text } from '@/components/ui/text';
 import { CONTROL_TEXT_SCALE } from '@/constants/theme';
 import { useFeatures } from '@/contexts/features-context';
-import { versesInPassage } from '@/domain/verse-numbering';
+import { versesInPassage } from '@/domain/passages';
 import { useBookType } from '@/hooks/use-book-type';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
 import { useSetting } from '@/hooks/use-setting';

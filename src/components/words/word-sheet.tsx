@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { UnlockGate } from '@/components/unlock-gate';
 import { useFeatures } from '@/contexts/features-context';
-import { passageOf } from '@/domain/verse-numbering';
+import { passageOf } from '@/domain/passages';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
 import { t } from '@/locales';
 import type { VerseRef } from '@/types/bible';

@@ -2,7 +2,7 @@ import { selectChapterColours } from '@/db/highlights';
 import { type MarkCursor, selectMarks } from '@/db/mark-list';
 import { selectChapterNotes } from '@/db/notes';
 import { readMarkSearch } from '@/domain/mark-search';
-import { passageOf } from '@/domain/verse-numbering';
+import { passageOf } from '@/domain/passages';
 import type { ChapterRef, Passage, TranslationId } from '@/types/bible';
 import type { ChapterMarks, HighlightColour, Mark, Quote } from '@/types/notes';
 

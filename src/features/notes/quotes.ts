@@ -1,6 +1,6 @@
 import { TRANSLATION_IDS } from '@/constants/translations';
 import { toVerseKey } from '@/db/verse-key';
-import { firstVerseOf } from '@/domain/verse-numbering';
+import { firstVerseOf } from '@/domain/passages';
 import type { Bible } from '@/features/bible';
 import type { Passage, TranslationId, VerseRef } from '@/types/bible';
 import type { Quote } from '@/types/notes';

@@ -1,5 +1,5 @@
 import { searchTextOf } from '@/domain/mark-search';
-import { passageOf } from '@/domain/verse-numbering';
+import { passageOf } from '@/domain/passages';
 import type { Highlight, Note, Searchable } from '@/types/notes';
 
 import { type VerseSource, loadQuotes } from './quotes';

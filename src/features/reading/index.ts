@@ -5,7 +5,8 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { TRANSLATION_IDS } from '@/constants/translations';
 import type { SavedValue } from '@/db/saved-value';
 import { isSameChapter } from '@/domain/chapters';
-import { openingVerse, passageOf, verseExists } from '@/domain/verse-numbering';
+import { passageOf } from '@/domain/passages';
+import { openingVerse, verseExists } from '@/domain/verse-numbering';
 import type { Analytics } from '@/types/analytics';
 import type { ChapterRef, Passage, ReadingPosition, TranslationId, VerseRef } from '@/types/bible';
 

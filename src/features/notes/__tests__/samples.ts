@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { passageOf } from '@/domain/verse-numbering';
+import { passageOf } from '@/domain/passages';
 
 export const ROMANS_8_28 = { book: 45, chapter: 8, verse: 28 };
 export const JOHN_3_16 = { book: 43, chapter: 3, verse: 16 };
