@@ -30,10 +30,13 @@ export function readMarkSearch(typed: string): MarkSearch | undefined {
       // The start of a name is in the search text. A short form such as "jn" is not.
       return { terms, place: books.length === 1 ? { book: books[0].number } : undefined };
     }
-    case 'chapter':
-      return { terms, place: { ...reference.place, verse: undefined } };
-    case 'verse':
-      return { terms, place: reference.place };
+    case 'passages': {
+      const [{ passage, isWholeChapter }] = reference.choices;
+      return {
+        terms,
+        place: { ...passage, verse: isWholeChapter ? undefined : passage.verseStart },
+      };
+    }
     default:
       return { terms };
   }

@@ -6,12 +6,14 @@ import { useStore } from 'zustand';
 import { BookGrid } from '@/components/picker/book-grid';
 import { ChapterNumbers } from '@/components/picker/chapter-numbers';
 import { TypedChoices } from '@/components/picker/typed-choices';
+import { Button } from '@/components/ui/button';
 import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { BOOKS } from '@/constants/books';
 import { useFeatures } from '@/contexts/features-context';
 import { bookOf } from '@/domain/chapters';
+import { firstVerseOf } from '@/domain/passages';
 import { readTypedReference } from '@/domain/typed-reference';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useOpeningOffset } from '@/hooks/use-opening-offset';
@@ -66,7 +68,8 @@ export function PickerScreen(): ReactElement {
   }
 
   function submit(): void {
-    if (typed && 'place' in typed) open(typed.place);
+    if (typed?.kind === 'passages' && typed.choices.length === 1)
+      open(firstVerseOf(typed.choices[0].passage));
     if (typed?.kind !== 'books') return;
     if (typed.books.length === 0) search();
     if (typed.books.length === 1) setBook(typed.books[0].number);
@@ -99,13 +102,19 @@ export function PickerScreen(): ReactElement {
         <ScrollView
           contentContainerStyle={[layout.stack, layout.belowField]}
           keyboardShouldPersistTaps="handled">
-          <TypedChoices
-            text={text.trim()}
-            typed={typed}
-            onOpen={open}
-            onBook={setBook}
-            onSearch={search}
-          />
+          {typed.kind === 'books' ? (
+            <>
+              <BookGrid books={typed.books} onChoose={setBook} />
+              <Button
+                kind="secondary"
+                icon="search"
+                label={t('picker.searchFor', { text: text.trim() })}
+                onPress={search}
+              />
+            </>
+          ) : (
+            <TypedChoices typed={typed} onOpen={({ passage }) => open(firstVerseOf(passage))} />
+          )}
         </ScrollView>
       ) : (
         <AllBooks current={position.book} onChoose={setBook} />

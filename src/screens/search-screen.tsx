@@ -2,15 +2,14 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { TypedChoices } from '@/components/picker/typed-choices';
 import { SearchResults } from '@/components/study/search-results';
-import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { layout } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
-import { passageOf } from '@/domain/passages';
 import { readTypedReference } from '@/domain/typed-reference';
 import type { SearchQuery } from '@/features/search';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
@@ -26,14 +25,10 @@ function Found(query: SearchQuery): ReactElement {
   if (!query.text.trim()) return <Notice icon="search" message={t('search.hint')} />;
   // The texts spell out their numbers, so digits suggest a reference.
   const typed = /\d/.test(query.text) ? readTypedReference(query.text) : undefined;
-  if (!typed || !('place' in typed)) return <SearchResults {...query} />;
+  if (!typed || typed.kind === 'books') return <SearchResults {...query} />;
   return (
     <View style={layout.stack}>
-      <Button
-        icon="book-outline"
-        label={t('picker.open', { place: typed.label })}
-        onPress={() => jumpToRead(passageOf(typed.place))}
-      />
+      <TypedChoices typed={typed} onOpen={({ passage }) => jumpToRead(passage)} />
     </View>
   );
 }

@@ -10,6 +10,8 @@ export type Book = {
   /** The name that the reference parser uses. */
   osis: string;
   name: string;
+  /** For where the name does not fit: eight characters at most. */
+  shortName: string;
   testament: Testament;
   chapterCount: number;
 };

@@ -4,63 +4,35 @@ import { AnnouncedText } from '@/components/ui/announced-text';
 import { Button } from '@/components/ui/button';
 import { bookOf } from '@/domain/chapters';
 import { chapterLabel } from '@/domain/reference-labels';
-import type { TypedReference } from '@/domain/typed-reference';
+import type { MissingPassage, TypedPassage, TypedReference } from '@/domain/typed-reference';
+import { lastVerseOf } from '@/domain/verse-numbering';
 import { t } from '@/locales';
-import type { ChapterRef, VerseRef } from '@/types/bible';
-
-import { BookGrid } from './book-grid';
 
 type Props = {
-  text: string;
-  typed: TypedReference;
-  onOpen: (ref: VerseRef) => void;
-  onBook: (book: number) => void;
-  onSearch: () => void;
+  typed: Exclude<TypedReference, { kind: 'books' }>;
+  onOpen: (choice: TypedPassage) => void;
 };
 
-function shortestName(chapter: ChapterRef): string {
-  const { name, chapterCount } = bookOf(chapter.book);
-  return chapterCount === 1 ? name : chapterLabel(chapter);
+function whyMissing(miss: MissingPassage): string {
+  const { name, chapterCount } = bookOf(miss.book);
+  if (miss.lacks === 'chapter')
+    return t('picker.noSuchChapter', { book: name, count: chapterCount });
+  const chapter = chapterCount === 1 ? name : chapterLabel(miss);
+  return t('picker.noSuchVerse', { chapter, verses: lastVerseOf(miss) });
 }
 
-/** What the picker offers for typed text: a place, a reason why not, or books and a search. */
-export function TypedChoices({ text, typed, onOpen, onBook, onSearch }: Props): ReactElement {
-  switch (typed.kind) {
-    case 'chapter':
-    case 'verse':
-      return (
-        <Button
-          icon="book-outline"
-          label={t('picker.open', { place: typed.label })}
-          onPress={() => onOpen(typed.place)}
-        />
-      );
-    case 'noSuchChapter':
-      return (
-        <AnnouncedText tone="danger">
-          {t('picker.noSuchChapter', { book: typed.book.name, count: typed.book.chapterCount })}
-        </AnnouncedText>
-      );
-    case 'noSuchVerse':
-      return (
-        <AnnouncedText tone="danger">
-          {t('picker.noSuchVerse', {
-            chapter: shortestName(typed.chapter),
-            verses: typed.lastVerse,
-          })}
-        </AnnouncedText>
-      );
-    case 'books':
-      return (
-        <>
-          <BookGrid books={typed.books} onChoose={onBook} />
-          <Button
-            kind="secondary"
-            icon="search"
-            label={t('picker.searchFor', { text })}
-            onPress={onSearch}
-          />
-        </>
-      );
+/** The passages that a typed reference could mean, or why there is none. */
+export function TypedChoices({ typed, onOpen }: Props): ReactElement | ReactElement[] {
+  if (typed.kind === 'missing') {
+    return <AnnouncedText tone="danger">{typed.misses.map(whyMissing).join('\n')}</AnnouncedText>;
   }
+  return typed.choices.map((choice) => (
+    <Button
+      key={choice.label}
+      kind={typed.choices.length === 1 ? 'primary' : 'secondary'}
+      icon="book-outline"
+      label={t('picker.open', { place: choice.label })}
+      onPress={() => onOpen(choice)}
+    />
+  ));
 }
