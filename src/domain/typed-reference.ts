@@ -30,7 +30,7 @@ const NUMBERS =
   /^(\d+)(?:[\s:.,;]*(?:verses?|vv?|vs)?[\s.]*(\d+))?(?:[ab]? ?- ?(\d+)\b(?![:.]\d))?/;
 /** The only words that may follow the numbers: "16a", "16ff" or a translation. */
 const SUFFIX = /^(?:[abc]|ff?|and|to|web|n?kjv|asv|bbe|niv|esv|nlt|nasb|n?rsv|csb|net|msg|amp)$/;
-const ORDINALS = [/^(?:i|1st|first)\W+/, /^(?:ii|2nd|second)\W+/, /^(?:iii|3rd|third)\W+/];
+const ORDINALS = [/^(?:i|1st|first)\W+(?=[a-z])/, /^(?:ii|2nd|second)\W+/, /^(?:iii|3rd|third)\W+/];
 
 const parser = new bcv_parser(english).set_options({ book_alone_strategy: 'first_chapter' });
 
