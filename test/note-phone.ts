@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { createBible } from '@/features/bible';
-import { type ListedMark, type MarkCursor, type MarkQuery, createNotes } from '@/features/notes';
+import { type ListedMark, type MarkQuery, createNotes } from '@/features/notes';
 import type { NotesDependencies } from '@/features/notes/dependencies';
 import type { NoteFiles, PickedFile } from '@/types/files';
-import type { AllMarks } from '@/types/notes';
+import type { AllMarks, MarkCursor } from '@/types/notes';
 
 import { openNodeContent, openNodeDatabase } from '../scripts/node-sqlite';
 import { memoryPreferences } from './memory-preferences';

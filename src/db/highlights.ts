@@ -1,16 +1,28 @@
 import type { ChapterRef, TranslationId } from '@/types/bible';
-import type { Database } from '@/types/database';
-import type { ChapterMarks, Highlight, HighlightPlace, Searchable } from '@/types/notes';
+import type { Database, SqlValue } from '@/types/database';
+import type {
+  ChapterMarks,
+  Highlight,
+  HighlightColour,
+  HighlightRun,
+  MarkCursor,
+  TranslatedPassage,
+} from '@/types/notes';
 
 import { insertObjects, objectFields, selectObjects } from './json-rows';
 import { EDIT_TIME, MARK_COLUMNS } from './mark-tables';
 
 const COLUMNS = { ...MARK_COLUMNS, verse: 'verse', translationId: 'translation', colour: 'colour' };
 
-export const HIGHLIGHT_FIELDS = objectFields(COLUMNS);
-
-const UPSERT = `${insertObjects('highlights', { ...COLUMNS, searchText: 'search_text' })}
+const UPSERT = `${insertObjects('highlights', COLUMNS)}
   ON CONFLICT (translation, book, chapter, verse) DO UPDATE SET colour = excluded.colour`;
+
+const IN_PASSAGE = 'translation = ? AND book = ? AND chapter = ? AND verse BETWEEN ? AND ?';
+
+function passageParams(passage: TranslatedPassage): SqlValue[] {
+  const { translationId, book, chapter, verseStart, verseEnd } = passage;
+  return [translationId, book, chapter, verseStart, verseEnd];
+}
 
 export async function selectChapterColours(
   db: Database,
@@ -27,36 +39,55 @@ export async function selectChapterColours(
 export function selectAllHighlights(db: Database): Promise<Highlight[]> {
   return selectObjects(
     db,
-    `SELECT json_object(${HIGHLIGHT_FIELDS}) AS object FROM highlights ORDER BY created_at, id`,
+    `SELECT json_object(${objectFields(COLUMNS)}) AS object FROM highlights ORDER BY created_at, id`,
   );
 }
 
-/** Adds the highlight, or recolours the one on its verse, which keeps its id and `createdAt`. */
-export async function upsertHighlight(
+/** Newest first, each verse as a run of its own. */
+export function selectHighlightsBefore(
   db: Database,
-  highlight: Searchable<Highlight>,
-): Promise<void> {
-  await db.query(`${UPSERT}, updated_at = ${EDIT_TIME}`, [JSON.stringify([highlight])]);
+  { createdAt, id }: MarkCursor,
+  colour: HighlightColour | undefined,
+  limit: number,
+): Promise<HighlightRun[]> {
+  return selectObjects(
+    db,
+    `SELECT json_object('id', position, 'createdAt', created_at, 'colour', colour,
+       'translationId', translation, 'book', book, 'chapter', chapter,
+       'verseStart', verse, 'verseEnd', verse) AS object
+     FROM highlights WHERE (created_at, position) < (?, ?) AND colour = ifnull(?, colour)
+     ORDER BY created_at DESC, position DESC LIMIT ?`,
+    [createdAt, id, colour ?? null, limit],
+  );
 }
 
-/** Adds the highlights. Where a verse has one already, the colour chosen later stays. */
-export async function mergeHighlights(
+/**
+ * Stores the highlights of a passage. All take the `createdAt` of the newest among them, which makes
+ * them one run, and leaves a run that is only recoloured where it was in the list.
+ */
+export async function upsertHighlights(
   db: Database,
-  highlights: Searchable<Highlight>[],
+  passage: TranslatedPassage,
+  highlights: Highlight[],
 ): Promise<void> {
+  await db.query(`${UPSERT}, updated_at = ${EDIT_TIME}`, [JSON.stringify(highlights)]);
   await db.query(
-    `${UPSERT}, updated_at = excluded.updated_at WHERE excluded.updated_at > updated_at
+    `UPDATE highlights SET created_at = (SELECT max(created_at) FROM highlights WHERE ${IN_PASSAGE})
+     WHERE ${IN_PASSAGE}`,
+    [...passageParams(passage), ...passageParams(passage)],
+  );
+}
+
+/** Adds the highlights. Where a verse has one already, the later choice of colour and run stays. */
+export async function mergeHighlights(db: Database, highlights: Highlight[]): Promise<void> {
+  await db.query(
+    `${UPSERT}, created_at = excluded.created_at, updated_at = excluded.updated_at
+     WHERE excluded.updated_at > updated_at
      ON CONFLICT (id) DO NOTHING`,
     [JSON.stringify(highlights)],
   );
 }
 
-export async function deleteHighlight(
-  db: Database,
-  { translationId, book, chapter, verse }: HighlightPlace,
-): Promise<void> {
-  await db.query(
-    'DELETE FROM highlights WHERE translation = ? AND book = ? AND chapter = ? AND verse = ?',
-    [translationId, book, chapter, verse],
-  );
+export async function deleteHighlights(db: Database, passage: TranslatedPassage): Promise<void> {
+  await db.query(`DELETE FROM highlights WHERE ${IN_PASSAGE}`, passageParams(passage));
 }

@@ -31,4 +31,12 @@ export const USER_MIGRATIONS = [
    ) STRICT;
    CREATE INDEX highlights_by_age ON highlights (created_at, id);
    CREATE INDEX highlights_by_colour ON highlights (colour, created_at, id);`,
+
+  // In order of `created_at` and `position`, verses that were highlighted together are neighbours.
+  `ALTER TABLE highlights DROP COLUMN search_text;
+   ALTER TABLE highlights ADD COLUMN position TEXT
+     AS (printf('%s%02d%03d%03d', translation, book, chapter, verse));
+   DROP INDEX highlights_by_age;
+   DROP INDEX highlights_by_colour;
+   CREATE INDEX highlights_by_age ON highlights (created_at, position, colour);`,
 ];

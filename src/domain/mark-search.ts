@@ -1,8 +1,9 @@
 import type { Passage } from '@/types/bible';
-import type { MarkSearch } from '@/types/notes';
+import type { MarkSearch, Note, SearchableNote } from '@/types/notes';
 
 import { bookOf } from './chapters';
 import { foldText } from './fold-text';
+import { coversVerse } from './passages';
 import { verseRangeLabel } from './reference-labels';
 import { readTypedReference } from './typed-reference';
 
@@ -10,9 +11,13 @@ import { readTypedReference } from './typed-reference';
  * What a mark is found by: its reference and its words. The parts are on separate lines so that
  * the phrase "psalm 1" is never found in the reference of Psalm 119.
  */
-export function searchTextOf(passage: Passage, words: string): string {
+function searchTextOf(passage: Passage, words: string): string {
   const numbers = `${passage.chapter}:${verseRangeLabel(passage)}`;
   return foldText(`${bookOf(passage.book).name}\n${numbers}\n${words}`);
+}
+
+export function searchableNote(note: Note): SearchableNote {
+  return { ...note, searchText: searchTextOf(note, note.text) };
 }
 
 /** Words are found in any order. A reference finds its place, and notes that cite it as typed. */
@@ -40,4 +45,12 @@ export function readMarkSearch(typed: string): MarkSearch | undefined {
     default:
       return { terms };
   }
+}
+
+export function isFound({ terms, place }: MarkSearch, passage: Passage, words: string): boolean {
+  const { book, chapter = passage.chapter, verse = passage.verseStart } = place ?? {};
+  if (book === passage.book && chapter === passage.chapter && coversVerse(passage, verse))
+    return true;
+  const text = searchTextOf(passage, words);
+  return terms.every((term) => text.includes(term));
 }

@@ -1,5 +1,4 @@
 import type { Passage, Verse, VerseRef } from '@/types/bible';
-import type { Mark } from '@/types/notes';
 
 import { nearestVerse } from './verse-numbering';
 
@@ -11,8 +10,9 @@ export function passageOf({ book, chapter, verse }: VerseRef): Passage {
   return { book, chapter, verseStart: verse, verseEnd: verse };
 }
 
-export function passageOfMark(mark: Mark): Passage {
-  return mark.kind === 'note' ? mark : passageOf(mark);
+export function versesOf({ book, chapter, verseStart, verseEnd }: Passage): VerseRef[] {
+  const length = verseEnd - verseStart + 1;
+  return Array.from({ length }, (_, index) => ({ book, chapter, verse: verseStart + index }));
 }
 
 /** Whether a verse is in a passage, or is the nearest to one that the translation lacks. */

@@ -12,7 +12,7 @@ export function NoteEditorScreen({
   route,
 }: NativeStackScreenProps<RootRoutes, 'NoteEditor'>): ReactElement {
   const { notes } = useFeatures();
-  const { id, book, chapter, verseStart, verseEnd, text } = route.params;
+  const { id, book, chapter, verseStart, verseEnd, text } = { id: '', text: '', ...route.params };
   const saved = { book, chapter, verseStart, verseEnd, text };
   const target = id ? { noteId: id } : firstVerseOf(saved);
   const query = useQuery({

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { ChapterRef } from './bible';
-import type { NoteDraft } from './notes';
+import type { ChapterRef, Passage } from './bible';
+import type { Note } from './notes';
 
 export type StudyRoutes = {
   StudyHome: undefined;
@@ -27,8 +27,8 @@ export type RootRoutes = {
   Settings: undefined;
   About: undefined;
   Map: { id: number };
-  /** The note as it was last saved. A new one has no id or text. */
-  NoteEditor: NoteDraft & { id?: string };
+  /** The verses of a new note, or a note to edit. */
+  NoteEditor: Passage | Note;
 };
 
 declare global {

@@ -1,4 +1,4 @@
-import type { Passage, TranslationId, VerseRef, VerseText } from './bible';
+import type { Passage, ReadingPosition, TranslationId, VerseRef, VerseText } from './bible';
 
 export type HighlightColour = 'yellow' | 'green' | 'blue' | 'pink';
 
@@ -6,8 +6,16 @@ export type HighlightColour = 'yellow' | 'green' | 'blue' | 'pink';
 type Stamped = { id: string; createdAt: string; updatedAt: string };
 
 /** A highlight belongs to a verse of one translation. */
-export type HighlightPlace = VerseRef & { translationId: TranslationId };
-export type Highlight = Stamped & HighlightPlace & { colour: HighlightColour };
+export type Highlight = Stamped & ReadingPosition & { colour: HighlightColour };
+
+/** Verses as one translation numbers and words them. */
+export type TranslatedPassage = Passage & { translationId: TranslationId };
+
+/** Neighbouring verses that were highlighted together, which Notes shows as one card. */
+export type HighlightRun = MarkCursor & TranslatedPassage & { colour: HighlightColour };
+
+/** A mark's place in the list, which runs from the highest of these to the lowest. */
+export type MarkCursor = { createdAt: string; id: string };
 
 /** What the editor holds. */
 export type NoteDraft = Passage & { text: string };
@@ -24,7 +32,7 @@ export type ChapterMarks = {
 };
 
 export type AllMarks = { notes: Note[]; highlights: Highlight[] };
-export type Mark = (Note & { kind: 'note' }) | (Highlight & { kind: 'highlight' });
+export type Mark = (Note & { kind: 'note' }) | (HighlightRun & { kind: 'highlight' });
 
 /** Verses, and the translation that they were taken from. */
 export type Quote = { translationId: TranslationId; verses: VerseText[] };
@@ -35,5 +43,5 @@ export type MarkSearch = {
   place?: { book: number; chapter?: number; verse?: number };
 };
 
-/** A mark as it is stored, with the folded text that searches look through. */
-export type Searchable<Item> = Item & { searchText: string };
+/** A note as it is stored, with the folded text that searches look through. */
+export type SearchableNote = Note & { searchText: string };

@@ -5,18 +5,22 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useFeatures } from '@/contexts/features-context';
 import { t } from '@/locales';
-import type { HighlightColour, HighlightPlace } from '@/types/notes';
+import type { HighlightColour, TranslatedPassage } from '@/types/notes';
 
 import { ColourChoices } from './colour-choices';
 import { reportUnsavedChange } from './notes-failure';
 
-type Props = { place: HighlightPlace; colour: HighlightColour | undefined; onDone: () => void };
+type Props = {
+  passage: TranslatedPassage;
+  colour: HighlightColour | undefined;
+  onDone: () => void;
+};
 
-export function HighlightChoices({ place, colour, onDone }: Props): ReactElement {
+export function HighlightChoices({ passage, colour, onDone }: Props): ReactElement {
   const { notes } = useFeatures();
 
   function highlight(chosen: HighlightColour): void {
-    notes.setHighlight(place, chosen).catch(reportUnsavedChange);
+    notes.setHighlight(passage, chosen).catch(reportUnsavedChange);
     onDone();
   }
 

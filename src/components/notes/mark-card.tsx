@@ -12,7 +12,6 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SIZES, SWATCHES } from '@/constants/theme';
-import { passageOfMark } from '@/domain/passages';
 import { passageLabel } from '@/domain/reference-labels';
 import type { ListedMark } from '@/features/notes';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
@@ -31,8 +30,7 @@ function dayLabel(date: Date, today: Date): string {
 export function MarkCard({ mark, today, onMore }: Props): ReactElement {
   const jumpToRead = useJumpToRead();
   const readingIn = useTranslationId();
-  const passage = passageOfMark(mark);
-  const place = passageLabel(passage);
+  const place = passageLabel(mark);
   const { translationId, verses } = mark.quote;
   const verseText = verses.map(({ text }) => text).join(' ');
   const isNote = mark.kind === 'note';
@@ -42,9 +40,7 @@ export function MarkCard({ mark, today, onMore }: Props): ReactElement {
 
   return (
     <View style={styles.item}>
-      <Touchable
-        label={label}
-        onPress={() => jumpToRead(passage, isNote ? undefined : translationId)}>
+      <Touchable label={label} onPress={() => jumpToRead(mark, isNote ? undefined : translationId)}>
         <Card style={styles.card}>
           <Row wraps spreads style={styles.heading}>
             <Row style={layout.shrink}>

@@ -5,10 +5,11 @@ import { Loaded } from '@/components/ui/loaded';
 import { Notice } from '@/components/ui/notice';
 import { ResultList } from '@/components/ui/result-list';
 import { useFeatures } from '@/contexts/features-context';
-import type { ListedMark, MarkCursor, MarkQuery } from '@/features/notes';
+import type { ListedMark, MarkQuery } from '@/features/notes';
 import { usePages } from '@/hooks/use-pages';
 import { useToday } from '@/hooks/use-today';
 import { t } from '@/locales';
+import type { MarkCursor } from '@/types/notes';
 
 import { MarkCard } from './mark-card';
 import { MarkOptions } from './mark-options';

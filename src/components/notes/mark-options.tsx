@@ -5,7 +5,6 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { useFeatures } from '@/contexts/features-context';
-import { passageOfMark } from '@/domain/passages';
 import { passageLabel } from '@/domain/reference-labels';
 import { t } from '@/locales';
 import type { Mark, Note } from '@/types/notes';
@@ -18,7 +17,7 @@ export function MarkOptions({ mark, onClose }: { mark: Mark; onClose: () => void
   const { notes } = useFeatures();
   const navigation = useNavigation();
   const [asksToDelete, setAsksToDelete] = useState(false);
-  const passage = passageLabel(passageOfMark(mark));
+  const passage = passageLabel(mark);
 
   function edit(note: Note): void {
     onClose();
@@ -48,7 +47,7 @@ export function MarkOptions({ mark, onClose }: { mark: Mark; onClose: () => void
       {mark.kind === 'note' ? (
         <ListRow isFirst icon="create-outline" label={t('notes.edit')} onPress={() => edit(mark)} />
       ) : (
-        <HighlightChoices place={mark} colour={mark.colour} onDone={onClose} />
+        <HighlightChoices passage={mark} colour={mark.colour} onDone={onClose} />
       )}
       <ListRow
         icon="trash-outline"

@@ -31,15 +31,16 @@ function VerseActions({
   const navigation = useNavigation();
   const { colourOf, notesOn } = useChapterMarks(chapter);
   const colour = colourOf(position.verse);
+  const passage = { ...passageOf(position), translationId: position.translationId };
 
   function removeHighlight(): void {
     onClose();
-    notes.removeHighlight(position).catch(reportUnsavedChange);
+    notes.removeHighlight(passage).catch(reportUnsavedChange);
   }
 
   function write(note?: Note): void {
     onClose();
-    navigation.navigate('NoteEditor', note ?? { ...passageOf(position), text: '' });
+    navigation.navigate('NoteEditor', note ?? passage);
   }
 
   async function copy(): Promise<void> {
@@ -51,7 +52,7 @@ function VerseActions({
 
   return (
     <>
-      <HighlightChoices place={position} colour={colour} onDone={onClose} />
+      <HighlightChoices passage={passage} colour={colour} onDone={onClose} />
       {colour && (
         <ListRow
           icon="close-circle-outline"

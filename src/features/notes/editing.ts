@@ -1,27 +1,31 @@
-import { deleteHighlight, upsertHighlight } from '@/db/highlights';
+import { deleteHighlights, upsertHighlights } from '@/db/highlights';
 import { deleteNote, upsertNote } from '@/db/notes';
+import { searchableNote } from '@/domain/mark-search';
 import { noteProblem, storableText } from '@/domain/note-rules';
+import { versesOf } from '@/domain/passages';
 import { verseExists } from '@/domain/verse-numbering';
-import type { HighlightColour, HighlightPlace, Note, NoteDraft, NoteTarget } from '@/types/notes';
+import type {
+  HighlightColour,
+  Note,
+  NoteDraft,
+  NoteTarget,
+  TranslatedPassage,
+} from '@/types/notes';
 
 import type { NotesContext } from './dependencies';
 import type { Drafts } from './drafts';
-import { searchableHighlights, searchableNote } from './searchable';
 
 /** Each call resolves once its change is on disk. If it rejects, nothing has changed. */
 export type Editing = {
-  /** Highlights a verse, or recolours the highlight that it has. */
-  setHighlight(place: HighlightPlace, colour: HighlightColour): Promise<void>;
-  removeHighlight(place: HighlightPlace): Promise<void>;
+  /** Gives every verse of a passage the colour, and makes them one card. */
+  setHighlight(passage: TranslatedPassage, colour: HighlightColour): Promise<void>;
+  removeHighlight(passage: TranslatedPassage): Promise<void>;
   /** Creates or updates a note, clears its draft and resolves to its id. */
   saveNote(target: NoteTarget, draft: NoteDraft): Promise<string>;
   deleteNote(noteId: string): Promise<void>;
 };
 
-export function createEditing(
-  { database, bible, newId, now }: NotesContext,
-  drafts: Drafts,
-): Editing {
+export function createEditing({ database, newId, now }: NotesContext, drafts: Drafts): Editing {
   function stamp(id: string): Pick<Note, 'id' | 'createdAt' | 'updatedAt'> {
     const time = now().toISOString();
     return { id, createdAt: time, updatedAt: time };
@@ -33,16 +37,20 @@ export function createEditing(
   }
 
   return {
-    async setHighlight(place, colour) {
-      if (!verseExists(place)) throw new RangeError('There is no such verse to highlight');
-      const highlight = { ...place, colour, ...stamp(newId()) };
-      // The verse is loaded within the write's turn, so that a later tap cannot overtake this one.
-      await database.write(async (db) => {
-        const [searchable] = await searchableHighlights(bible, [highlight]);
-        await upsertHighlight(db, searchable);
-      });
+    async setHighlight(passage, colour) {
+      const refs = versesOf(passage);
+      if (!refs.every(verseExists)) throw new RangeError('There is no such verse to highlight');
+      const time = now().toISOString();
+      const shared = {
+        translationId: passage.translationId,
+        colour,
+        createdAt: time,
+        updatedAt: time,
+      };
+      const highlights = refs.map((ref) => ({ ...ref, ...shared, id: newId() }));
+      await database.write((db) => upsertHighlights(db, passage, highlights));
     },
-    removeHighlight: (place) => database.write((db) => deleteHighlight(db, place)),
+    removeHighlight: (passage) => database.write((db) => deleteHighlights(db, passage)),
     async saveNote(target, draft) {
       const id = 'noteId' in target ? target.noteId : newId();
       const note = { ...draft, text: storableText(draft.text), ...stamp(id) };

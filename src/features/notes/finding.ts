@@ -1,13 +1,21 @@
-import { selectChapterColours } from '@/db/highlights';
-import { type MarkCursor, selectMarks } from '@/db/mark-list';
-import { selectChapterNotes } from '@/db/notes';
-import { readMarkSearch } from '@/domain/mark-search';
-import { passageOf } from '@/domain/passages';
+import { selectChapterColours, selectHighlightsBefore } from '@/db/highlights';
+import { selectChapterNotes, selectNotesBefore } from '@/db/notes';
+import { joinRuns } from '@/domain/highlight-runs';
+import { isFound, readMarkSearch } from '@/domain/mark-search';
 import type { ChapterRef, Passage, TranslationId } from '@/types/bible';
-import type { ChapterMarks, HighlightColour, Mark, Quote } from '@/types/notes';
+import type {
+  ChapterMarks,
+  HighlightColour,
+  HighlightRun,
+  Mark,
+  MarkCursor,
+  MarkSearch,
+  Quote,
+  TranslatedPassage,
+} from '@/types/notes';
 
 import type { NotesContext } from './dependencies';
-import { type QuoteRequest, loadQuotes } from './quotes';
+import { loadQuotes } from './quotes';
 
 export type MarkQuery = {
   /** The translation being read, in which notes quote their verses. */
@@ -34,13 +42,53 @@ const PAGE_SIZE = 20;
 /** Enough to fill a card, however long the note's range. */
 const VERSES_ON_A_CARD = 4;
 
-function cardPassage(mark: Mark, translationId: TranslationId): QuoteRequest {
-  if (mark.kind === 'highlight') return { ...passageOf(mark), translationId: mark.translationId };
+/** Later than any mark. */
+const TOP: MarkCursor = { createdAt: 'Z', id: '' };
+
+/** More than the longest chapter has verses, so that a batch holds at least one whole run. */
+const HIGHLIGHT_BATCH = 200;
+
+function cardPassage(mark: Mark, translationId: TranslationId): TranslatedPassage {
+  if (mark.kind === 'highlight') return mark;
   const verseEnd = Math.min(mark.verseEnd, mark.verseStart + VERSES_ON_A_CARD - 1);
   return { ...mark, verseEnd, translationId };
 }
 
-export function createFinding({ database, bible }: NotesContext): Finding {
+function newestFirst(one: MarkCursor, other: MarkCursor): number {
+  return one.createdAt + one.id < other.createdAt + other.id ? 1 : -1;
+}
+
+async function findHighlights(
+  { database, bible }: NotesContext,
+  colour: HighlightColour | undefined,
+  search: MarkSearch | undefined,
+  start: MarkCursor,
+): Promise<HighlightRun[]> {
+  const found: HighlightRun[] = [];
+  let cursor: MarkCursor | undefined = start;
+  while (cursor && found.length <= PAGE_SIZE) {
+    const before: MarkCursor = cursor;
+    const batch = await database.read((db) =>
+      selectHighlightsBefore(db, before, colour, HIGHLIGHT_BATCH),
+    );
+    const runs = joinRuns(batch);
+    const isLast = batch.length < HIGHLIGHT_BATCH;
+    // The last run may go on in the next batch.
+    if (!isLast) runs.pop();
+    cursor = isLast ? undefined : runs.at(-1);
+    const quotes = search ? await loadQuotes(bible, runs) : [];
+    found.push(
+      ...runs.filter(
+        (run, index) =>
+          !search || isFound(search, run, quotes[index].verses.map(({ text }) => text).join(' ')),
+      ),
+    );
+  }
+  return found;
+}
+
+export function createFinding(context: NotesContext): Finding {
+  const { database, bible } = context;
   return {
     loadChapterMarks: (translationId, chapter) =>
       database.read(async (db) => ({
@@ -51,10 +99,20 @@ export function createFinding({ database, bible }: NotesContext): Finding {
       const [quote] = await loadQuotes(bible, [{ ...passage, translationId }]);
       return quote;
     },
-    async listMarks({ translationId, kind, colour, text = '' }, cursor) {
-      const filter = { kind, colour, search: readMarkSearch(text), cursor };
+    async listMarks({ translationId, kind, colour, text = '' }, cursor = TOP) {
+      const search = readMarkSearch(text);
       // One more than a page shows whether another page follows.
-      const found = await database.read((db) => selectMarks(db, filter, PAGE_SIZE + 1));
+      const notes =
+        kind === 'highlight' || colour
+          ? []
+          : await database.read((db) =>
+              selectNotesBefore(db, cursor, search ?? { terms: [] }, PAGE_SIZE + 1),
+            );
+      const runs = kind === 'note' ? [] : await findHighlights(context, colour, search, cursor);
+      const found = [
+        ...notes.map((note): Mark => ({ ...note, kind: 'note' })),
+        ...runs.map((run): Mark => ({ ...run, kind: 'highlight' })),
+      ].sort(newestFirst);
       const marks = found.slice(0, PAGE_SIZE);
       const passages = marks.map((mark) => cardPassage(mark, translationId));
       const quotes = await loadQuotes(bible, passages);

@@ -2,14 +2,13 @@ import { NOTES_FILE } from '@/constants/notes';
 import { mergeHighlights } from '@/db/highlights';
 import { type MergeCounts, countMerge } from '@/db/mark-tables';
 import { mergeNotes } from '@/db/notes';
+import { searchableNote } from '@/domain/mark-search';
 import { type FileFault, readNotesFile } from '@/domain/notes-import';
 import type { Database } from '@/types/database';
 import type { NoteFiles } from '@/types/files';
 import type { AllMarks } from '@/types/notes';
 
 import type { NotesContext } from './dependencies';
-import type { VerseSource } from './quotes';
-import { searchableHighlights, searchableNote } from './searchable';
 
 type ImportCounts = { notes: MergeCounts; highlights: MergeCounts };
 type ImportFailure = FileFault | { cause: 'cancelled' | 'tooLarge' | 'unreadable' | 'notWritten' };
@@ -36,27 +35,23 @@ async function pickMarks(files: NoteFiles): Promise<AllMarks | ImportFailure> {
   }
 }
 
-async function mergeMarks(
-  db: Database,
-  bible: VerseSource,
-  marks: AllMarks,
-): Promise<ImportCounts> {
+async function mergeMarks(db: Database, marks: AllMarks): Promise<ImportCounts> {
   const notes = await countMerge(db, 'notes', async () => {
     for (const batch of inBatches(marks.notes)) await mergeNotes(db, batch.map(searchableNote));
   });
   const highlights = await countMerge(db, 'highlights', async () => {
     for (const batch of inBatches(marks.highlights)) {
-      await mergeHighlights(db, await searchableHighlights(bible, batch));
+      await mergeHighlights(db, batch);
     }
   });
   return { notes, highlights };
 }
 
-export async function importMarks({ database, files, bible }: NotesContext): Promise<ImportResult> {
+export async function importMarks({ database, files }: NotesContext): Promise<ImportResult> {
   const picked = await pickMarks(files).catch((): ImportFailure => ({ cause: 'unreadable' }));
   if ('cause' in picked) return picked;
   try {
-    return await database.write((db) => mergeMarks(db, bible, picked));
+    return await database.write((db) => mergeMarks(db, picked));
   } catch {
     return { cause: 'notWritten' };
   }

@@ -10,7 +10,6 @@ import { type ExportResult, exportMarks } from './export-marks';
 import { type Finding, createFinding } from './finding';
 import { type ImportResult, importMarks } from './import-marks';
 
-export type { MarkCursor } from '@/db/mark-list';
 export { NotesUnavailableError } from '@/db/user-database';
 export type { ListedMark, MarkQuery } from './finding';
 export type { ImportResult } from './import-marks';

@@ -1,3 +1,5 @@
+import { passageOf } from '@/domain/passages';
+
 import { notePhone } from '../../../../test/note-phone';
 import { JOHN_3_16, ROMANS_8_28, addHighlight, addNote, draftOn, gist } from './samples';
 
@@ -91,7 +93,7 @@ test('a highlight is set and removed in its own translation only', async () => {
   const { notes } = notePhone();
   await addHighlight(notes, JOHN_3_16, 'yellow', 'WEB');
   await addHighlight(notes, JOHN_3_16, 'blue', 'KJV');
-  await notes.removeHighlight({ ...JOHN_3_16, translationId: 'WEB' });
+  await notes.removeHighlight({ ...passageOf(JOHN_3_16), translationId: 'WEB' });
   expect((await notes.loadChapterMarks('WEB', JOHN_3_16)).highlights).toEqual({});
   expect((await notes.loadChapterMarks('KJV', JOHN_3_16)).highlights).toEqual({ 16: 'blue' });
 });
@@ -107,7 +109,7 @@ test('a highlight recoloured from the list keeps its place there', async () => {
 
 test('quick taps take effect in the order they were made', async () => {
   const { notes, list } = notePhone();
-  const place = { ...JOHN_3_16, translationId: 'WEB' };
+  const place = { ...passageOf(JOHN_3_16), translationId: 'WEB' };
   await Promise.all([notes.setHighlight(place, 'green'), notes.removeHighlight(place)]);
   expect(await list()).toEqual([]);
 });
@@ -117,7 +119,7 @@ test('the revision moves with each write, and not with reads or drafts', async (
   const noteId = await addNote(notes, ROMANS_8_28, 'Memorise');
   await addHighlight(notes, JOHN_3_16, 'yellow');
   await importFile(await exported());
-  await notes.removeHighlight({ ...JOHN_3_16, translationId: 'WEB' });
+  await notes.removeHighlight({ ...passageOf(JOHN_3_16), translationId: 'WEB' });
   await notes.deleteNote(noteId);
   await notes.keepDraft(ROMANS_8_28, draftOn(ROMANS_8_28, 'half a'));
   await list();

@@ -67,7 +67,7 @@ test.each([{}, { kind: 'note' }, { colour: 'pink' }])(
     await notes.listMarks({ translationId: 'WEB', ...filter }, noteItem());
     const [sql, params] = query.mock.lastCall;
     const plan = JSON.stringify(await db.query(`EXPLAIN QUERY PLAN ${sql}`, params));
-    expect(plan).toMatch(/SEARCH \w+ USING INDEX/);
+    expect(plan).toMatch(/SEARCH \w+ USING (COVERING )?INDEX/);
     expect(plan).not.toMatch(/TEMP B-TREE|SCAN (notes|highlights)/);
   },
 );

@@ -17,7 +17,7 @@ export function addNote(notes, ref, text, verseEnd) {
 }
 
 export function addHighlight(notes, ref, colour, translationId = 'WEB') {
-  return notes.setHighlight({ ...ref, translationId }, colour);
+  return notes.setHighlight({ ...passageOf(ref), translationId }, colour);
 }
 
 export function noteItem(changes) {
