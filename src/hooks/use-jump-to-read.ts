@@ -2,16 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 
 import { useFeatures } from '@/contexts/features-context';
-import { firstVerseOf } from '@/domain/passages';
-import type { Passage, TranslationId } from '@/types/bible';
+import type { Passage } from '@/types/bible';
+import type { JumpOptions } from '@/types/reading';
 
-/** Shows a passage in Read, with a way back. The translation stays unless one is named. */
-export function useJumpToRead(): (passage: Passage, translationId?: TranslationId) => void {
-  const { reading } = useFeatures();
+type Options = JumpOptions & { startsListening?: boolean };
+
+/** Shows a passage in Read, with a way back. */
+export function useJumpToRead(): (passage: Passage, options?: Options) => void {
+  const { reading, listening } = useFeatures();
   const navigation = useNavigation();
-  return (passage, translationId) => {
-    const current = reading.store.getState().position.translationId;
-    reading.jump({ ...firstVerseOf(passage), translationId: translationId ?? current }, passage);
+  return (passage, options) => {
+    reading.jump(passage, options);
+    if (options?.startsListening) listening.start();
     Keyboard.dismiss();
     navigation.navigate('Tabs', { screen: 'Read' }, { pop: true });
   };

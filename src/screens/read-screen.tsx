@@ -1,10 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
-import { type ReadSheet, ReadSheets } from '@/components/read/read-sheets';
+import { ReadSheets } from '@/components/read/read-sheets';
 import { ReadToolbar } from '@/components/read/read-toolbar';
 import { Reader } from '@/components/read/reader';
 import type { PageActions } from '@/components/read/row-props';
@@ -15,6 +16,7 @@ import { useFeatures } from '@/contexts/features-context';
 import { usePalette } from '@/contexts/theme-context';
 import { passageOf } from '@/domain/passages';
 import { positionOfLink } from '@/domain/read-link';
+import { selectionOf } from '@/domain/selection';
 import { useListeningLifecycle } from '@/hooks/use-listening-lifecycle';
 import { t } from '@/locales';
 import type { ReadingPosition } from '@/types/bible';
@@ -24,17 +26,19 @@ export function ReadScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'Read'>): ReactElement {
-  const { reading, speech, listening, unlock } = useFeatures();
-  const [sheet, setSheet] = useState<ReadSheet | null>(null);
+  const { reading, speech, listening } = useFeatures();
+  const selection = useStore(reading.store, ({ sheet }) => selectionOf(sheet));
+  const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
   const { card } = usePalette();
-  useListeningLifecycle(useIsFocused());
+  useListeningLifecycle(isFocused);
 
   const link = route.params?.link;
   useEffect(() => {
     if (link === undefined) return;
     const position = positionOfLink(link);
-    if (position) reading.jump(position, passageOf(position));
+    if (position)
+      reading.jump(passageOf(position), { translationId: position.translationId, isToStay: true });
     else showToast(t('read.badLink'));
     navigation.setParams({ link: undefined });
   }, [link, navigation, reading]);
@@ -43,33 +47,32 @@ export function ReadScreen({
     ...reading.store.getState().position,
     verse,
   });
-  const openVerseSheet = (verse: number): void =>
-    setSheet({ kind: 'verse', position: atVerse(verse) });
+  const openVerseSheet = (verse: number): void => reading.select(atVerse(verse));
   const actions: PageActions = {
     openVerseSheet,
-    openWord: (strongsIds) => setSheet({ kind: 'word', strongsIds }),
+    openWord: (strongsIds) => reading.showSheet({ kind: 'word', strongsIds }),
     pressVerse: (verse) =>
-      speech.store.getState().status === 'playing' ? listening.start(verse) : openVerseSheet(verse),
+      speech.store.getState().status === 'playing'
+        ? listening.start(atVerse(verse))
+        : openVerseSheet(verse),
   };
-
-  function listen(): void {
-    if (unlock.store.getState().status === 'unlocked') listening.start();
-    else setSheet({ kind: 'lockedListening' });
-  }
 
   return (
     <View style={[layout.fill, { backgroundColor: card, paddingTop: top }]}>
       <ReadToolbar
-        onTranslation={() => setSheet({ kind: 'translation' })}
-        onListen={listen}
-        onCommentary={() => setSheet({ kind: 'commentary', at: atVerse(1) })}
+        onTranslation={() => reading.showSheet({ kind: 'translation' })}
+        onListen={() => listening.start()}
+        onCommentary={() =>
+          reading.showSheet({
+            kind: 'study',
+            tab: 'commentary',
+            passage: passageOf(reading.store.getState().position),
+          })
+        }
       />
-      <Reader
-        actions={actions}
-        selectedVerse={sheet?.kind === 'verse' ? sheet.position.verse : undefined}
-      />
+      <Reader actions={actions} selectedVerse={selection?.verseStart} />
       <WayBack />
-      {sheet && <ReadSheets sheet={sheet} onChange={setSheet} />}
+      {isFocused && <ReadSheets />}
     </View>
   );
 }

@@ -19,7 +19,6 @@ import { useFeatures } from '@/contexts/features-context';
 import { usePalette } from '@/contexts/theme-context';
 import { useSetting } from '@/hooks/use-setting';
 import { t } from '@/locales';
-import type { TranslationId } from '@/types/bible';
 
 export function SettingsScreen(): ReactElement {
   const { settings, reading } = useFeatures();
@@ -27,11 +26,6 @@ export function SettingsScreen(): ReactElement {
   const { accent, quiet } = usePalette();
   const defaultTranslation = useSetting('defaultTranslation');
   const analyticsEnabled = useSetting('analyticsEnabled');
-
-  function chooseDefault(translationId: TranslationId): void {
-    settings.setState({ defaultTranslation: translationId });
-    reading.switchTranslation(translationId);
-  }
 
   return (
     <Screen level="overTabs" title={t('settings.title')}>
@@ -41,7 +35,7 @@ export function SettingsScreen(): ReactElement {
         <ThemeChoices />
         <SectionLabel>{t('settings.defaultTranslation')}</SectionLabel>
         <Card style={styles.rows}>
-          <TranslationChoices chosen={defaultTranslation} onChoose={chooseDefault} />
+          <TranslationChoices chosen={defaultTranslation} onChoose={reading.switchTranslation} />
         </Card>
         <SectionLabel>{t('read.readAloud')}</SectionLabel>
         <VoiceCard />

@@ -40,7 +40,7 @@ export function MarkCard({ mark, today, onMore }: Props): ReactElement {
 
   return (
     <View style={styles.item}>
-      <Touchable label={label} onPress={() => jumpToRead(mark, isNote ? undefined : translationId)}>
+      <Touchable label={label} onPress={() => jumpToRead(mark, isNote ? {} : { translationId })}>
         <Card style={styles.card}>
           <Row wraps spreads style={styles.heading}>
             <Row style={layout.shrink}>

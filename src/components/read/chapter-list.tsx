@@ -55,7 +55,7 @@ export function ChapterList({ chapter, tags, ...page }: Props): ReactElement {
     lineHeight: type.lineHeight * fontScale,
     firstVerse,
     followedVerse,
-    onReaderScroll: (verse) => isInFront && reading.scrollTo(verse),
+    onReaderScroll: (verse) => isInFront && reading.scrollTo({ ...chapter, verse }),
   });
 
   useEffect(() => {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { CommentarySheet } from '@/components/study/commentary-sheet';
 import { Button } from '@/components/ui/button';
@@ -6,38 +7,31 @@ import { Sheet } from '@/components/ui/sheet';
 import { UnlockGate } from '@/components/unlock-gate';
 import { WordSheet } from '@/components/words/word-sheet';
 import { useFeatures } from '@/contexts/features-context';
+import { firstVerseOf } from '@/domain/passages';
 import { useTranslationId } from '@/hooks/use-translation-id';
 import { t } from '@/locales';
-import type { ReadingPosition, VerseRef } from '@/types/bible';
 
 import { TranslationChoices } from './translation-choices';
 import { VerseSheet } from './verse-sheet';
 
-export type ReadSheet =
-  | { kind: 'verse'; position: ReadingPosition }
-  | { kind: 'commentary'; at: VerseRef }
-  | { kind: 'word'; strongsIds: string[] }
-  | { kind: 'translation' }
-  | { kind: 'lockedListening' };
-
-type Props = { sheet: ReadSheet; onChange: (sheet: ReadSheet | null) => void };
-
-export function ReadSheets({ sheet, onChange }: Props): ReactElement {
+export function ReadSheets(): ReactElement | null {
   const { reading, listening } = useFeatures();
   const translationId = useTranslationId();
-  const close = (): void => onChange(null);
+  const sheet = useStore(reading.store, (state) => state.sheet);
+  const close = reading.closeSheet;
+  if (!sheet) return null;
 
   switch (sheet.kind) {
     case 'verse':
       return (
         <VerseSheet
-          position={sheet.position}
-          onCommentary={() => onChange({ kind: 'commentary', at: sheet.position })}
+          position={{ ...firstVerseOf(sheet.passage), translationId }}
+          onCommentary={() => reading.showSheet({ ...sheet, kind: 'study', tab: 'commentary' })}
           onClose={close}
         />
       );
-    case 'commentary':
-      return <CommentarySheet at={sheet.at} onClose={close} />;
+    case 'study':
+      return <CommentarySheet at={firstVerseOf(sheet.passage)} onClose={close} />;
     case 'word':
       return <WordSheet strongsIds={sheet.strongsIds} onClose={close} />;
     case 'translation':
@@ -56,14 +50,7 @@ export function ReadSheets({ sheet, onChange }: Props): ReactElement {
       return (
         <Sheet title={t('read.readAloud')} onClose={close}>
           <UnlockGate>
-            <Button
-              icon="play"
-              label={t('speech.play')}
-              onPress={() => {
-                listening.start();
-                close();
-              }}
-            />
+            <Button icon="play" label={t('speech.play')} onPress={() => listening.start()} />
           </UnlockGate>
         </Sheet>
       );

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -21,16 +21,28 @@ import { t } from '@/locales';
 export function WayBack(): ReactElement | null {
   const { reading } = useFeatures();
   const { accent } = usePalette();
-  const origin = useStore(reading.store, ({ trail }) => trail.at(-1));
-  useAndroidBack(useIsFocused() && origin ? reading.goBack : undefined);
-  const translationId = useTranslationId();
-  if (!origin) return null;
+  const navigation = useNavigation();
+  const jump = useStore(reading.store, ({ trail }) => trail.at(-1));
 
-  const wording = origin.translationId === translationId ? 'read.backTo' : 'read.backToOther';
-  const label = t(wording, { place: verseLabel(origin), translationId: origin.translationId });
+  function goBack(): void {
+    reading.goBack();
+    if (jump?.origin?.route) navigation.navigate(...jump.origin.route);
+  }
+
+  useAndroidBack(useIsFocused() && jump ? goBack : undefined);
+  const translationId = useTranslationId();
+  if (!jump) return null;
+
+  const { from, origin } = jump;
+  const wording =
+    origin || from.translationId === translationId ? 'read.backTo' : 'read.backToOther';
+  const label = t(wording, {
+    place: origin?.label ?? verseLabel(from),
+    translationId: from.translationId,
+  });
   return (
     <Row gap={0} style={[styles.pill, { backgroundColor: accent }]}>
-      <Touchable label={label} onPress={reading.goBack} style={styles.back}>
+      <Touchable label={label} onPress={goBack} style={styles.back}>
         <Icon name="arrow-undo" size={16} tone="onAccent" />
         <Text
           variant="label"

@@ -30,7 +30,8 @@ export function MatchCard({
 }): ReactElement {
   const translationId = useSetting('defaultTranslation');
   const jumpToRead = useJumpToRead();
-  const open = (place: VerseRef): void => jumpToRead(passageOf(place), translationId);
+  const open = (place: VerseRef): void =>
+    jumpToRead(passageOf(place), { translationId, isToStay: true });
   const reasons = [...new Set(offer.alternatives.map(({ reason }) => reason))];
   const isHigh = offer.confidence === 'high';
   useAnnouncement(t('scan.announce', { chapter: chapterLabel(offer) }));

@@ -49,12 +49,12 @@ export function DevotionalCard({ date }: { date: Date }): ReactElement {
             <Prose
               body={body}
               type={type}
-              onPassage={(cited) => jumpToRead(cited, translationId)}
+              onPassage={(cited) => jumpToRead(cited, { translationId })}
             />
             <Button
               icon="book-outline"
               label={t('today.readPassage')}
-              onPress={() => jumpToRead(passage, translationId)}
+              onPress={() => jumpToRead(passage, { translationId })}
             />
           </Card>
         </ScrollView>

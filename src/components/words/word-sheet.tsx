@@ -32,7 +32,7 @@ export function WordSheet({ strongsIds, onClose }: Props): ReactElement {
 
   function openVerse(verse: VerseRef): void {
     onClose();
-    jumpToRead(passageOf(verse), 'KJV');
+    jumpToRead(passageOf(verse), { translationId: 'KJV' });
   }
 
   return (

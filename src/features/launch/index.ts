@@ -42,7 +42,7 @@ export async function launch(services: Services, onSaveFailed: () => void): Prom
   };
   const openContent = openEachOnce(services.openContent);
   const bible = createBible(openContent);
-  const reading = await loadReading(saved('position'), analytics);
+  const reading = await loadReading({ saved: saved('position'), settings, analytics });
   const speech = createSpeech({ ...services, bible, settings, analytics });
   const unlock = createUnlock(services.purchases, saved('purchase'));
   void unlock.check();
@@ -57,7 +57,7 @@ export async function launch(services: Services, onSaveFailed: () => void): Prom
     search: createSearch(openContent, bible),
     scan: createScan({ openContent, analytics }),
     speech,
-    listening: createListening(reading, speech),
+    listening: createListening(reading, speech, unlock),
     notes: createNotes({ ...services, bible, now: () => new Date() }),
     study: createStudy(openContent),
     words: createWords({ openContent, bible }),

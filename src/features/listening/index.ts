@@ -1,15 +1,19 @@
+import { firstVerseOf } from '@/domain/passages';
+import { selectionOf } from '@/domain/selection';
 import type { Reading } from '@/features/reading';
 import type { Speech } from '@/features/speech';
+import type { Unlock } from '@/features/unlock';
+import type { VerseRef } from '@/types/bible';
 
 export type Listening = {
-  /** Reads aloud from a verse of the open chapter, or from its top verse, and follows along. */
-  start(verse?: number): void;
+  /** Reads aloud from a verse, or else from the selection or the top verse, and follows along. */
+  start(from?: VerseRef): void;
   /** Brings the page back to the spoken verse. */
   rejoin(): void;
 };
 
 /** Joins read-aloud to the page. */
-export function createListening(reading: Reading, speech: Speech): Listening {
+export function createListening(reading: Reading, speech: Speech, unlock: Unlock): Listening {
   function rejoin(): void {
     const { position } = speech.store.getState();
     if (position) reading.follow(position);
@@ -25,11 +29,14 @@ export function createListening(reading: Reading, speech: Speech): Listening {
 
   return {
     rejoin,
-    start(verse) {
-      const { position } = reading.store.getState();
-      const from = { ...position, verse: verse ?? position.verse };
-      reading.follow(from);
-      speech.play(from);
+    start(from) {
+      if (unlock.store.getState().status !== 'unlocked')
+        return reading.showSheet({ kind: 'lockedListening' });
+      const { position, sheet } = reading.store.getState();
+      const selection = selectionOf(sheet);
+      reading.closeSheet();
+      reading.follow(from ?? (selection ? firstVerseOf(selection) : position));
+      speech.play(reading.store.getState().position);
     },
   };
 }

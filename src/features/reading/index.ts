@@ -1,24 +1,31 @@
-import { z } from 'zod';
 import { type StoreApi, createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { TRANSLATION_IDS } from '@/constants/translations';
 import type { SavedValue } from '@/db/saved-value';
-import { isSameChapter } from '@/domain/chapters';
-import { passageOf } from '@/domain/passages';
-import { openingVerse, verseExists } from '@/domain/verse-numbering';
+import { chapterIndex } from '@/domain/chapters';
+import { firstVerseOf, passageOf } from '@/domain/passages';
+import { selectionAfterTap } from '@/domain/selection';
+import { openingVerse } from '@/domain/verse-numbering';
 import type { Analytics } from '@/types/analytics';
 import type { ChapterRef, Passage, ReadingPosition, TranslationId, VerseRef } from '@/types/bible';
+import type { JumpOptions, ReadSheet } from '@/types/reading';
+import type { Settings } from '@/types/settings';
+
+import { loadPlaces, placesAt, savePlaces } from './places';
+import { type Jump, trailAfterJump, trailAfterMove } from './trail';
 
 export type ReadingState = {
   /** The verse at the top of the page, or the one being spoken while the page follows. */
   position: ReadingPosition;
-  /** Counts the moves that lay out a fresh page, as scrolling and swiping do not. */
+  /** The last eight places besides this one, the latest first. */
+  recent: ReadingPosition[];
+  /** Counts the moves that send the page to a verse, as scrolling and swiping do not. */
   arrivals: number;
   /** The verses that the last jump was for, which the page marks for a moment. */
   sought: Passage | null;
-  /** Where the reader was before each jump, the latest last. */
-  trail: ReadingPosition[];
+  sheet: ReadSheet | null;
+  /** The jumps that "Back to" can undo, the next last. */
+  trail: Jump[];
   /** The page just swiped away, which keeps its place in case the reader swipes back. */
   turnedFrom: VerseRef | null;
   isFollowingSpeech: boolean;
@@ -27,90 +34,129 @@ export type ReadingState = {
 export type Reading = {
   store: StoreApi<ReadingState>;
   /** A place that the reader chose to move to, so there is nowhere to go back to. */
-  open(ref: VerseRef): void;
-  /** A look at another place, with a way back. */
-  jump(to: ReadingPosition, sought?: Passage): void;
+  open(at: VerseRef | ReadingPosition, sought?: Passage): void;
+  /** A look at a passage, with a way back. */
+  jump(passage: Passage, options?: JumpOptions): void;
   goBack(): void;
   forgetTrail(): void;
   forgetSought(): void;
   turnTo(chapter: ChapterRef): void;
-  scrollTo(verse: number): void;
+  scrollTo(ref: VerseRef): void;
   /** Moves with read-aloud, until the reader makes any move of their own. */
   follow(spoken: VerseRef): void;
+  /** The reader's own choice, which becomes their default. */
   switchTranslation(translationId: TranslationId): void;
+  /** A tap on a verse: it starts or changes the selection, or turns the study sheet to the verse. */
+  select(ref: VerseRef): void;
+  /** Opens a sheet over this chapter, or changes the open one. Leaving the chapter closes it. */
+  showSheet(sheet: ReadSheet): void;
+  closeSheet(): void;
 };
 
-const POSITION = z
-  .object({
-    translationId: z.literal(TRANSLATION_IDS).catch('WEB'),
-    book: z.int(),
-    chapter: z.int(),
-    verse: z.int().catch(1),
-  })
-  .refine(verseExists)
-  .catch({ translationId: 'WEB', book: 1, chapter: 1, verse: 1 });
+type Dependencies = { saved: SavedValue; settings: StoreApi<Settings>; analytics: Analytics };
 
-export async function loadReading(saved: SavedValue, analytics: Analytics): Promise<Reading> {
-  const restored = POSITION.parse(await saved.load());
+export async function loadReading({ saved, settings, analytics }: Dependencies): Promise<Reading> {
+  const restored = await loadPlaces(saved);
   const store = createStore<ReadingState>(() => ({
-    position: restored,
+    ...restored,
     arrivals: 0,
     sought: null,
+    sheet: null,
     trail: [],
     turnedFrom: null,
     isFollowingSpeech: false,
   }));
-  store.subscribe(({ position }, before) => {
-    if (!shallow(position, before.position)) saved.save(position);
+  store.subscribe((state, before) => {
+    if (!shallow(state.position, before.position)) savePlaces(saved, state);
   });
 
-  function move(to: Partial<ReadingPosition>, changes: Partial<ReadingState> = {}): void {
-    const { translationId, book, chapter, verse } = { ...store.getState().position, ...to };
+  function positionOf(at: VerseRef | ReadingPosition): ReadingPosition {
+    const { translationId, book, chapter, verse } = { ...store.getState().position, ...at };
+    return { translationId, book, chapter, verse };
+  }
+
+  /** Reading on: the place moves, and none is added. */
+  function move(to: VerseRef, changes: Partial<ReadingState> = {}): void {
+    const { recent, trail } = store.getState();
     store.setState({
-      position: { translationId, book, chapter, verse },
+      ...placesAt(positionOf(to), recent),
+      trail: trailAfterMove(trail, to),
       isFollowingSpeech: false,
       ...changes,
     });
   }
 
-  function arrive(at: Partial<ReadingPosition>, changes: Partial<ReadingState> = {}): void {
-    move(at, {
-      arrivals: store.getState().arrivals + 1,
+  /** Opens a page afresh, and keeps the places that it leaves. */
+  function arrive(at: VerseRef, left: ReadingPosition[], changes: Partial<ReadingState>): void {
+    const { recent, arrivals } = store.getState();
+    store.setState({
+      ...placesAt(positionOf(at), [...left, ...recent]),
+      arrivals: arrivals + 1,
       sought: null,
+      sheet: null,
       turnedFrom: null,
+      isFollowingSpeech: false,
       ...changes,
     });
   }
 
   return {
     store,
-    open: (ref) => arrive(ref, { trail: [], sought: ref.verse > 1 ? passageOf(ref) : null }),
-    jump(to, sought) {
-      const { position, trail } = store.getState();
-      arrive(to, {
-        sought: sought ?? null,
-        trail: shallow(position, to) ? trail : [...trail, position],
+    open(at, sought = at.verse > 1 ? passageOf(at) : undefined) {
+      const { position } = store.getState();
+      const isReadingOn = chapterIndex(at) === chapterIndex(position) + 1;
+      arrive(at, isReadingOn ? [] : [position], { sought: sought ?? null, trail: [] });
+    },
+    jump(passage, { translationId, studyTab, origin, isToStay } = {}) {
+      const { position: from, trail: before } = store.getState();
+      const at = { ...firstVerseOf(passage), translationId: translationId ?? from.translationId };
+      const trail = trailAfterJump(before, { from, to: passage, origin, isToStay });
+      // Where they were reading leads the recent places, so that no run of jumps pushes it out.
+      arrive(at, [trail[0].from, from], {
+        sought: passage,
+        sheet: studyTab ? { kind: 'study', passage, tab: studyTab } : null,
+        trail: trail.filter((jump) => jump.origin || !shallow(jump.from, at)),
       });
     },
     goBack() {
-      const { trail } = store.getState();
-      if (trail.length > 0) arrive(trail[trail.length - 1], { trail: trail.slice(0, -1) });
+      const { position, trail } = store.getState();
+      const jump = trail.at(-1);
+      if (!jump) return;
+      arrive(jump.from, [position], {
+        sheet: jump.origin?.sheet ?? null,
+        trail: trail.slice(0, -1),
+      });
     },
     forgetTrail: () => store.setState({ trail: [] }),
     forgetSought: () => store.setState({ sought: null }),
     turnTo(chapter) {
       const { position, turnedFrom } = store.getState();
-      move({ ...chapter, verse: openingVerse(chapter, turnedFrom) }, { turnedFrom: position });
+      const verse = openingVerse(chapter, turnedFrom);
+      move({ ...chapter, verse }, { turnedFrom: position, sheet: null });
     },
-    scrollTo: (verse) => move({ verse }),
+    scrollTo: (ref) => move(ref),
     follow(spoken) {
-      const go = isSameChapter(spoken, store.getState().position) ? move : arrive;
-      go(spoken, { isFollowingSpeech: true });
+      const { position, trail } = store.getState();
+      if (chapterIndex(spoken) === chapterIndex(position))
+        move(spoken, { isFollowingSpeech: true });
+      else arrive(spoken, [], { isFollowingSpeech: true, trail: trailAfterMove(trail, spoken) });
     },
     switchTranslation(translationId) {
-      if (translationId === store.getState().position.translationId) return;
-      arrive({ translationId });
+      settings.setState({ defaultTranslation: translationId });
+      const { position } = store.getState();
+      if (translationId === position.translationId) return;
+      arrive(positionOf({ ...position, translationId }), [], {});
       analytics.track({ name: 'translation_switched' });
     },
+    select(ref) {
+      const { sheet } = store.getState();
+      if (sheet?.kind === 'study')
+        return store.setState({ sheet: { ...sheet, passage: passageOf(ref) } });
+      const passage =
+        sheet?.kind === 'verse' ? selectionAfterTap(sheet.passage, ref.verse) : passageOf(ref);
+      store.setState({ sheet: passage && { kind: 'verse', passage } });
+    },
+    showSheet: (sheet) => store.setState({ sheet }),
+    closeSheet: () => store.setState({ sheet: null }),
   };
 }

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { TRANSLATION_IDS } from '@/constants/translations';
+import type { SavedValue } from '@/db/saved-value';
+import { isSameChapter } from '@/domain/chapters';
+import { verseExists } from '@/domain/verse-numbering';
+import type { ReadingPosition } from '@/types/bible';
+
+/** Where the reader is, and the other places where they have been, the latest first. */
+export type Places = { position: ReadingPosition; recent: ReadingPosition[] };
+
+const MOST_RECENT_PLACES = 8;
+const GENESIS_1: ReadingPosition = { translationId: 'WEB', book: 1, chapter: 1, verse: 1 };
+
+const POSITION = z
+  .object({
+    translationId: z.literal(TRANSLATION_IDS).catch('WEB'),
+    book: z.int(),
+    chapter: z.int(),
+    verse: z.int().catch(1),
+  })
+  .transform((position) => (verseExists(position) ? position : { ...position, verse: 1 }))
+  .refine(verseExists);
+
+const RECENT = z.object({ recent: z.array(POSITION.nullable().catch(null)).catch([]) });
+
+/** A chapter holds one place: of two in the same chapter, the later is kept. */
+export function placesAt(position: ReadingPosition, earlier: ReadingPosition[]): Places {
+  const [, ...recent] = [position, ...earlier].filter(
+    (place, index, all) => all.findIndex((other) => isSameChapter(place, other)) === index,
+  );
+  return { position, recent: recent.slice(0, MOST_RECENT_PLACES) };
+}
+
+export async function loadPlaces(saved: SavedValue): Promise<Places> {
+  const stored = await saved.load();
+  const recent = RECENT.parse(stored).recent.filter((place) => place !== null);
+  return placesAt(POSITION.catch(GENESIS_1).parse(stored), recent);
+}
+
+export function savePlaces(saved: SavedValue, { position, recent }: Places): void {
+  saved.save({ ...position, recent });
+}
