@@ -57,6 +57,7 @@ const screenReader: ScreenReader = {
     listener(SCENARIO.screenReader === 'on');
     return () => {};
   },
+  focus() {},
 };
 
 export function createPreviewServices(): Services {

@@ -14,5 +14,19 @@ jest.mock('@gorhom/bottom-sheet', () => {
       return <Portal>{super.render()}</Portal>;
     }
   }
-  return { ...shipped, BottomSheetModal, BottomSheetModalProvider: PortalProvider };
+  const ignore = () => {};
+  const useBottomSheetGestureHandlers = () => ({
+    handlePanGestureHandler: {
+      handleOnStart: ignore,
+      handleOnChange: ignore,
+      handleOnEnd: ignore,
+      handleOnFinalize: ignore,
+    },
+  });
+  return {
+    ...shipped,
+    BottomSheetModal,
+    BottomSheetModalProvider: PortalProvider,
+    useBottomSheetGestureHandlers,
+  };
 });

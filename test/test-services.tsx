@@ -47,7 +47,7 @@ export function createTestServices() {
     camera: createFakeCamera(),
     speaker: createFakeSpeaker('android'),
     audioSession: createFakeAudioSession('android'),
-    screenReader: { watch: () => () => {} },
+    screenReader: { watch: () => () => {}, focus() {} },
     analytics: createFakeAnalytics(),
     purchases: createFakePurchases('unlocked'),
   };

@@ -62,8 +62,13 @@ export const PALETTES: Record<ThemeName, Palette> = {
 /** The highlighter pens themselves, which look the same in every theme. */
 export const SWATCHES = { yellow: '#f9db5c', green: '#9ddcae', blue: '#9ac6f7', pink: '#f6b0cd' };
 
-/** For what is drawn over the camera's picture or behind a dialog. */
-export const OVERLAY = { ground: '#16130f', shade: 'rgba(0, 0, 0, 0.5)', ink: '#ffffff' };
+/** For what is drawn over the camera's picture, or behind a dialog or sheet. */
+export const OVERLAY = {
+  ground: '#16130f',
+  shade: 'rgba(0, 0, 0, 0.5)',
+  shadow: 'rgba(0, 0, 0, 0.12)',
+  ink: '#ffffff',
+};
 
 export const FONTS = {
   control: 'Inter_400Regular',

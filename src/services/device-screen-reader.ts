@@ -8,4 +8,5 @@ export const deviceScreenReader: ScreenReader = {
     const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', listener);
     return () => subscription.remove();
   },
+  focus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
 };

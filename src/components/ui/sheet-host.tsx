@@ -9,6 +9,9 @@ import {
   useState,
 } from 'react';
 import { View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZES } from '@/constants/theme';
 
 import { layout } from './layout';
 
@@ -16,16 +19,18 @@ type Host = { height: number; countSheet: (change: 1 | -1) => void };
 
 const HostContext = createContext<Host>({ height: 0, countSheet() {} });
 
-/** Draws sheets above the app, and hides the app from screen readers while one is open. */
+const HALF_SHARE = 0.56;
+
+/** Draws sheets above the app, and hides the app from screen readers while one covers it. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
-  const [openSheets, countSheet] = useReducer((count: number, change: 1 | -1) => count + change, 0);
+  const [covering, countSheet] = useReducer((count: number, change: 1 | -1) => count + change, 0);
   const [height, setHeight] = useState(useWindowDimensions().height);
   return (
     <HostContext value={{ height, countSheet }}>
       <BottomSheetModalProvider>
         <View
           style={layout.fill}
-          aria-hidden={openSheets > 0}
+          aria-hidden={covering > 0}
           collapsable={false}
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
           {children}
@@ -35,12 +40,18 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** Marks the app as covered for as long as the caller is mounted, and gives the app's height. */
-export function useCoverApp(): { height: number } {
-  const { height, countSheet } = use(HostContext);
+export function useCoverApp(isCovering: boolean): void {
+  const { countSheet } = use(HostContext);
   useEffect(() => {
+    if (!isCovering) return;
     countSheet(1);
     return () => countSheet(-1);
-  }, [countSheet]);
-  return { height };
+  }, [countSheet, isCovering]);
+}
+
+/** A sheet at full height stops under the screen's toolbar. */
+export function useSheetHeights(): { half: number; full: number } {
+  const { height } = use(HostContext);
+  const { top } = useSafeAreaInsets();
+  return { half: Math.round(height * HALF_SHARE), full: height - top - SIZES.toolbar };
 }

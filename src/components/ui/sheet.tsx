@@ -1,134 +1,174 @@
 import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-  BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
+  useBottomSheetGestureHandlers,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTROL_TEXT_SCALE, SIZES } from '@/constants/theme';
-import { usePalette } from '@/contexts/theme-context';
-import { useAndroidBack } from '@/hooks/use-android-back';
+import { SIZES } from '@/constants/theme';
 import { t } from '@/locales';
 
 import { CrashGuard } from './crash-guard';
 import { IconButton } from './icon-button';
-import { layout } from './layout';
-import { Row } from './row';
-import { useCoverApp } from './sheet-host';
-import { Text } from './text';
+import { GRIP_HEIGHT, SheetFrame, type SheetProps } from './sheet-frame';
+import { useSheetHeights } from './sheet-host';
 
-type Props = {
-  title: string;
-  /** A tall sheet's content does its own scrolling. Any other is as high as its content. */
-  isTall?: boolean;
-  /** Steps back within the sheet. */
-  onBack?: () => void;
-  onClose: () => void;
-  children: ReactNode;
+type Props = SheetProps & { children: ReactNode };
+
+type OverPage = {
+  /** Hears how much the sheet covers, from the foot of the window, and 0 once it has gone. */
+  onCover?: (height: number) => void;
 };
 
-const GRIP_HEIGHT = 20;
+type ContentProps = { header: ReactNode; children: ReactNode };
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.4}
-      accessible={false}
-      accessibilityRole="none"
-    />
-  );
-}
+// A finger that moves less than this is tapping one of the header's buttons.
+const DRAG_SLOP = 8;
 
-/** The library's own is a stop for screen readers that does nothing. */
-function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, styles.background, { backgroundColor: usePalette().card }]} />;
-}
-
-function Handle(): ReactElement {
-  return (
-    <View style={styles.grip}>
-      <View style={[styles.handle, { backgroundColor: usePalette().line }]} />
-    </View>
-  );
-}
-
-/** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ title, isTall, onBack, onClose, children }: Props): ReactElement {
-  const modal = useRef<BottomSheetModal>(null);
-  const insets = useSafeAreaInsets();
-
-  const tallHeight = useCoverApp().height - insets.top - SIZES.toolbar;
-  useAndroidBack(onBack ?? onClose);
+function useReportedCover(height: number, onCover: OverPage['onCover']): void {
+  const report = useEffectEvent((covered: number) => onCover?.(covered));
   useEffect(() => {
-    Keyboard.dismiss();
-    modal.current?.present();
-  }, []);
+    report(height);
+  }, [height]);
+  useEffect(() => () => report(0), []);
+}
 
-  const content = (
-    <View
-      role="dialog"
-      aria-label={title}
-      style={[
-        layout.column,
-        isTall && { height: tallHeight - GRIP_HEIGHT },
-        { paddingBottom: insets.bottom },
-      ]}>
-      <Row gap={0} style={styles.header}>
-        {onBack && (
-          <IconButton
-            icon="chevron-back"
-            label={t('common.back')}
-            onPress={onBack}
-            style={styles.back}
-          />
-        )}
-        <Text
-          role="heading"
-          variant="heading"
-          maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
-          style={layout.fill}>
-          {title}
-        </Text>
-        <IconButton icon="close" tone="quiet" label={t('common.close')} onPress={onClose} />
-      </Row>
-      <CrashGuard>{isTall ? children : <View style={styles.body}>{children}</View>}</CrashGuard>
-    </View>
+function FittedContent({
+  header,
+  onLayout,
+  children,
+}: ContentProps & Pick<ViewProps, 'onLayout'>): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <BottomSheetScrollView>
+      <View style={{ paddingBottom: bottom }} onLayout={onLayout}>
+        {header}
+        <CrashGuard>
+          <View style={styles.body}>{children}</View>
+        </CrashGuard>
+      </View>
+    </BottomSheetScrollView>
   );
+}
+
+/** Ends at the foot of the window at either height, so that a list in it can scroll to its end. */
+function FillingContent({
+  header,
+  heights: [lower, upper],
+  children,
+}: ContentProps & { heights: [number, number] }): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const { animatedIndex } = useBottomSheet();
+  const { handlePanGestureHandler: grip } = useBottomSheetGestureHandlers();
+  const visiblePart = useAnimatedStyle(() => ({
+    height: interpolate(animatedIndex.value, [0, 1], [lower, upper], 'clamp') - GRIP_HEIGHT,
+  }));
+  const drag = Gesture.Pan()
+    .activeOffsetY([-DRAG_SLOP, DRAG_SLOP])
+    .onStart(grip.handleOnStart)
+    .onChange(grip.handleOnChange)
+    .onEnd(grip.handleOnEnd)
+    .onFinalize(grip.handleOnFinalize);
 
   return (
-    <BottomSheetModal
-      ref={modal}
-      // Otherwise iOS reads the whole sheet as one element.
-      accessible={false}
-      accessibilityRole="none"
-      stackBehavior="push"
-      snapPoints={isTall ? [tallHeight] : undefined}
-      enableDynamicSizing={!isTall}
-      // Dragging by the content holds it at its top while the sheet opens.
-      enableContentPanningGesture={!isTall}
-      topInset={insets.top}
-      backdropComponent={Backdrop}
-      handleComponent={Handle}
-      backgroundComponent={Background}
-      // An unmounted sheet also reports its dismissal, by which time another may be open.
-      onDismiss={() => modal.current && onClose()}>
-      {isTall ? content : <BottomSheetScrollView>{content}</BottomSheetScrollView>}
-    </BottomSheetModal>
+    <Animated.View style={[{ paddingBottom: bottom }, visiblePart]}>
+      <GestureDetector gesture={drag}>
+        <View collapsable={false}>{header}</View>
+      </GestureDetector>
+      <CrashGuard>{children}</CrashGuard>
+    </Animated.View>
+  );
+}
+
+/**
+ * A sheet that dims the app until it is closed. It is as high as its content, unless it is tall,
+ * when the content does its own scrolling.
+ */
+export function Sheet({ isTall, children, ...frame }: Props & { isTall?: boolean }): ReactElement {
+  const { full } = useSheetHeights();
+  return (
+    <SheetFrame {...frame} dimsApp coversApp sizing={isTall ? { snapPoints: [full] } : {}}>
+      {(header) =>
+        isTall ? (
+          <FillingContent header={header} heights={[full, full]}>
+            {children}
+          </FillingContent>
+        ) : (
+          <FittedContent header={header}>{children}</FittedContent>
+        )
+      }
+    </SheetFrame>
+  );
+}
+
+/** Leaves the page above it in use. It is as high as its content, up to about half the screen. */
+export function ShortSheet({ onCover, children, ...frame }: Props & OverPage): ReactElement {
+  const { half } = useSheetHeights();
+  const [height, setHeight] = useState(0);
+  useReportedCover(Math.min(height, half), onCover);
+
+  return (
+    <SheetFrame {...frame} coversApp={false} sizing={{ maxDynamicContentSize: half }}>
+      {(header) => (
+        <FittedContent
+          header={header}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height + GRIP_HEIGHT)}>
+          {children}
+        </FittedContent>
+      )}
+    </SheetFrame>
+  );
+}
+
+type HalfProps = Props &
+  OverPage & {
+    isFull: boolean;
+    onResize: (isFull: boolean) => void;
+    /** Stays under the title, and drags the sheet as the title does. */
+    tabs?: ReactNode;
+  };
+
+/** Leaves the page above it in use, and drags to full height. Its content does its own scrolling. */
+export function HalfSheet(props: HalfProps): ReactElement {
+  const { isFull, onResize, onCover, tabs, children, ...frame } = props;
+  const { half, full } = useSheetHeights();
+  // At full height no page shows, so it stays as it was for the half.
+  useReportedCover(half, onCover);
+
+  return (
+    <SheetFrame
+      {...frame}
+      coversApp={isFull}
+      sizing={{ snapPoints: [half, full], index: isFull ? 1 : 0 }}
+      onSnap={(index) => onResize(index === 1)}
+      action={
+        <IconButton
+          icon={isFull ? 'chevron-down' : 'chevron-up'}
+          tone="quiet"
+          label={t(isFull ? 'common.halfHeight' : 'common.fullHeight')}
+          onPress={() => onResize(!isFull)}
+        />
+      }>
+      {(header) => (
+        <FillingContent
+          heights={[half, full]}
+          header={
+            <>
+              {header}
+              {tabs}
+            </>
+          }>
+          {children}
+        </FillingContent>
+      )}
+    </SheetFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: SIZES.sheetRadius, pointerEvents: 'none' },
-  grip: { height: GRIP_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  handle: { width: 40, height: 4, borderRadius: 2 },
-  header: { paddingLeft: SIZES.padding, paddingRight: 4, paddingBottom: 2 },
-  back: { marginLeft: -12 },
   body: { paddingHorizontal: SIZES.padding, paddingBottom: 12 },
 });
