@@ -5,14 +5,21 @@ import { toVerseKey } from '@/db/verse-key';
 import type { VerseLayout } from '@/types/bible';
 
 import { insertRows } from './insert-rows';
-import type { Recipe } from './recipe';
-import { type SourceVerse, USFM_INPUTS, readTranslation } from './usfm';
+import { type SourceVerse, readTranslation } from './usfm';
+import { writeDatabase } from './write-database';
 
-function layoutOf({ heading, breaks, styles }: SourceVerse): VerseLayout {
+/** JSON leaves out what is undefined, and most verses have nothing in most lists. */
+function unlessEmpty<Item>(items: Item[]): Item[] | undefined {
+  return items.length > 0 ? items : undefined;
+}
+
+function layoutOf({ heading, breaks, styles, speakers, footnotes }: SourceVerse): VerseLayout {
   return {
     heading: heading && { kind: heading.kind, text: heading.text },
-    breaks: breaks.length > 0 ? breaks : undefined,
-    styles: styles.length > 0 ? styles : undefined,
+    breaks: unlessEmpty(breaks),
+    styles: unlessEmpty(styles),
+    speakers: unlessEmpty(speakers),
+    footnotes: unlessEmpty([...(heading?.footnotes ?? []), ...footnotes]),
   };
 }
 
@@ -35,8 +42,4 @@ function fill(db: Database): void {
   }
 }
 
-export const BIBLE_RECIPE: Recipe = {
-  name: 'bible',
-  inputs: [...USFM_INPUTS, 'scripts/content/bible-database.ts'],
-  fill,
-};
+writeDatabase('bible', fill);

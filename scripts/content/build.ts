@@ -1,10 +1,20 @@
-import { BIBLE_RECIPE } from './bible-database';
-import { buildIfOutOfDate } from './recipe';
-import { SCAN_RECIPE } from './scan-database';
-import { SEARCH_RECIPE } from './search-database';
-import { STUDY_RECIPE } from './study-database';
-import { WORDS_RECIPE } from './words-database';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
 
-for (const recipe of [BIBLE_RECIPE, SEARCH_RECIPE, STUDY_RECIPE, SCAN_RECIPE, WORDS_RECIPE])
-  buildIfOutOfDate(recipe);
-console.log('Content is up to date.');
+import { CONTENT_NAMES, type ContentName } from '@/types/database';
+
+import { isUpToDate } from './write-database';
+
+/** Each database has a process to itself, so that what the process read is what it depends on. */
+async function build(name: ContentName): Promise<void> {
+  const [exitCode] = await once(fork(path.join(__dirname, `${name}-database.ts`)), 'exit');
+  if (exitCode !== 0) throw new Error(`${name}.db could not be built.`);
+}
+
+async function buildAll(): Promise<void> {
+  await Promise.all(CONTENT_NAMES.filter((name) => !isUpToDate(name)).map(build));
+  console.log('Content is up to date.');
+}
+
+void buildAll();

@@ -7,8 +7,8 @@ import type { TranslationId } from '@/types/bible';
 import type { SqlValue } from '@/types/database';
 
 import { insertRows } from './insert-rows';
-import type { Recipe } from './recipe';
-import { USFM_INPUTS, readTranslation } from './usfm';
+import { readTranslation } from './usfm';
+import { writeDatabase } from './write-database';
 
 /** A translation as one stream, because printed text runs on from verse to verse. */
 type WordStream = { words: number[]; places: number[] };
@@ -55,17 +55,4 @@ function fill(db: Database): void {
   }
 }
 
-export const SCAN_RECIPE: Recipe = {
-  name: 'scan',
-  inputs: [
-    ...USFM_INPUTS,
-    'scripts/content/scan-database.ts',
-    'src/constants/verse-counts.ts',
-    'src/domain/fold-text.ts',
-    'src/domain/rewrite-text.ts',
-    'src/domain/scan/terms.ts',
-    'src/domain/scan/verse-places.ts',
-    'src/domain/scan/words.ts',
-  ],
-  fill,
-};
+writeDatabase('scan', fill);

@@ -6,8 +6,8 @@ import { searchTable } from '@/db/verse-search';
 import { searchablePhrases } from '@/domain/search-terms';
 
 import { insertRows } from './insert-rows';
-import type { Recipe } from './recipe';
-import { USFM_INPUTS, readTranslation } from './usfm';
+import { readTranslation } from './usfm';
+import { writeDatabase } from './write-database';
 
 function fill(db: Database): void {
   for (const translationId of TRANSLATION_IDS) {
@@ -23,13 +23,4 @@ function fill(db: Database): void {
   }
 }
 
-export const SEARCH_RECIPE: Recipe = {
-  name: 'search',
-  inputs: [
-    ...USFM_INPUTS,
-    'scripts/content/search-database.ts',
-    'src/domain/search-terms.ts',
-    'src/domain/fold-text.ts',
-  ],
-  fill,
-};
+writeDatabase('search', fill);

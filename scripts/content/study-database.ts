@@ -3,7 +3,7 @@ import type { Database } from 'node-sqlite3-wasm';
 import { citedPassage, findCitations } from '@/domain/prose';
 
 import { insertRows } from './insert-rows';
-import type { Recipe } from './recipe';
+import { writeDatabase } from './write-database';
 import { readCommentary, readDevotionals, readNumberedFiles } from './writings';
 
 const WRITING_ON_A_PASSAGE = `
@@ -60,19 +60,8 @@ function fillMaps(db: Database): void {
   insertRows(db, 'INSERT INTO maps VALUES (?, ?, ?)', rows);
 }
 
-export const STUDY_RECIPE: Recipe = {
-  name: 'study',
-  inputs: [
-    'content/commentary',
-    'content/devotionals',
-    'content/maps',
-    'scripts/content/study-database.ts',
-    'scripts/content/writings.ts',
-    'src/domain/prose.ts',
-  ],
-  fill(db) {
-    fillCommentary(db);
-    fillDevotionals(db);
-    fillMaps(db);
-  },
-};
+writeDatabase('study', (db) => {
+  fillCommentary(db);
+  fillDevotionals(db);
+  fillMaps(db);
+});

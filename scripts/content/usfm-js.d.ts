@@ -2,6 +2,8 @@ declare module 'usfm-js' {
   export type VerseObject = {
     tag?: string;
     text?: string;
+    /** What a note holds, markers and all. */
+    content?: string;
     nextChar?: string;
     children?: VerseObject[];
     strong?: string;

@@ -7,18 +7,12 @@ import type { SqlValue } from '@/types/database';
 import type { Rendering, WordUse } from '@/types/words';
 
 import { insertRows } from './insert-rows';
-import type { Recipe } from './recipe';
-import { USFM_INPUTS } from './usfm';
 import { type Concordance, buildConcordance, usesByVerse } from './words/concordance';
-import {
-  CORRECTIONS_FILE,
-  type Dictionary,
-  readDictionary,
-  readableProse,
-} from './words/dictionary';
+import { type Dictionary, readDictionary, readableProse } from './words/dictionary';
 import { type TaggedText, readTaggedTexts } from './words/phrases';
 import { findJargon, searchTerms } from './words/search-terms';
-import { STRONGS_INPUTS, type SourceEntry } from './words/strongs-xml';
+import { type SourceEntry } from './words/strongs-xml';
+import { writeDatabase } from './write-database';
 
 /** The chief renderings or, for an entry that no tag uses, the first of Strong's own. */
 function glossOf({ kjvUsage, definition }: SourceEntry, renderings: Rendering[]): string {
@@ -110,21 +104,4 @@ function fill(db: Database): void {
   fillUses(db, texts, concordance);
 }
 
-export const WORDS_RECIPE: Recipe = {
-  name: 'words',
-  inputs: [
-    ...USFM_INPUTS,
-    ...STRONGS_INPUTS,
-    CORRECTIONS_FILE,
-    'scripts/content/words',
-    'scripts/content/words-database.ts',
-    'src/db/entry-key.ts',
-    'src/db/packed-uses.ts',
-    'src/db/word-uses.ts',
-    'src/domain/fold-text.ts',
-    'src/domain/rewrite-text.ts',
-    'src/domain/words/small-words.ts',
-    'src/domain/words/spelling.ts',
-  ],
-  fill,
-};
+writeDatabase('words', fill);

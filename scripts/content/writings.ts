@@ -1,6 +1,4 @@
-import { readFileSync, readdirSync } from 'node:fs';
-
-import { fromRoot } from '../paths';
+import { listInputs, readInput } from './inputs';
 
 export type SourceFile = { file: string; number: number; text: string };
 
@@ -32,13 +30,12 @@ export type WrittenDay = {
 
 /** The files in a folder whose names start with a number, in order. */
 export function readNumberedFiles(folder: string): SourceFile[] {
-  return readdirSync(fromRoot(folder))
+  return listInputs(folder)
     .filter((name) => /^\d/.test(name))
-    .sort()
     .map((name) => ({
       file: `${folder}/${name}`,
       number: Number.parseInt(name, 10),
-      text: readFileSync(fromRoot(folder, name), 'utf8').replaceAll('\r\n', '\n'),
+      text: readInput(`${folder}/${name}`).replaceAll('\r\n', '\n'),
     }));
 }
 

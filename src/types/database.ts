@@ -9,6 +9,7 @@ export type Database = {
 };
 
 /** The bundled, read-only files. Each is opened when a feature first needs it. */
-export type ContentName = 'bible' | 'search' | 'study' | 'words' | 'scan';
+export const CONTENT_NAMES = ['bible', 'search', 'study', 'words', 'scan'] as const;
+export type ContentName = (typeof CONTENT_NAMES)[number];
 
 export type OpenContent = (name: ContentName) => Promise<Database>;

@@ -1,13 +1,11 @@
-import { readFileSync } from 'node:fs';
-
 import type { StrongsId } from '@/types/words';
 
-import { fromRoot } from '../../paths';
+import { readInput } from '../inputs';
 import { type SourceEntry, readStrongsXml } from './strongs-xml';
 
 export type Dictionary = Map<StrongsId, SourceEntry>;
 
-export const CORRECTIONS_FILE = 'content/dictionary/corrections.tsv';
+const CORRECTIONS_FILE = 'content/dictionary/corrections.tsv';
 
 function tidy(text: string): string {
   return text
@@ -22,7 +20,7 @@ function tidy(text: string): string {
 }
 
 function applyCorrections(dictionary: Dictionary): void {
-  const lines = readFileSync(fromRoot(CORRECTIONS_FILE), 'utf8').trimEnd().split('\n').slice(1);
+  const lines = readInput(CORRECTIONS_FILE).trimEnd().split('\n').slice(1);
   for (const [id, wrong, right] of lines.map((line) => line.split('\t'))) {
     const entry = dictionary.get(id);
     const field = (['kjvUsage', 'definition'] as const).find((name) =>

@@ -1,9 +1,8 @@
 import { XMLParser } from 'fast-xml-parser';
-import { readFileSync } from 'node:fs';
 
 import type { StrongsId, WordLanguage } from '@/types/words';
 
-import { fromRoot } from '../../paths';
+import { readInput } from '../inputs';
 
 export type SourceEntry = {
   id: StrongsId;
@@ -26,7 +25,6 @@ type ParsedNode = Record<string, unknown> & { '#text'?: string; ':@'?: XmlNode['
 
 const HEBREW_XML = 'node_modules/strongs/hebrew/StrongHebrewG.xml';
 const GREEK_XML = 'node_modules/strongs/greek/StrongsGreekDictionaryXML_1.4/strongsgreek.xml';
-export const STRONGS_INPUTS = [HEBREW_XML, GREEK_XML];
 
 function toXmlNode({ ':@': attributes = {}, '#text': text = '', ...element }: ParsedNode): XmlNode {
   const [name, children] = Object.entries(element)[0] ?? ['#text', []];
@@ -46,7 +44,7 @@ function readEntryNodes(file: string): XmlNode[] {
     parseTagValue: false,
     trimValues: false,
   });
-  const parsed: ParsedNode[] = parser.parse(readFileSync(fromRoot(file), 'utf8'));
+  const parsed: ParsedNode[] = parser.parse(readInput(file));
   return parsed.map(toXmlNode).flatMap(entriesWithin);
 }
 
