@@ -2,7 +2,7 @@ import { BOOKS } from '@/constants/books';
 import { TRANSLATION_IDS } from '@/constants/translations';
 import type { ReadingPosition } from '@/types/bible';
 
-import { toOurNumbering, verseExists } from './verse-numbering';
+import { verseExists, verseIn } from './verse-numbering';
 
 const READ_PATH = /^\/?READ\/(\w+)\/(\w+)\/(\d+)(?:\/(\d+))?\/?(?:[?#].*)?$/;
 
@@ -12,6 +12,10 @@ export function positionOfLink(path: string): ReadingPosition | undefined {
   const translationId = TRANSLATION_IDS.find((id) => id === translation);
   const book = BOOKS.find((candidate) => candidate.code === code);
   if (!translationId || !book) return undefined;
-  const ref = toOurNumbering({ book: book.number, chapter: Number(chapter), verse: Number(verse) });
+  const ref = verseIn(translationId, {
+    book: book.number,
+    chapter: Number(chapter),
+    verse: Number(verse),
+  });
   return verseExists(ref) ? { translationId, ...ref } : undefined;
 }

@@ -1,14 +1,76 @@
 import { VERSE_COUNTS } from '@/constants/verse-counts';
-import type { ChapterRef, VerseRef } from '@/types/bible';
+import type { ChapterRef, Passage, TranslationId, VerseRef } from '@/types/bible';
 
 import { isSameChapter } from './chapters';
-import { chapterLabel, verseLabel } from './reference-labels';
 
-/** Verses that other Bibles number and none of ours do, with where their words are. */
-const NUMBERED_ELSEWHERE: Record<string, VerseRef> = {
-  '3 John 1:15': { book: 64, chapter: 1, verse: 14 },
-  'Revelation 12:18': { book: 66, chapter: 13, verse: 1 },
-};
+const [MATTHEW, MARK, LUKE, JOHN, ACTS, ROMANS] = [40, 41, 42, 43, 44, 45];
+const [THIRD_JOHN, REVELATION] = [64, 66];
+
+function at(book: number, chapter: number, verse: number): VerseRef {
+  return { book, chapter, verse };
+}
+
+type Move = { from: VerseRef; to: VerseRef };
+
+/** Verses that other Bibles number and none of ours do. */
+const FROM_OTHER_BIBLES: Move[] = [
+  { from: at(THIRD_JOHN, 1, 15), to: at(THIRD_JOHN, 1, 14) },
+  { from: at(REVELATION, 12, 18), to: at(REVELATION, 13, 1) },
+];
+
+/** The doxology of Romans. No translation has other words at either set of numbers. */
+const TO_WEB: Move[] = [
+  { from: at(ROMANS, 16, 25), to: at(ROMANS, 14, 24) },
+  { from: at(ROMANS, 16, 26), to: at(ROMANS, 14, 25) },
+  { from: at(ROMANS, 16, 27), to: at(ROMANS, 14, 26) },
+];
+const FROM_WEB: Move[] = TO_WEB.map(({ from, to }) => ({ from: to, to: from }));
+
+const ONLY_IN_KJV = [at(LUKE, 17, 36), at(ACTS, 8, 37), at(ACTS, 15, 34), at(ACTS, 24, 7)];
+const ONLY_IN_KJV_AND_WEB = [
+  at(MATTHEW, 17, 21),
+  at(MATTHEW, 18, 11),
+  at(MATTHEW, 23, 14),
+  at(MARK, 7, 16),
+  at(MARK, 9, 44),
+  at(MARK, 9, 46),
+  at(MARK, 11, 26),
+  at(MARK, 15, 28),
+  at(LUKE, 23, 17),
+  at(JOHN, 5, 4),
+  at(ACTS, 28, 29),
+  at(ROMANS, 16, 24),
+];
+
+type Numbering = { moves: Move[]; omitted: VerseRef[] };
+
+const KJV: Numbering = { moves: [...FROM_OTHER_BIBLES, ...FROM_WEB], omitted: [] };
+const WEB: Numbering = { moves: [...FROM_OTHER_BIBLES, ...TO_WEB], omitted: ONLY_IN_KJV };
+const ASV: Numbering = { ...KJV, omitted: [...ONLY_IN_KJV, ...ONLY_IN_KJV_AND_WEB] };
+const NUMBERINGS: Record<TranslationId, Numbering> = { WEB, KJV, ASV, BBE: ASV };
+
+export function isSameVerse(a: VerseRef, b: VerseRef): boolean {
+  return a.verse === b.verse && isSameChapter(a, b);
+}
+
+/** Where a translation has the words of a reference, whichever Bible the reference came from. */
+export function verseIn(translationId: TranslationId, ref: VerseRef): VerseRef {
+  const move = NUMBERINGS[translationId].moves.find(({ from }) => isSameVerse(from, ref));
+  return move?.to ?? at(ref.book, ref.chapter, ref.verse);
+}
+
+/** Whether a translation leaves the verse out. The KJV leaves out none. */
+export function isOmitted(translationId: TranslationId, ref: VerseRef): boolean {
+  return NUMBERINGS[translationId].omitted.some((omitted) => isSameVerse(omitted, ref));
+}
+
+/** Where a translation has a passage's words: perhaps nowhere, or partly in another chapter. */
+export function versesIn(translationId: TranslationId, passage: Passage): VerseRef[] {
+  const { book, chapter, verseStart, verseEnd } = passage;
+  return Array.from({ length: verseEnd - verseStart + 1 }, (_, index) =>
+    verseIn(translationId, at(book, chapter, verseStart + index)),
+  ).filter((ref) => !isOmitted(translationId, ref));
+}
 
 /** The highest verse number in any of the translations, or 0 if there is no such chapter. */
 export function lastVerseOf({ book, chapter }: ChapterRef): number {
@@ -17,16 +79,6 @@ export function lastVerseOf({ book, chapter }: ChapterRef): number {
 
 export function verseExists(ref: VerseRef): boolean {
   return ref.verse >= 1 && ref.verse <= lastVerseOf(ref);
-}
-
-export function toOurNumbering(ref: VerseRef): VerseRef {
-  return NUMBERED_ELSEWHERE[verseLabel(ref)] ?? ref;
-}
-
-/** The commentary follows the KJV, whose Romans 16:25-27 the WEB prints as 14:24-26. */
-export function toKjvNumbering(ref: VerseRef): VerseRef {
-  const isMovedDoxology = chapterLabel(ref) === 'Romans 14' && ref.verse >= 24;
-  return isMovedDoxology ? { book: ref.book, chapter: 16, verse: ref.verse + 1 } : ref;
 }
 
 /** The verse itself or, where a translation lacks it, the nearest lower one. */

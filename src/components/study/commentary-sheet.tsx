@@ -6,7 +6,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { UnlockGate } from '@/components/unlock-gate';
 import { coversVerse } from '@/domain/passages';
 import { chapterLabel } from '@/domain/reference-labels';
-import { toKjvNumbering } from '@/domain/verse-numbering';
+import { verseIn } from '@/domain/verse-numbering';
 import { useCommentary } from '@/hooks/use-commentary';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
 import { useOpeningOffset } from '@/hooks/use-opening-offset';
@@ -47,7 +47,7 @@ export function CommentarySheet({
   at: VerseRef;
   onClose: () => void;
 }): ReactElement {
-  const place = toKjvNumbering(at);
+  const place = verseIn('KJV', at);
   const query = useCommentary(place);
   const jumpToRead = useJumpToRead();
 

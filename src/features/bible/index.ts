@@ -1,10 +1,11 @@
 import { selectChapterVerses, selectVerseTexts } from '@/db/verses';
+import { verseIn } from '@/domain/verse-numbering';
 import type { Chapter, ChapterRef, TranslationId, VerseRef, VerseText } from '@/types/bible';
 import type { OpenContent } from '@/types/database';
 
 export type Bible = {
   loadChapter(translationId: TranslationId, ref: ChapterRef): Promise<Chapter>;
-  /** In Bible order. A verse that the translation lacks is left out. */
+  /** In the translation's own numbering and order. A verse that it omits is left out. */
   loadVerses(translationId: TranslationId, refs: VerseRef[]): Promise<VerseText[]>;
 };
 
@@ -16,7 +17,8 @@ export function createBible(openContent: OpenContent): Bible {
       return { translationId, book, chapter, verses };
     },
     async loadVerses(translationId, refs) {
-      return selectVerseTexts(await openContent('bible'), translationId, refs);
+      const ownRefs = refs.map((ref) => verseIn(translationId, ref));
+      return selectVerseTexts(await openContent('bible'), translationId, ownRefs);
     },
   };
 }
