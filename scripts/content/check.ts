@@ -9,6 +9,7 @@ import {
   findQuotationFaults,
   findReferenceFaults,
   findRepeatedRuns,
+  findUnnamedTranslations,
 } from './checks/prose';
 import { findTagFaults } from './checks/strongs-tags';
 import { lengthFaults, wordCount } from './checks/word-count';
@@ -57,6 +58,7 @@ const faults = [
   ...findDayFaults(days),
   ...findYearFaults(days),
   ...units.flatMap(findReferenceFaults),
+  ...units.flatMap(findUnnamedTranslations),
   ...findQuotationFaults(units, scripture),
   ...findRepeatedRuns(units),
   ...findTagFaults(),

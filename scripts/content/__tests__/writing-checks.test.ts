@@ -1,15 +1,21 @@
 import { findBookFaults } from '../checks/commentary';
+import { leastWordsIfMuchRead, sayingFaults } from '../checks/depth';
 import { findDayFaults, findYearFaults } from '../checks/devotionals';
-import { findQuotationFaults, findReferenceFaults, findRepeatedRuns } from '../checks/prose';
+import {
+  findQuotationFaults,
+  findReferenceFaults,
+  findRepeatedRuns,
+  findUnnamedTranslations,
+} from '../checks/prose';
 import { parseCommentary, parseDevotionals } from '../writings';
 
 const words = (count) => 'word '.repeat(count);
 const unit = (text, place = 'here') => ({ place, text });
 
-function bookFaults(ranges, length = 100) {
+function bookFaults(ranges, length = 100, code = 'JUD') {
   const text = `# Jude\n\n${words(200)}\n\n## 1\n\n${ranges.map((range) => `### ${range} Title\n\n${words(length)}`).join('\n\n')}`;
   return findBookFaults(
-    { number: 65, chapterCount: 1 },
+    { number: 65, code, chapterCount: 1 },
     parseCommentary({ file: 'jude.md', number: 65, text }),
     () => 25,
   );
@@ -42,6 +48,34 @@ test('too few words is a fault', () => {
 
 test('too few sections is a fault', () => {
   expect(bookFaults(['1-25'], 300)).toEqual(['jude.md, ## 1: needs 3 sections']);
+});
+
+test('a much-read chapter needs 35 words a verse', () => {
+  expect(bookFaults(['1-9', '10', '11-25'], 100, 'JHN')).toEqual([
+    'jude.md, ## 1: has 300 words, and needs 875',
+  ]);
+});
+
+test('a short much-read chapter needs 500 words', () => {
+  expect(leastWordsIfMuchRead({ code: 'PSA' }, 23, 6)).toBe(500);
+});
+
+test('a genealogy does not count towards the floor', () => {
+  expect(leastWordsIfMuchRead({ code: 'LUK' }, 3, 38)).toBe(23 * 35);
+});
+
+test.each([
+  ['too short to speak of each', 4, 99, '"Sayings" has 99 words, and needs 100'],
+  ['too wide to find one in', 5, 200, '"Sayings" may span 4 verses'],
+])('a section of proverbs that is %s is a fault', (_, verseEnd, length, fault) => {
+  const sections = [{ heading: 'Sayings', verseStart: 1, verseEnd, body: words(length) }];
+  expect(sayingFaults({ code: 'PRO' }, { chapter: 13, sections })).toEqual([fault]);
+});
+
+test('a translation must be named', () => {
+  expect(findUnnamedTranslations(unit('This version has a note here.'))).toEqual([
+    'here: "This version" names no translation',
+  ]);
 });
 
 test('two devotionals may not share a passage', () => {

@@ -1,6 +1,7 @@
 import type { Book, ChapterRef } from '@/types/bible';
 
 import type { WrittenBook, WrittenChapter } from '../writings';
+import { leastWordsIfMuchRead, sayingFaults } from './depth';
 import { lengthFaults } from './word-count';
 
 /** The first row that a chapter has enough verses for applies. */
@@ -28,11 +29,13 @@ function coverageFaults({ sections }: WrittenChapter, verseCount: number): strin
   return faults;
 }
 
-function chapterFaults(chapter: WrittenChapter, verseCount: number): string[] {
+function chapterFaults(book: Book, chapter: WrittenChapter, verseCount: number): string[] {
   const least = LEAST.find(({ verses }) => verseCount >= verses)!;
+  const leastWords = Math.max(least.words, leastWordsIfMuchRead(book, chapter.chapter, verseCount));
   const faults = [
     ...coverageFaults(chapter, verseCount),
-    ...lengthFaults(chapterProse(chapter), least.words),
+    ...lengthFaults(chapterProse(chapter), leastWords),
+    ...sayingFaults(book, chapter),
   ];
   if (chapter.sections.length < least.sections) faults.push(`needs ${least.sections} sections`);
   if (chapter.beforeSections) faults.push('has text outside any section');
@@ -52,7 +55,7 @@ export function findBookFaults(
   for (let chapter = 1; chapter <= book.chapterCount; chapter += 1) {
     const found = written.chapters.find((candidate) => candidate.chapter === chapter);
     const verseCount = verseCountOf({ book: book.number, chapter });
-    const ofChapter = found ? chapterFaults(found, verseCount) : ['is missing'];
+    const ofChapter = found ? chapterFaults(book, found, verseCount) : ['is missing'];
     faults.push(...ofChapter.map((fault) => `## ${chapter}: ${fault}`));
   }
   if (written.chapters.length > book.chapterCount)

@@ -31,6 +31,12 @@ export function findReferenceFaults({ place, text }: ProseUnit): string[] {
     .map(({ start, end }) => `${place}: ${text.slice(start, end)} does not exist`);
 }
 
+/** The reader may have any translation open, so the prose must name the one that it means. */
+export function findUnnamedTranslations({ place, text }: ProseUnit): string[] {
+  const phrases = text.match(/\b(this|our) (translation|version)\b/gi) ?? [];
+  return phrases.map((phrase) => `${place}: "${phrase}" names no translation`);
+}
+
 /** `scripture` is each translation as one text, since a quotation may run across verses. */
 export function findQuotationFaults(units: ProseUnit[], scripture: string[]): string[] {
   const searchable = scripture.map((text) => ` ${wordsOf(text).join(' ')} `);
