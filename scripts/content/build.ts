@@ -14,7 +14,8 @@ async function build(name: ContentName): Promise<void> {
 
 async function buildAll(): Promise<void> {
   await Promise.all(CONTENT_NAMES.filter((name) => !isUpToDate(name)).map(build));
-  console.log('Content is up to date.');
+  // Not on standard output, where the commands that build first print their JSON.
+  console.error('Content is up to date.');
 }
 
 void buildAll();

@@ -5,8 +5,6 @@ import { selectPostings } from '@/db/scan-index';
 import { matchPage } from '@/domain/scan/match-page';
 import type { PageOffer } from '@/types/scan';
 
-import { buildIfOutOfDate } from '../content/recipe';
-import { SCAN_RECIPE } from '../content/scan-database';
 import { openNodeContent } from '../node-sqlite';
 import { type ScanCase, readCases } from './cases';
 import { type Outcome, formatReport } from './report';
@@ -33,7 +31,6 @@ async function evaluate(): Promise<void> {
     throw new Error(`Case ${unlabelled.id} has no "chapters" to judge it by. Use --json.`);
   }
 
-  buildIfOutOfDate(SCAN_RECIPE);
   const db = await openNodeContent('scan');
   const outcomes: Outcome[] = [];
   for (const { id, lines, group, chapters = [] } of cases) {
