@@ -3,7 +3,9 @@ import { Asset } from 'expo-asset';
 
 import { CONTENT_ASSETS } from '@/constants/content-assets';
 import { openEachOnce } from '@/db/open-once';
-import type { Database, OpenContent, SqlValue } from '@/types/database';
+import type { Database, OpenContent, SqlValue, UserConnection } from '@/types/database';
+
+import { SCENARIO } from './scenario';
 
 declare const sqliteModule: Promise<typeof import('@sqlite.org/sqlite-wasm')>;
 
@@ -40,12 +42,39 @@ export const openBrowserContent: OpenContent = openEachOnce(async (name) => {
   return toDatabase(await openInMemory(file));
 });
 
+/** As on a phone, the screen can draw while a statement runs. */
+function inBackground({ query, exec }: Database): Database {
+  const pause = (ms: number): Promise<void> => new Promise((resume) => setTimeout(resume, ms));
+  return {
+    query: (sql, params) => pause(0).then(() => query(sql, params)),
+    async exec(sql) {
+      if (sql === 'COMMIT' && SCENARIO.notes === 'slow') await pause(1_500);
+      if (sql === 'COMMIT' && SCENARIO.notes === 'full')
+        throw new Error('database or disk is full');
+      await exec(sql);
+    },
+  };
+}
+
 /** Runs in memory, and writes the whole file to the browser's storage at each commit. */
-export async function openBrowserUserDatabase(): Promise<Database> {
+export async function openBrowserUserDatabase(): Promise<UserConnection> {
   const { capi } = await engine;
   const storage = await caches.open('lampleaf');
-  const db = await openInMemory(await storage.match(SAVED_NOTES));
-  return toDatabase(db, () =>
-    storage.put(SAVED_NOTES, new Response(capi.sqlite3_js_db_export(db))),
+  const db = await openInMemory(
+    SCENARIO.notes === 'damaged'
+      ? new Response('?'.repeat(4_096))
+      : await storage.match(SAVED_NOTES),
   );
+  const save = (): Promise<void> =>
+    storage.put(SAVED_NOTES, new Response(capi.sqlite3_js_db_export(db)));
+  return {
+    ...inBackground(toDatabase(db, save)),
+    async setAside() {
+      db.close();
+      const file = await storage.match(SAVED_NOTES);
+      if (file) await storage.put(`/damaged-notes-${Date.now()}.db`, file);
+      await storage.delete(SAVED_NOTES);
+      delete SCENARIO.notes;
+    },
+  };
 }

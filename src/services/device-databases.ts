@@ -1,9 +1,9 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { type SQLiteDatabase, openDatabaseAsync } from 'expo-sqlite';
 
 import { CONTENT_ASSETS } from '@/constants/content-assets';
-import type { ContentName, Database } from '@/types/database';
+import type { ContentName, Database, UserConnection } from '@/types/database';
 
 import { type ContentFolder, installContent } from './install-content';
 
@@ -32,13 +32,12 @@ function removeUnpackedAsset({ hash, type }: Asset): void {
   if (unpacked.exists) unpacked.delete();
 }
 
-async function openSqlite(fileName: string, folderUri?: string): Promise<Database> {
+function openSqlite(fileName: string, folderUri?: string): Promise<SQLiteDatabase> {
   // Finalising FTS5's own statements on close can crash.
-  const db = await openDatabaseAsync(
-    fileName,
-    { finalizeUnusedStatementsBeforeClosing: false },
-    folderUri,
-  );
+  return openDatabaseAsync(fileName, { finalizeUnusedStatementsBeforeClosing: false }, folderUri);
+}
+
+function toDatabase(db: SQLiteDatabase): Database {
   return {
     query: (sql, params = []) => db.getAllAsync(sql, params),
     exec: (sql) => db.execAsync(sql),
@@ -53,11 +52,20 @@ export async function openDeviceContent(name: ContentName): Promise<Database> {
     copyTo: (target) => copyAsset(asset, target),
   });
   removeUnpackedAsset(asset);
-  const db = await openSqlite(fileName, directory.uri);
+  const db = toDatabase(await openSqlite(fileName, directory.uri));
   await db.exec('PRAGMA query_only = ON');
   return db;
 }
 
-export function openDeviceUserDatabase(): Promise<Database> {
-  return openSqlite('notes.db');
+export async function openDeviceUserDatabase(): Promise<UserConnection> {
+  const db = await openSqlite('notes.db');
+  return {
+    ...toDatabase(db),
+    async setAside() {
+      // Left open, this connection would be handed back for the next file at the same path.
+      await db.closeAsync();
+      // Nothing else is in expo-sqlite's folder, so one rename takes the -wal and -shm files too.
+      new Directory(Paths.document, 'SQLite').rename(`damaged-notes-${Date.now()}`);
+    },
+  };
 }

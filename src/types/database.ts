@@ -8,6 +8,12 @@ export type Database = {
   exec(sql: string): Promise<void>;
 };
 
+/** The connection to the file of notes and highlights. */
+export type UserConnection = Database & {
+  /** Closes the file and keeps it under another name, so that the next one opened is empty. */
+  setAside(): Promise<void>;
+};
+
 /** The bundled, read-only files. Each is opened when a feature first needs it. */
 export const CONTENT_NAMES = ['bible', 'search', 'study', 'words', 'scan'] as const;
 export type ContentName = (typeof CONTENT_NAMES)[number];

@@ -1,6 +1,6 @@
 import type { Analytics } from './analytics';
 import type { Camera } from './camera';
-import type { Database, OpenContent } from './database';
+import type { OpenContent, UserConnection } from './database';
 import type { NoteFiles } from './files';
 import type { Preferences } from './preferences';
 import type { Purchases } from './purchases';
@@ -10,7 +10,7 @@ import type { AudioSession, Speaker } from './speech';
 /** All that differs between the phone, the preview and the tests. An entry point hands it to the app. */
 export type Services = {
   openContent: OpenContent;
-  openUserDatabase: () => Promise<Database>;
+  openUserDatabase: () => Promise<UserConnection>;
   preferences: Preferences;
   files: NoteFiles;
   newId: () => string;
