@@ -4,6 +4,7 @@ import common from './common.json';
 import crash from './crash.json';
 import dictionary from './dictionary.json';
 import failure from './failure.json';
+import footnotes from './footnotes.json';
 import maps from './maps.json';
 import notes from './notes.json';
 import picker from './picker.json';
@@ -36,6 +37,7 @@ export const en = {
   commentary,
   dictionary,
   words,
+  footnotes,
   maps,
   today,
   notes,

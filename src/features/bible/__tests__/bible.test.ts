@@ -82,7 +82,7 @@ test.each(TRANSLATION_IDS)('the numbering rule gives exactly the verses of the %
 test('the WEB sets each of its 74 Selahs apart', async () => {
   const db = await openNodeContent('bible');
   const rows = await db.query(
-    `SELECT layout FROM verses WHERE translation = 'WEB' AND text GLOB '*Selah.*'`,
+    `SELECT layout FROM verses WHERE translation = 'WEB' AND text GLOB '*Selah[.—]*'`,
   );
   expect(rows.map(({ layout }) => layout)).toEqual(Array(74).fill(expect.stringMatching('selah')));
 });
