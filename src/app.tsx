@@ -15,6 +15,7 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 
 import { CrashGuard } from '@/components/ui/crash-guard';
+import { TapShield } from '@/components/ui/tap-shield';
 import { ToastHost, showToast } from '@/components/ui/toast';
 import { FONTS, PALETTES } from '@/constants/theme';
 import { FeaturesContext } from '@/contexts/features-context';
@@ -57,6 +58,7 @@ function LaunchedApp({ features }: { features: Features }): ReactElement {
                 <AppNavigation />
               </CrashGuard>
               <ToastHost />
+              <TapShield />
             </ThemeContext>
           </FeaturesContext>
         </QueryClientProvider>

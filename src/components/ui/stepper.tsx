@@ -26,6 +26,7 @@ export function Stepper({ label, value, min, max, onChange }: Props): ReactEleme
       <Text>{label}</Text>
       <Row gap={4}>
         <IconButton
+          repeats
           icon="remove"
           tone="accent"
           fill="accentTint"
@@ -37,6 +38,7 @@ export function Stepper({ label, value, min, max, onChange }: Props): ReactEleme
           {value}
         </Text>
         <IconButton
+          repeats
           icon="add"
           tone="accent"
           fill="accentTint"

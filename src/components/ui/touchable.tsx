@@ -9,14 +9,25 @@ import {
 
 import { SIZES } from '@/constants/theme';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & {
+import { singleTap } from './tap-shield';
+
+export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   /** What a screen reader says. */
   label: string;
   style?: StyleProp<ViewStyle>;
+  /** Made to be tapped several times in a row, as a stepper is. */
+  repeats?: boolean;
+  onPress: () => void;
 };
 
 /** The base of every control: labelled, large enough for a thumb, and dimmed while pressed. */
-export function Touchable({ label, style, ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  label,
+  style,
+  repeats,
+  onPress,
+  ...rest
+}: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -27,6 +38,7 @@ export function Touchable({ label, style, ...rest }: TouchableProps): ReactEleme
         pressed && styles.pressed,
         rest.disabled && styles.disabled,
       ]}
+      onPress={repeats ? onPress : singleTap(onPress)}
       {...rest}
     />
   );
