@@ -41,6 +41,18 @@
       div:has(> [data-testid='page']) {
         overflow: clip !important;
       }
+      /* A phone draws no ring round a field in use, and cannot drag a picture out of the page. */
+      input,
+      textarea {
+        outline: none;
+      }
+      img {
+        pointer-events: none;
+      }
+      /* A browser places a tap within the window, which may be larger than the app. */
+      [data-testid='tap-shield'] {
+        position: fixed !important;
+      }
       /* A desktop window shows the app at the size of a phone. */
       @media (min-width: 500px) and (hover: hover) {
         #root {

@@ -1,3 +1,4 @@
+import { logError } from '@/log';
 import type { Preferences } from '@/types/preferences';
 
 /** One JSON object in the phone's preferences. */
@@ -16,7 +17,8 @@ export function savedValue(
     async load() {
       try {
         return { ...JSON.parse((await preferences.getItem(key)) ?? '{}') };
-      } catch {
+      } catch (error) {
+        logError(error);
         return {};
       }
     },

@@ -27,7 +27,5 @@ const styles = StyleSheet.create({
     minWidth: 0,
     fontFamily: FONTS.control,
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });
