@@ -43,7 +43,7 @@ function countSigns(
   return new Map(
     chapters.map((chapter) => [
       chapter,
-      signs.filter(([, places]) => touches(places, stretchOf(chapter))).length,
+      signs.filter(([, ordinals]) => touches(ordinals, stretchOf(chapter))).length,
     ]),
   );
 }

@@ -4,7 +4,7 @@ import type { Postings } from '@/types/scan';
 import { MIN_LEAD, type Match } from './offer';
 import { type Page, headedChapters, maxVerseGap } from './page';
 import { type ScoredStretch, chaptersIn, joinNeighbours, touches } from './stretches';
-import { chapterAt } from './verse-places';
+import { chapterAt } from './verse-ordinals';
 
 const HEADER_BONUS = 5;
 const MIN_SCORE = 6;
@@ -19,10 +19,10 @@ const FOCUS_MARGIN = 4;
 
 function scoreChapters(page: Page, hits: Uint16Array[]): Map<ChapterRef, number> {
   const scores = new Map(headedChapters(page).map((chapter) => [chapter, HEADER_BONUS]));
-  for (const places of hits) {
+  for (const ordinals of hits) {
     let previous: ChapterRef | undefined;
-    for (const place of places) {
-      const chapter = chapterAt(place);
+    for (const ordinal of ordinals) {
+      const chapter = chapterAt(ordinal);
       if (chapter !== previous) scores.set(chapter, (scores.get(chapter) ?? 0) + 1);
       previous = chapter;
     }
@@ -33,20 +33,21 @@ function scoreChapters(page: Page, hits: Uint16Array[]): Map<ChapterRef, number>
 /** Runs of verses that seem to be showing. A hit's credit is shared among its verses. */
 function findRuns(hits: Uint16Array[]): ScoredStretch[] {
   const credits = new Map<number, number>();
-  for (const places of hits) {
-    for (const place of places) credits.set(place, (credits.get(place) ?? 0) + 1 / places.length);
+  for (const ordinals of hits) {
+    for (const ordinal of ordinals)
+      credits.set(ordinal, (credits.get(ordinal) ?? 0) + 1 / ordinals.length);
   }
   const minCredit = Math.max(...credits.values()) * MIN_VERSE_SHARE;
   const showing = [...credits].filter(([, credit]) => credit >= minCredit);
 
   const runs: ScoredStretch[] = [];
-  for (const [place, credit] of showing.sort(([a], [b]) => a - b)) {
+  for (const [ordinal, credit] of showing.sort(([a], [b]) => a - b)) {
     const run = runs.at(-1);
-    if (run && place - run.last - 1 <= MAX_SKIPPED_VERSES) {
-      run.last = place;
+    if (run && ordinal - run.last - 1 <= MAX_SKIPPED_VERSES) {
+      run.last = ordinal;
       run.score += credit;
     } else {
-      runs.push({ first: place, last: place, score: credit });
+      runs.push({ first: ordinal, last: ordinal, score: credit });
     }
   }
   return runs;
@@ -57,7 +58,7 @@ export function matchByShingles(page: Page, shingles: Postings): Match | null {
   const hits = [...shingles.values()];
   const [passage, next] = joinNeighbours(findRuns(hits), maxVerseGap(page));
   if (!passage || (next && passage.score < next.score * MIN_LEAD)) return null;
-  const ownHits = hits.filter((places) => touches(places, passage));
+  const ownHits = hits.filter((ordinals) => touches(ordinals, passage));
   if (ownHits.length < hits.length * MIN_FOCUS + FOCUS_MARGIN) return null;
 
   // Chapters that share the page are not each other's rivals.

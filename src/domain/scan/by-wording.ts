@@ -54,12 +54,12 @@ function scoreChapters(chains: ScoredStretch[]): Map<ChapterRef, number> {
 function countStrays(page: Page, postings: Postings, passage: Stretch): number {
   return [...new Set(termsOf(page.words, SHINGLE))]
     .map((shingle) => postings.get(shingle))
-    .filter((places) => places && !touches(places, passage)).length;
+    .filter((ordinals) => ordinals && !touches(ordinals, passage)).length;
 }
 
 function isParallel(passage: Stretch, rival: Stretch, postings: Postings): boolean {
-  const rivalTerms = [...postings.values()].filter((places) => touches(places, rival));
-  const shared = rivalTerms.filter((places) => touches(places, passage));
+  const rivalTerms = [...postings.values()].filter((ordinals) => touches(ordinals, rival));
+  const shared = rivalTerms.filter((ordinals) => touches(ordinals, passage));
   return shared.length >= rivalTerms.length * MIN_PARALLEL_SHARE;
 }
 

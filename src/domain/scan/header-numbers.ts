@@ -2,7 +2,7 @@ import type { Book } from '@/types/bible';
 
 import { lastVerseOf } from '../verse-numbering';
 import { type Stretch, chaptersIn, stretchOf } from './stretches';
-import { placeOf } from './verse-places';
+import { ordinalOf } from './verse-ordinals';
 
 const ROMAN_DIGITS: Record<string, number> = { i: 1, v: 5, x: 10, l: 50, c: 100 };
 /** The shortest psalms come about six to a page. */
@@ -28,8 +28,8 @@ function readSide({ number: book }: Book, text: string): Stretch | null {
     return { first: whole.first, last: stretchOf(later).last };
   }
   if (!second || second > lastVerse) return whole;
-  const place = placeOf({ book, chapter }, second);
-  return { first: place, last: place };
+  const ordinal = ordinalOf({ book, chapter }, second);
+  return { first: ordinal, last: ordinal };
 }
 
 /** The verses that a header's numbers name, from "iii" to "2:23-3:21", if the book has them. */

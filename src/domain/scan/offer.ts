@@ -2,7 +2,7 @@ import type { ChapterRef, VerseRef } from '@/types/bible';
 import type { OfferAlternative, PageOffer } from '@/types/scan';
 
 import { type Stretch, bestFirst, chaptersIn, overlap, stretchOf } from './stretches';
-import { verseAt } from './verse-places';
+import { verseAt } from './verse-ordinals';
 
 /** How far a passage must be ahead of every other to be offered alone. */
 export const MIN_LEAD = 1.5;

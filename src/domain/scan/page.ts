@@ -3,7 +3,7 @@ import type { ChapterRef } from '@/types/bible';
 import { type Header, findHeaders } from './headers';
 import { type Stretch, chaptersIn, overlap } from './stretches';
 import { hashWords } from './terms';
-import { chapterAt } from './verse-places';
+import { chapterAt } from './verse-ordinals';
 
 const VERSES_ON_PAGE = 30;
 /** A frame of this size may span the page's width. */

@@ -2,9 +2,9 @@ import type { ChapterRef } from '@/types/bible';
 
 import { CHAPTERS, chapterIndex } from '../chapters';
 import { lastVerseOf } from '../verse-numbering';
-import { chapterAt, placeOf } from './verse-places';
+import { chapterAt, ordinalOf } from './verse-ordinals';
 
-/** The verses from one place to another, both included. */
+/** The verses from one ordinal to another, both included. */
 export type Stretch = { first: number; last: number };
 export type ScoredStretch = Stretch & { score: number };
 
@@ -12,7 +12,7 @@ export type ScoredStretch = Stretch & { score: number };
 const MIN_NEIGHBOUR_SHARE = 0.15;
 
 export function stretchOf(chapter: ChapterRef): Stretch {
-  return { first: placeOf(chapter, 1), last: placeOf(chapter, lastVerseOf(chapter)) };
+  return { first: ordinalOf(chapter, 1), last: ordinalOf(chapter, lastVerseOf(chapter)) };
 }
 
 export function chaptersIn({ first, last }: Stretch): ChapterRef[] {
@@ -25,8 +25,8 @@ export function overlap(a: Stretch, b: Stretch): number {
 }
 
 /** Whether any of a term's verses is in the stretch. */
-export function touches(places: Uint16Array, { first, last }: Stretch): boolean {
-  return places.some((place) => place >= first && place <= last);
+export function touches(ordinals: Uint16Array, { first, last }: Stretch): boolean {
+  return ordinals.some((ordinal) => ordinal >= first && ordinal <= last);
 }
 
 export function bestFirst<Item>(items: Item[], scoreOf: (item: Item) => number): Item[] {

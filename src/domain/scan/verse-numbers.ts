@@ -3,7 +3,7 @@ import type { ChapterRef } from '@/types/bible';
 import { CHAPTERS, chapterIndex } from '../chapters';
 import { lastVerseOf } from '../verse-numbering';
 import { type Stretch, stretchOf } from './stretches';
-import { placeOf } from './verse-places';
+import { ordinalOf } from './verse-ordinals';
 
 /** Small raised figures are often missed, so a count may skip a few. */
 const MAX_STEP = 3;
@@ -46,8 +46,8 @@ function splitIntoCounts(numbers: number[]): number[][] {
 function fitCounts(counts: number[][], chapters: ChapterRef[]): Stretch | null {
   if (chapters.length < counts.length) return null;
   const parts = counts.map((count, at) => ({
-    first: placeOf(chapters[at], count[0]),
-    last: placeOf(chapters[at], count[count.length - 1]),
+    first: ordinalOf(chapters[at], count[0]),
+    last: ordinalOf(chapters[at], count[count.length - 1]),
     chapterEnd: stretchOf(chapters[at]).last,
   }));
   const fits = parts.every(

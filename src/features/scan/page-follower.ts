@@ -1,7 +1,7 @@
 import { isSameChapter } from '@/domain/chapters';
 import { type LookUp, matchPage } from '@/domain/scan/match-page';
 import { extendSweep, isAnotherPage } from '@/domain/scan/sweep';
-import { placeOf } from '@/domain/scan/verse-places';
+import { ordinalOf } from '@/domain/scan/verse-ordinals';
 import type { ChapterRef, VerseRef } from '@/types/bible';
 import type { PageOffer } from '@/types/scan';
 
@@ -17,7 +17,7 @@ const MIN_SWEEP_GAIN = 1.25;
 const MIN_VERSES_ON_PAGE = 15;
 
 function versesApart(a: VerseRef, b: VerseRef): number {
-  return Math.abs(placeOf(a, a.verse) - placeOf(b, b.verse));
+  return Math.abs(ordinalOf(a, a.verse) - ordinalOf(b, b.verse));
 }
 
 /** Gathers evidence over the frames of one page, and starts afresh when the page is turned. */

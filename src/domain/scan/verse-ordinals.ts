@@ -1,0 +1,30 @@
+import type { ChapterRef, VerseRef } from '@/types/bible';
+
+import { CHAPTERS, chapterIndex } from '../chapters';
+import { lastVerseOf } from '../verse-numbering';
+
+// A verse's ordinal counts from 0 at Genesis 1:1, so neighbours differ by one even across books.
+
+const FIRST_ORDINALS = [0];
+for (const chapter of CHAPTERS) FIRST_ORDINALS.push(FIRST_ORDINALS.at(-1)! + lastVerseOf(chapter));
+
+export const VERSE_COUNT = FIRST_ORDINALS[CHAPTERS.length];
+
+const CHAPTER_INDEXES = new Uint16Array(VERSE_COUNT);
+CHAPTERS.forEach((_, index) => {
+  CHAPTER_INDEXES.fill(index, FIRST_ORDINALS[index], FIRST_ORDINALS[index + 1]);
+});
+
+export function ordinalOf(chapter: ChapterRef, verse: number): number {
+  return FIRST_ORDINALS[chapterIndex(chapter)] + verse - 1;
+}
+
+/** Always the same object for one chapter, so it can key a map. */
+export function chapterAt(ordinal: number): ChapterRef {
+  return CHAPTERS[CHAPTER_INDEXES[ordinal]];
+}
+
+export function verseAt(ordinal: number): VerseRef {
+  const chapter = chapterAt(ordinal);
+  return { ...chapter, verse: ordinal - ordinalOf(chapter, 1) + 1 };
+}
