@@ -52,6 +52,7 @@ function checkIos(plist: InfoPlist): void {
     assert.equal(NSPinnedDomains[domain]?.NSIncludesSubdomains, true, `${domain} is not refused`);
   }
   assert.deepEqual(plist.UIBackgroundModes, ['audio']);
+  assert.ok(plist.UIApplicationSceneManifest, 'iOS 27 ends an app that has no scenes at launch');
   assert.ok(plist.NSCameraUsageDescription);
   assert.equal(plist.NSMicrophoneUsageDescription, undefined);
 }
