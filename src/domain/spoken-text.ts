@@ -8,7 +8,7 @@ export type Phrase = {
   text: string;
   /** The verse that is marked meanwhile. */
   position: ReadingPosition;
-  /** Its place among the chapter's phrases. */
+  /** Counts the chapter's phrases from 0. */
   index: number;
 };
 

@@ -3,12 +3,18 @@ import type { SpeechRate } from './settings';
 
 export type SpeechProblem = 'noVoice' | 'engineFailed' | 'textUnavailable';
 
+export type SleepChoice = 'endOfChapter' | number;
+
+/** A sleep timer that is running. A number of minutes counts down as each verse ends. */
+export type Sleep = { choice: 'endOfChapter' } | { choice: number; minutesLeft: number };
+
 export type SpeechState = {
   status: 'stopped' | 'playing' | 'paused';
   /** The verse to mark. Nothing while stopped. */
   position: ReadingPosition | null;
   /** Why reading paused by itself. Playing again or stopping clears it. */
   problem: SpeechProblem | null;
+  sleep: Sleep | null;
 };
 
 /** A voice as the engine lists it. `language` is a tag such as "en-GB". */

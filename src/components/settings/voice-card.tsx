@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
+import { layout } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
@@ -51,7 +52,15 @@ export function VoiceCard(): ReactElement {
           onPress={() => setIsChoosing(true)}
         />
       )}
-      {!chosen && !query.isPending && (
+      {!chosen && query.isError && (
+        <Row spreads>
+          <Text tone="quiet" style={[styles.noVoice, layout.fill]}>
+            {t('settings.engineFailed')}
+          </Text>
+          <Chip label={t('common.retry')} onPress={() => query.refetch()} />
+        </Row>
+      )}
+      {!chosen && query.isSuccess && (
         <Text tone="quiet" style={styles.noVoice}>
           {t('speech.problems.noVoice')}
         </Text>

@@ -5,19 +5,20 @@ import { useStore } from 'zustand';
 
 import { AnnouncedText } from '@/components/ui/announced-text';
 import { Chip } from '@/components/ui/chip';
-import { FittedLabel } from '@/components/ui/fitted-label';
 import { IconButton } from '@/components/ui/icon-button';
 import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPEECH_RATES } from '@/constants/settings';
-import { SIZES } from '@/constants/theme';
+import { CONTROL_TEXT_SCALE, SIZES } from '@/constants/theme';
 import { useFeatures } from '@/contexts/features-context';
 import { usePalette } from '@/contexts/theme-context';
 import { verseLabel } from '@/domain/reference-labels';
-import { useMeasuredWidth } from '@/hooks/use-measured-width';
 import { useSetting } from '@/hooks/use-setting';
 import { t } from '@/locales';
+
+import { SleepTimerButton } from './sleep-timer-button';
 
 export function PlayerBar(): ReactElement | null {
   const { speech, listening, settings } = useFeatures();
@@ -25,10 +26,9 @@ export function PlayerBar(): ReactElement | null {
   const rate = useSetting('speechRate');
   const navigation = useNavigation();
   const { ground, line } = usePalette();
-  const [titleWidth, measure] = useMeasuredWidth(Infinity);
   if (!position) return null;
 
-  const place = verseLabel(position);
+  const verse = verseLabel(position);
   const nextRate = SPEECH_RATES[(SPEECH_RATES.indexOf(rate) + 1) % SPEECH_RATES.length];
   const action = status === 'playing' ? 'pause' : 'play';
 
@@ -44,20 +44,36 @@ export function PlayerBar(): ReactElement | null {
           {t(`speech.problems.${problem}`)}
         </AnnouncedText>
       )}
-      <Row gap={0} style={layout.column}>
+      <Row gap={4} style={layout.column}>
         <Touchable
-          label={t('speech.show', { place })}
+          label={t('speech.show', { verse })}
           onPress={showSpokenVerse}
-          onLayout={measure}
           style={styles.title}>
-          <FittedLabel text={place} variant="label" width={titleWidth} />
+          <Text
+            variant="strong"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
+            {verse}
+          </Text>
         </Touchable>
-        <Chip
-          text={t('speech.rate', { rate })}
-          label={t('speech.changeRate', { rate })}
-          onPress={() => settings.setState({ speechRate: nextRate })}
+        <SleepTimerButton />
+      </Row>
+      <Row gap={12} style={layout.column}>
+        <View style={[layout.fill, styles.speed]}>
+          <Chip
+            repeats
+            text={t('speech.rate', { rate })}
+            label={t('speech.changeRate', { rate })}
+            onPress={() => settings.setState({ speechRate: nextRate })}
+          />
+        </View>
+        <IconButton
+          repeats
+          icon="play-skip-back"
+          label={t('speech.previous')}
+          onPress={speech.previous}
         />
-        <IconButton icon="play-skip-back" label={t('speech.previous')} onPress={speech.previous} />
         <IconButton
           icon={action}
           tone="onAccent"
@@ -65,15 +81,26 @@ export function PlayerBar(): ReactElement | null {
           label={t(`speech.${action}`)}
           onPress={action === 'pause' ? speech.pause : speech.resume}
         />
-        <IconButton icon="play-skip-forward" label={t('speech.next')} onPress={speech.next} />
-        <IconButton icon="close" tone="quiet" label={t('speech.stop')} onPress={speech.stop} />
+        <IconButton
+          repeats
+          icon="play-skip-forward"
+          label={t('speech.next')}
+          onPress={speech.next}
+        />
+        <View style={[layout.fill, styles.close]}>
+          <IconButton icon="close" tone="quiet" label={t('speech.stop')} onPress={speech.stop} />
+        </View>
       </Row>
     </View>
   );
 }
 
+const INSET = SIZES.padding - 6;
+
 const styles = StyleSheet.create({
-  bar: { paddingVertical: 10, paddingLeft: SIZES.padding, paddingRight: 4, borderTopWidth: 1 },
-  title: { flex: 1, marginRight: 4 },
-  problem: { paddingBottom: 6, paddingRight: 12 },
+  bar: { paddingBottom: 8, paddingHorizontal: 6, borderTopWidth: 1 },
+  title: { flex: 1, paddingLeft: INSET },
+  speed: { alignItems: 'flex-start', left: INSET },
+  close: { alignItems: 'flex-end' },
+  problem: { paddingTop: 10, paddingHorizontal: INSET },
 });

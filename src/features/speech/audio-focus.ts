@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { TRANSLATIONS } from '@/constants/translations';
 import { chapterLabel } from '@/domain/reference-labels';
+import { logError } from '@/log';
 import type { AudioSession, NowPlaying, SpeechState, TrackState } from '@/types/speech';
 
 type Listener = {
@@ -74,13 +75,15 @@ export function createAudioFocus(
     async take() {
       try {
         await session.prepare(onReport);
+        // The listener may have paused or closed the player meanwhile.
         if (store.getState().status !== 'playing') return;
         // Needed even if the track is playing: Play on Android's lock screen takes no focus.
         session.play();
         showChapter();
         check();
-      } catch {
+      } catch (error) {
         // Without the track, speech still works for as long as the app is on screen.
+        logError(error);
       }
     },
   };

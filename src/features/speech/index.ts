@@ -4,11 +4,12 @@ import type { Bible } from '@/features/bible';
 import type { Analytics } from '@/types/analytics';
 import type { ReadingPosition } from '@/types/bible';
 import type { Settings } from '@/types/settings';
-import type { AudioSession, Speaker, SpeechState, Voice } from '@/types/speech';
+import type { AudioSession, SleepChoice, Speaker, SpeechState, Voice } from '@/types/speech';
 
 import { createNarrator } from './narrator';
 import { createPlayback } from './playback';
 import { createScript } from './script';
+import { createSleepTimer } from './sleep-timer';
 
 type Dependencies = {
   speaker: Speaker;
@@ -28,6 +29,8 @@ export type Speech = {
   next(): void;
   previous(): void;
   stop(): void;
+  /** Pauses at the end of the chapter, or of the verse in which the minutes run out. */
+  setSleepTimer(choice: SleepChoice | null): void;
   /** Catches up with whatever went unreported while the app was in the background. */
   reconcile(): Promise<void>;
   /** The first is the default. Rejects if the engine does not answer. */
@@ -40,10 +43,12 @@ export function createSpeech(dependencies: Dependencies): Speech {
     status: 'stopped',
     position: null,
     problem: null,
+    sleep: null,
   }));
   const script = createScript(bible);
   const narrator = createNarrator(speaker, settings);
-  const playback = createPlayback(store, script, narrator, audioSession);
+  const sleepTimer = createSleepTimer(store);
+  const playback = createPlayback({ store, script, narrator, sleepTimer, audioSession });
 
   settings.subscribe(({ voiceId, speechRate }, before) => {
     if (store.getState().status !== 'playing') return;
@@ -62,6 +67,7 @@ export function createSpeech(dependencies: Dependencies): Speech {
     next: () => playback.move(script.nextVerse),
     previous: () => playback.move(script.previousVerse),
     stop: playback.stop,
+    setSleepTimer: sleepTimer.set,
     reconcile: playback.reconcile,
     listVoices: narrator.listVoices,
   };

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { chooseVoice, offeredVoices } from '@/domain/voices';
+import { logError } from '@/log';
 import type { Settings } from '@/types/settings';
 import type { Speaker, SpeechProblem, Voice } from '@/types/speech';
 
@@ -75,7 +76,8 @@ export function createNarrator(speaker: Speaker, settings: StoreApi<Settings>): 
       try {
         const voice = chooseVoice(await listVoices(), settings.getState().voiceId);
         return voice ? { voiceId: voice.id } : { problem: 'noVoice' };
-      } catch {
+      } catch (error) {
+        logError(error);
         return { problem: 'engineFailed' };
       }
     },
@@ -105,7 +107,7 @@ export function createNarrator(speaker: Speaker, settings: StoreApi<Settings>): 
     async hasFallenSilent() {
       const attempt = current;
       if (!attempt?.started) return false;
-      const speaking = await speaker.isSpeaking().catch(() => false);
+      const speaking = await speaker.isSpeaking().catch(logError);
       return !speaking && attempt === current;
     },
   };

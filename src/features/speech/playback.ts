@@ -2,38 +2,49 @@ import type { StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Phrase } from '@/domain/spoken-text';
+import { logError } from '@/log';
 import type { ReadingPosition } from '@/types/bible';
 import type { AudioSession, SpeechProblem, SpeechState } from '@/types/speech';
 
 import { createAudioFocus } from './audio-focus';
 import type { Ending, Narrator, VoiceChoice } from './narrator';
-import type { Place, Script } from './script';
+import type { PendingPhrase, Script } from './script';
+import type { SleepTimer } from './sleep-timer';
+
+type Parts = {
+  store: StoreApi<SpeechState>;
+  script: Script;
+  narrator: Narrator;
+  sleepTimer: SleepTimer;
+  audioSession: AudioSession;
+};
 
 type Playback = {
   play(position: ReadingPosition): void;
   pause(): void;
   resume(): void;
   stop(): void;
-  move(step: (from: Phrase) => Place): void;
+  move(step: (from: Phrase) => PendingPhrase): void;
   /** Goes back to the start of the current phrase, and says it again if playing. */
   rewindPhrase(): void;
   changeVoice(): void;
   reconcile(): Promise<void>;
 };
 
-export function createPlayback(
-  store: StoreApi<SpeechState>,
-  script: Script,
-  narrator: Narrator,
-  audioSession: AudioSession,
-): Playback {
+export function createPlayback({
+  store,
+  script,
+  narrator,
+  sleepTimer,
+  audioSession,
+}: Parts): Playback {
   const focus = createAudioFocus(audioSession, store, {
     onPause: pause,
     onPlay: resume,
     onTick: narrator.checkDeadline,
   });
-  // The marked phrase. A promise, so that quick taps add up even while a chapter is loading.
-  let place: Place;
+  // Pending, so that quick taps on Next add up even while a chapter is loading.
+  let current: PendingPhrase;
   let voice: Promise<VoiceChoice>;
   // Goes up whenever reading moves or halts. Work that was begun in an earlier turn is dropped.
   let turn = 0;
@@ -46,7 +57,7 @@ export function createPlayback(
 
   function mark(phrase: Phrase): void {
     const { position } = phrase;
-    place = Promise.resolve(phrase);
+    current = Promise.resolve(phrase);
     script.loadAround(position);
     if (!shallow(position, store.getState().position)) store.setState({ position });
   }
@@ -55,45 +66,68 @@ export function createPlayback(
     store.setState({ status: 'paused', problem });
   }
 
-  async function read(upcoming: Place): Promise<void> {
+  /** Begins a turn, and goes on with the phrase once it has loaded, unless another turn has begun. */
+  function beginTurn(pending: PendingPhrase, onLoaded: (phrase: Phrase) => void): void {
     const thisTurn = ++turn;
-    const phrase = await upcoming.catch(() => 'unavailable' as const);
-    if (thisTurn !== turn) return;
-    if (phrase === 'unavailable') return fail('textUnavailable');
-    if (!phrase) return stop();
-    // A tap moves the mark at once. Otherwise it waits for the speech to start.
-    if (upcoming === place) mark(phrase);
+    pending.then(
+      (phrase) => {
+        if (thisTurn !== turn) return;
+        if (phrase) onLoaded(phrase);
+        else stop();
+      },
+      (error: unknown) => {
+        logError(error);
+        if (thisTurn === turn) fail('textUnavailable');
+      },
+    );
+  }
 
+  async function say(phrase: Phrase): Promise<void> {
+    const thisTurn = turn;
     const choice = await voice;
     if (thisTurn !== turn || status() !== 'playing') return;
     if ('problem' in choice) return fail(choice.problem);
     narrator.say(phrase.text, choice.voiceId, {
       onStart: () => mark(phrase),
-      onEnd: (ending) => carryOn(phrase, ending),
+      onEnd: (ending) => onEnded(phrase, ending),
     });
   }
 
-  function carryOn(phrase: Phrase, ending: Ending): void {
+  /** The listener's own move, which is marked at once. */
+  function goTo(destination: PendingPhrase): void {
+    narrator.hush();
+    current = destination;
+    beginTurn(destination, (phrase) => {
+      mark(phrase);
+      void say(phrase);
+    });
+  }
+
+  /** The voice's own move, which is marked only when its speech starts. */
+  function readOn(finished: Phrase): void {
+    sleepTimer.countDown();
+    beginTurn(script.nextPhrase(finished), (next) => {
+      if (!sleepTimer.isDueBetween(finished.position, next.position)) return void say(next);
+      mark(next);
+      store.setState({ status: 'paused', sleep: null });
+    });
+  }
+
+  function onEnded(phrase: Phrase, ending: Ending): void {
     // A phrase that a call cut short can be reported done before the call itself is reported.
     focus.check();
     if (status() !== 'playing') return;
-    if (ending === 'done') return void read(script.nextPhrase(phrase));
+    if (ending === 'done') return readOn(phrase);
     mark(phrase);
     if (ending === 'stopped') pause();
     else fail('engineFailed');
   }
 
-  function goTo(destination: Place): void {
-    narrator.hush();
-    place = destination;
-    void read(place);
-  }
-
-  function move(step: (from: Phrase) => Place): void {
+  function move(step: (from: Phrase) => PendingPhrase): void {
     const { position } = store.getState();
     if (!position) return;
-    // After a chapter failed to load, the marked verse is the last place known.
-    const from = place.catch(() => script.startOf(position));
+    // After a chapter failed to load, the marked verse is the last one known.
+    const from = current.catch(() => script.startOf(position));
     goTo(from.then((phrase) => phrase && step(phrase)));
   }
 
@@ -109,8 +143,8 @@ export function createPlayback(
 
   function resume(): void {
     if (status() !== 'paused') return;
-    prepareToSpeak();
     store.setState({ status: 'playing', problem: null });
+    prepareToSpeak();
     rewindPhrase();
   }
 
@@ -127,9 +161,10 @@ export function createPlayback(
     move,
     rewindPhrase,
     play(position) {
-      if (status() !== 'playing') prepareToSpeak();
-      goTo(script.startOf(position));
+      const wasPlaying = status() === 'playing';
       store.setState({ status: 'playing', position, problem: null });
+      if (!wasPlaying) prepareToSpeak();
+      goTo(script.startOf(position));
     },
     changeVoice() {
       prepareToSpeak();

@@ -2,18 +2,19 @@ import { openOnce } from '@/db/open-once';
 import { adjacentChapter, chapterIndex } from '@/domain/chapters';
 import { type Phrase, chapterPhrases } from '@/domain/spoken-text';
 import type { Bible } from '@/features/bible';
+import { logError } from '@/log';
 import type { ChapterRef, ReadingPosition, TranslationId } from '@/types/bible';
 
-/** A phrase, or nothing beyond the end of the Bible. */
-export type Place = Promise<Phrase | undefined>;
+/** A phrase whose chapter may still be loading. There is none beyond the end of the Bible. */
+export type PendingPhrase = Promise<Phrase | undefined>;
 
 /** The whole Bible as one run of phrases. */
 export type Script = {
   /** The start of a verse or, if it is missing or has no words, of the next. */
-  startOf(position: ReadingPosition): Place;
-  nextPhrase(from: Phrase): Place;
-  nextVerse(from: Phrase): Place;
-  previousVerse(from: Phrase): Place;
+  startOf(position: ReadingPosition): PendingPhrase;
+  nextPhrase(from: Phrase): PendingPhrase;
+  nextVerse(from: Phrase): PendingPhrase;
+  previousVerse(from: Phrase): PendingPhrase;
   /** Holds a chapter and its two neighbours in memory, and forgets the rest. */
   loadAround(position: ReadingPosition): void;
 };
@@ -34,17 +35,17 @@ export function createScript(bible: Bible): Script {
     return loader();
   }
 
-  async function startOfNextChapter(from: ReadingPosition): Place {
+  async function startOfNextChapter(from: ReadingPosition): PendingPhrase {
     const chapter = adjacentChapter(from, 1);
     return chapter && (await load(from.translationId, chapter))[0];
   }
 
-  async function endOfPreviousChapter(from: ReadingPosition): Place {
+  async function endOfPreviousChapter(from: ReadingPosition): PendingPhrase {
     const chapter = adjacentChapter(from, -1);
     return chapter && (await load(from.translationId, chapter)).at(-1);
   }
 
-  async function startOf(wanted: ReadingPosition): Place {
+  async function startOf(wanted: ReadingPosition): PendingPhrase {
     const phrases = await load(wanted.translationId, wanted);
     const found = phrases.find(({ position }) => position.verse >= wanted.verse);
     return found ?? startOfNextChapter(wanted);
@@ -71,7 +72,7 @@ export function createScript(bible: Bible): Script {
       const keys = chapters.map((chapter) => keyOf(translationId, chapter));
       for (const key of loaders.keys()) if (!keys.includes(key)) loaders.delete(key);
       // A chapter that fails now is tried again, and reported, when reading reaches it.
-      for (const chapter of chapters) load(translationId, chapter).catch(() => {});
+      for (const chapter of chapters) load(translationId, chapter).catch(logError);
     },
   };
 }

@@ -9,7 +9,12 @@ describe.each(PLATFORMS)('on %s', (platform) => {
   test('Play shows the player before anything has loaded', () => {
     const { speech, state } = setUp();
     speech.play(psalm23(1));
-    expect(state()).toEqual({ status: 'playing', position: psalm23(1), problem: null });
+    expect(state()).toEqual({
+      status: 'playing',
+      position: psalm23(1),
+      problem: null,
+      sleep: null,
+    });
   });
 
   test('tapping a verse restarts from it', async () => {
@@ -24,7 +29,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     const { begin, act, speech, engine, state, queued } = setUp();
     await begin(psalm23(2));
     await act(speech.pause, engine.sendLateCallbacks);
-    expect(state()).toEqual({ status: 'paused', position: psalm23(2), problem: null });
+    expect(state()).toEqual({ status: 'paused', position: psalm23(2), problem: null, sleep: null });
     expect(queued()).toEqual([]);
   });
 
@@ -99,7 +104,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     const { begin, act, speech, state, queued } = setUp();
     await begin(psalm23(2));
     await act(speech.stop, speech.next, speech.previous, speech.pause, speech.resume);
-    expect(state()).toEqual({ status: 'stopped', position: null, problem: null });
+    expect(state()).toEqual({ status: 'stopped', position: null, problem: null, sleep: null });
     expect(queued()).toEqual([]);
   });
 

@@ -1,9 +1,16 @@
 import { PLATFORMS, psalm23, setUpListening } from '../../../../test/listening';
 
+jest.mock('@/log');
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-const pausedAt = (verse, problem) => ({ status: 'paused', position: psalm23(verse), problem });
+const pausedAt = (verse, problem) => ({
+  status: 'paused',
+  position: psalm23(verse),
+  problem,
+  sleep: null,
+});
 const waitAMinute = () => jest.advanceTimersByTimeAsync(60_000);
 
 describe.each(PLATFORMS)('on %s', (platform) => {

@@ -3,7 +3,7 @@ import { PLATFORMS, psalm23, setUpListening } from '../../../../test/listening';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-const PAUSED_AT_2 = { status: 'paused', position: psalm23(2), problem: null };
+const PAUSED_AT_2 = { status: 'paused', position: psalm23(2), problem: null, sleep: null };
 const VERSE_2 = expect.stringMatching(/^He maketh me/);
 
 describe.each(PLATFORMS)('on %s', (platform) => {
@@ -101,7 +101,12 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     };
     await play(psalm23(2));
     await hear(2);
-    expect(state()).toEqual({ status: 'playing', position: psalm23(3), problem: null });
+    expect(state()).toEqual({
+      status: 'playing',
+      position: psalm23(3),
+      problem: null,
+      sleep: null,
+    });
   });
 
   test('on returning to the app, a verse that the engine dropped is said again', async () => {

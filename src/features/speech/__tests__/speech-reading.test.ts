@@ -60,7 +60,7 @@ test('Revelation 22:21 ends playback', async () => {
   const { play, hear, state, queued, phone } = setUp();
   await play(at('WEB', 66, 22, 21));
   await hear(1);
-  expect(state()).toEqual({ status: 'stopped', position: null, problem: null });
+  expect(state()).toEqual({ status: 'stopped', position: null, problem: null, sleep: null });
   expect(queued()).toEqual([]);
   expect(phone).toMatchObject({ hasFocus: false, lockScreen: null });
 });
