@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { layout } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
@@ -12,6 +14,7 @@ import { t } from '@/locales';
 import { expo } from '../../app.json';
 
 export function AboutScreen(): ReactElement {
+  const navigation = useNavigation();
   const credits = Object.values(t('about.credits', { returnObjects: true }));
   return (
     <Screen level="overTabs" title={t('about.title')}>
@@ -24,9 +27,14 @@ export function AboutScreen(): ReactElement {
           </Text>
         </View>
         <SectionLabel>{t('about.privacy')}</SectionLabel>
-        <Card>
+        <Card style={styles.privacy}>
           <Text>{t('about.privacyStatement')}</Text>
           {Platform.OS !== 'android' && <Text>{t('about.backup')}</Text>}
+          <ListRow
+            leadsOn
+            label={t('privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
         </Card>
         <SectionLabel>{t('about.writing')}</SectionLabel>
         <Card>
@@ -51,5 +59,6 @@ export function AboutScreen(): ReactElement {
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', paddingVertical: 8 },
   icon: { width: 76, height: 76, marginBottom: 10, borderRadius: 18 },
+  privacy: { paddingBottom: 2 },
   credits: { gap: 14 },
 });

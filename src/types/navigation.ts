@@ -26,6 +26,7 @@ export type RootRoutes = {
   Picker: undefined;
   Settings: undefined;
   About: undefined;
+  Privacy: undefined;
   Map: { id: number };
   /** The verses of a new note, or a note to edit. */
   NoteEditor: Passage | Note;

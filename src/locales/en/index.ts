@@ -8,6 +8,7 @@ import footnotes from './footnotes.json';
 import maps from './maps.json';
 import notes from './notes.json';
 import picker from './picker.json';
+import privacy from './privacy.json';
 import read from './read.json';
 import scan from './scan.json';
 import search from './search.json';
@@ -28,6 +29,7 @@ export const en = {
   testaments,
   failure,
   crash,
+  privacy,
   read,
   translations,
   picker,

@@ -1,5 +1,7 @@
 import { PLATFORMS, psalm23, setUpListening } from '../../../../test/listening';
 
+jest.mock('@/log');
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
