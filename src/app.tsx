@@ -23,7 +23,7 @@ import { createQueryClient } from '@/contexts/query-client';
 import { ThemeContext } from '@/contexts/theme-context';
 import { type Features, launch } from '@/features/launch';
 import { t } from '@/locales';
-import { AppNavigation } from '@/navigation/app-navigation';
+import { AppNavigation, type NavigationOptions } from '@/navigation/app-navigation';
 import type { Services } from '@/types/services';
 
 const START_UP_FONTS = {
@@ -35,7 +35,12 @@ const START_UP_FONTS = {
   ...Ionicons.font,
 };
 
-function LaunchedApp({ features }: { features: Features }): ReactElement {
+type Props = { services: Services; navigation?: NavigationOptions };
+
+function LaunchedApp({
+  features,
+  navigation,
+}: Pick<Props, 'navigation'> & { features: Features }): ReactElement {
   const [queryClient] = useState(() => createQueryClient(features.notes));
   const phoneTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = useStore(features.settings, (settings) => settings.theme) ?? phoneTheme;
@@ -55,7 +60,7 @@ function LaunchedApp({ features }: { features: Features }): ReactElement {
             <ThemeContext value={theme}>
               <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
               <CrashGuard>
-                <AppNavigation />
+                <AppNavigation {...navigation} />
               </CrashGuard>
               <ToastHost />
               <TapShield />
@@ -68,7 +73,7 @@ function LaunchedApp({ features }: { features: Features }): ReactElement {
 }
 
 /** Draws nothing until it has launched, which keeps the splash screen up. */
-export function App({ services }: { services: Services }): ReactElement | null {
+export function App({ services, navigation }: Props): ReactElement | null {
   const [features, setFeatures] = useState<Features>();
   const [hasFonts, fontError] = useFonts(START_UP_FONTS);
 
@@ -76,5 +81,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
     void launch(services, () => showToast(t('common.notSaved'))).then(setFeatures);
   }, [services]);
 
-  return features && (hasFonts || fontError) ? <LaunchedApp features={features} /> : null;
+  return features && (hasFonts || fontError) ? (
+    <LaunchedApp features={features} navigation={navigation} />
+  ) : null;
 }

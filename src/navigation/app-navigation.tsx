@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useRef } from 'react';
+import { type ComponentProps, type ReactElement, useRef } from 'react';
 
 import { SheetHost } from '@/components/ui/sheet-host';
 import { useFeatures } from '@/contexts/features-context';
@@ -13,6 +13,7 @@ import { AboutScreen } from '@/screens/about-screen';
 import { MapScreen } from '@/screens/map-screen';
 import { NoteEditorScreen } from '@/screens/note-editor-screen';
 import { PickerScreen } from '@/screens/picker-screen';
+import { PrivacyScreen } from '@/screens/privacy-screen';
 import { SettingsScreen } from '@/screens/settings-screen';
 import type { RootRoutes } from '@/types/navigation';
 
@@ -22,9 +23,11 @@ import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
-export function AppNavigation(): ReactElement {
+export type NavigationOptions = Partial<ComponentProps<typeof NavigationContainer<RootRoutes>>>;
+
+export function AppNavigation(options: NavigationOptions): ReactElement {
   const { analytics } = useFeatures();
-  const container = useNavigationContainerRef();
+  const container = useNavigationContainerRef<RootRoutes>();
   const viewedScreen = useRef<string>(undefined);
   const { ground } = usePalette();
   const theme = {
@@ -45,9 +48,9 @@ export function AppNavigation(): ReactElement {
       ref={container}
       theme={theme}
       linking={LINKING}
-      documentTitle={{ enabled: false }}
       onReady={trackScreen}
-      onStateChange={trackScreen}>
+      onStateChange={trackScreen}
+      {...options}>
       <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
           <Stack.Screen name="Tabs" component={Tabs} />
@@ -58,6 +61,7 @@ export function AppNavigation(): ReactElement {
           />
           <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
           <Stack.Screen name="About" getComponent={() => AboutScreen} />
+          <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
           <Stack.Screen
             name="Map"
             getComponent={() => MapScreen}

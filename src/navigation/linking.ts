@@ -12,5 +12,4 @@ export const LINKING: LinkingOptions<RootRoutes> = {
       routes: [{ name: 'Tabs', state: { routes: [{ name: 'Read', params: { link: path } }] } }],
     };
   },
-  getPathFromState: () => '/',
 };
