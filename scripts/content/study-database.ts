@@ -3,6 +3,7 @@ import type { Database } from 'node-sqlite3-wasm';
 import { citedPassage, findCitations } from '@/domain/prose';
 
 import { insertRows } from './insert-rows';
+import { chaptersOfMap } from './map-chapters';
 import { writeDatabase } from './write-database';
 import { readCommentary, readDevotionals, readNumberedFiles } from './writings';
 
@@ -52,12 +53,17 @@ function fillDevotionals(db: Database): void {
 }
 
 function fillMaps(db: Database): void {
-  db.exec('CREATE TABLE maps (id INTEGER PRIMARY KEY, title TEXT NOT NULL, caption TEXT NOT NULL)');
-  const rows = readNumberedFiles('content/maps').map(({ number, text }) => {
-    const { title, caption } = JSON.parse(text);
-    return [number, title, caption];
-  });
-  insertRows(db, 'INSERT INTO maps VALUES (?, ?, ?)', rows);
+  db.exec(`
+    CREATE TABLE maps (id INTEGER PRIMARY KEY, title TEXT NOT NULL, caption TEXT NOT NULL);
+    CREATE TABLE chapter_maps (
+      book INTEGER, chapter INTEGER, map INTEGER, PRIMARY KEY (book, chapter, map)
+    ) WITHOUT ROWID`);
+  for (const { number, text } of readNumberedFiles('content/maps')) {
+    const { title, caption, passages } = JSON.parse(text);
+    db.run('INSERT INTO maps VALUES (?, ?, ?)', [number, title, caption]);
+    const rows = chaptersOfMap(passages).map(({ book, chapter }) => [book, chapter, number]);
+    insertRows(db, 'INSERT INTO chapter_maps VALUES (?, ?, ?)', rows);
+  }
 }
 
 writeDatabase('study', (db) => {

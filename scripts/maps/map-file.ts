@@ -118,6 +118,7 @@ const mapFile = z.strictObject({
     const words = text.split(/\s+/).length;
     return words >= 50 && words <= 90;
   }, 'A caption has 50 to 90 words'),
+  passages: z.array(z.string()).min(1),
   thumbnail: z.strictObject({ centre: position, width: z.number().positive() }),
   panels: z.array(panel).min(1),
 });

@@ -34,3 +34,11 @@ export async function selectDevotional(db: Database, dayOfYear: number): Promise
 export function selectMaps(db: Database): Promise<MapItem[]> {
   return db.query('SELECT id, title, caption FROM maps ORDER BY id');
 }
+
+export function selectChapterMaps(db: Database, { book, chapter }: ChapterRef): Promise<MapItem[]> {
+  return db.query(
+    `SELECT id, title, caption FROM chapter_maps JOIN maps ON id = map
+     WHERE book = ? AND chapter = ? ORDER BY id`,
+    [book, chapter],
+  );
+}
