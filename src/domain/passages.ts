@@ -1,5 +1,6 @@
 import type { Passage, Verse, VerseRef } from '@/types/bible';
 
+import { isSameChapter } from './chapters';
 import { nearestVerse } from './verse-numbering';
 
 export function firstVerseOf({ book, chapter, verseStart }: Passage): VerseRef {
@@ -22,6 +23,10 @@ export function standsFor(verses: Verse[], verse: number, passage: Passage): boo
 
 export function coversVerse({ verseStart, verseEnd }: Passage, verse: number): boolean {
   return verse >= verseStart && verse <= verseEnd;
+}
+
+export function overlaps(a: Passage, b: Passage): boolean {
+  return isSameChapter(a, b) && a.verseStart <= b.verseEnd && b.verseStart <= a.verseEnd;
 }
 
 /** Those of a passage's verses that the translation has, which may be none. */

@@ -15,7 +15,7 @@ export type UserConnection = Database & {
 };
 
 /** The bundled, read-only files. Each is opened when a feature first needs it. */
-export const CONTENT_NAMES = ['bible', 'search', 'study', 'words', 'scan'] as const;
+export const CONTENT_NAMES = ['bible', 'search', 'study', 'related', 'words', 'scan'] as const;
 export type ContentName = (typeof CONTENT_NAMES)[number];
 
 export type OpenContent = (name: ContentName) => Promise<Database>;

@@ -6,3 +6,9 @@ export type CommentarySection = Passage & { title: string; body: string };
 export type Devotional = { dayOfYear: number; title: string; passage: Passage; body: string };
 
 export type MapItem = { id: number; title: string; caption: string };
+
+/** What a passage is to the verse being studied, the closest first. */
+export const RELATIONS = ['source', 'parallel', 'quotation', 'other'] as const;
+export type Relation = (typeof RELATIONS)[number];
+
+export type RelatedPassage = Passage & { relation: Relation };
