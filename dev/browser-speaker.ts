@@ -31,12 +31,13 @@ const browserSpeaker: Speaker = {
       language: voice.lang,
     }));
   },
-  speak({ text, voiceId, rate, onStart, onDone, onStopped, onError }) {
+  speak({ text, voiceId, rate, onStart, onWord, onDone, onStopped, onError }) {
     const utterance = new SpeechSynthesisUtterance(text);
     utterance.voice = localVoices().find((voice) => idOf(voice) === voiceId) ?? null;
     if (!utterance.voice) return onError();
     utterance.rate = rate;
     utterance.onstart = onStart;
+    utterance.onboundary = ({ charIndex }) => onWord(charIndex);
     utterance.onend = onDone;
     utterance.onerror = ({ error }) =>
       error === 'canceled' || error === 'interrupted' ? onStopped() : onError();

@@ -5,25 +5,27 @@ const MS_PER_CHARACTER = 60;
 
 /** Says nothing, for as long as a voice would take. For browsers that have no voices. */
 export function createSilentSpeaker(msPerCharacter = MS_PER_CHARACTER): Speaker {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timers: ReturnType<typeof setTimeout>[] = [];
 
   function stop(): void {
-    clearTimeout(timer);
-    timer = undefined;
+    timers.splice(0).forEach(clearTimeout);
   }
 
   return {
     locale: () => 'en-GB',
     listVoices: async () => [{ id: 'silent', name: 'Silent preview', language: 'en-GB' }],
-    speak({ text, rate, onStart, onDone }) {
-      const duration = (text.length * msPerCharacter) / rate;
-      timer = setTimeout(() => {
+    speak({ text, rate, onStart, onWord, onDone }) {
+      function atOffset(offset: number, report: () => void): void {
+        timers.push(setTimeout(report, (offset * msPerCharacter) / rate));
+      }
+      for (const { index } of text.matchAll(/\S+/g)) atOffset(index, () => onWord(index));
+      atOffset(text.length, () => {
         stop();
         onDone();
-      }, duration);
+      });
       onStart();
     },
     stop,
-    isSpeaking: async () => timer !== undefined,
+    isSpeaking: async () => timers.length > 0,
   };
 }

@@ -6,6 +6,7 @@ import { citedBookName } from './reference-labels';
 /** What the engine says in one go: an announcement, a heading or a verse. */
 export type Phrase = {
   text: string;
+  isVerse: boolean;
   /** The verse that is marked meanwhile. */
   position: ReadingPosition;
   /** Counts the chapter's phrases from 0. */
@@ -39,10 +40,15 @@ export function chapterAnnouncement({ book, chapter }: ChapterRef): string {
 export function chapterPhrases({ verses, ...chapter }: Chapter): Phrase[] {
   const phrases = verses.flatMap(({ verse, text, layout }) => {
     const position = { ...chapter, verse };
-    return (layout.heading ? [layout.heading.text, text] : [text])
-      .map((printed) => ({ text: spokenText(printed), position }))
-      .filter((phrase) => phrase.text !== '');
+    return [
+      { text: spokenText(layout.heading?.text ?? ''), isVerse: false, position },
+      { text: spokenText(text), isVerse: true, position },
+    ].filter((phrase) => phrase.text !== '');
   });
-  const announcement = { ...phrases[0], text: spokenText(chapterAnnouncement(chapter)) };
+  const announcement = {
+    ...phrases[0],
+    text: spokenText(chapterAnnouncement(chapter)),
+    isVerse: false,
+  };
   return [announcement, ...phrases].map((phrase, index) => ({ ...phrase, index }));
 }

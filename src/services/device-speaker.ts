@@ -11,9 +11,10 @@ export const deviceSpeaker: Speaker = {
     const voices = await Speech.getAvailableVoicesAsync();
     return voices.map(({ identifier, name, language }) => ({ id: identifier, name, language }));
   },
-  speak({ text, voiceId, rate, ...callbacks }) {
+  speak({ text, voiceId, rate, onWord, ...callbacks }) {
     Speech.speak(text, {
       ...callbacks,
+      onBoundary: ({ charIndex }: { charIndex: number }) => onWord(charIndex),
       // Given a region too, Android would fall back to the phone's own language.
       language: 'en',
       voice: voiceId,

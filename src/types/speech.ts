@@ -1,4 +1,4 @@
-import type { ReadingPosition } from './bible';
+import type { ReadingPosition, Span } from './bible';
 import type { SpeechRate } from './settings';
 
 export type SpeechProblem = 'noVoice' | 'engineFailed' | 'textUnavailable';
@@ -12,6 +12,8 @@ export type SpeechState = {
   status: 'stopped' | 'playing' | 'paused';
   /** The verse to mark. Nothing while stopped. */
   position: ReadingPosition | null;
+  /** Roughly which characters of the verse are being said, if the engine reports that. */
+  words: Span | null;
   /** Why reading paused by itself. Playing again or stopping clears it. */
   problem: SpeechProblem | null;
   sleep: Sleep | null;
@@ -37,6 +39,8 @@ export type Utterance = {
   voiceId: string;
   rate: SpeechRate;
   onStart: () => void;
+  /** Comes before each word, except from some Android engines. */
+  onWord: (offset: number) => void;
   onDone: () => void;
   onStopped: () => void;
   onError: () => void;

@@ -42,6 +42,7 @@ export function createSpeech(dependencies: Dependencies): Speech {
   const store = createStore<SpeechState>(() => ({
     status: 'stopped',
     position: null,
+    words: null,
     problem: null,
     sleep: null,
   }));

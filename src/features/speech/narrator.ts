@@ -13,7 +13,7 @@ const PATIENCE_MS_PER_CHARACTER = 250;
 export type Ending = 'done' | 'stopped' | 'failed';
 export type VoiceChoice = { voiceId: string } | { problem: SpeechProblem };
 
-type Listener = { onStart(): void; onEnd(ending: Ending): void };
+type Listener = { onStart(): void; onWord(offset: number): void; onEnd(ending: Ending): void };
 type Attempt = Listener & { started: boolean };
 
 /** Makes the engine dependable: one utterance at a time, which ends once, unless it is hushed. */
@@ -94,6 +94,9 @@ export function createNarrator(speaker: Speaker, settings: StoreApi<Settings>): 
           attempt.started = true;
           failAfter(attempt, PATIENCE_MS + text.length * PATIENCE_MS_PER_CHARACTER);
           attempt.onStart();
+        },
+        onWord(offset) {
+          if (attempt === current) attempt.onWord(offset);
         },
         // Trusting a "done" with no start would race through the Bible in silence.
         onDone: () => end(attempt, attempt.started ? 'done' : 'failed'),

@@ -11,6 +11,9 @@ import type { Ending, Narrator, VoiceChoice } from './narrator';
 import type { PendingPhrase, Script } from './script';
 import type { SleepTimer } from './sleep-timer';
 
+/** About two lines. The page hears of the voice's progress once a stretch, not once a word. */
+const STRETCH_CHARACTERS = 60;
+
 type Parts = {
   store: StoreApi<SpeechState>;
   script: Script;
@@ -59,7 +62,14 @@ export function createPlayback({
     const { position } = phrase;
     current = Promise.resolve(phrase);
     script.loadAround(position);
-    if (!shallow(position, store.getState().position)) store.setState({ position });
+    const marked = store.getState();
+    if (!shallow(position, marked.position)) store.setState({ position, words: null });
+    else if (marked.words) store.setState({ words: null });
+  }
+
+  function markWords({ isVerse, text }: Phrase, start: number): void {
+    if (!isVerse || start < (store.getState().words?.end ?? 0)) return;
+    store.setState({ words: { start, end: Math.min(start + STRETCH_CHARACTERS, text.length) } });
   }
 
   function fail(problem: SpeechProblem): void {
@@ -89,6 +99,7 @@ export function createPlayback({
     if ('problem' in choice) return fail(choice.problem);
     narrator.say(phrase.text, choice.voiceId, {
       onStart: () => mark(phrase),
+      onWord: (offset) => markWords(phrase, offset),
       onEnd: (ending) => onEnded(phrase, ending),
     });
   }
@@ -162,7 +173,7 @@ export function createPlayback({
     rewindPhrase,
     play(position) {
       const wasPlaying = status() === 'playing';
-      store.setState({ status: 'playing', position, problem: null });
+      store.setState({ status: 'playing', position, words: null, problem: null });
       if (!wasPlaying) prepareToSpeak();
       goTo(script.startOf(position));
     },

@@ -13,6 +13,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
       status: 'playing',
       position: psalm23(1),
       problem: null,
+      words: null,
       sleep: null,
     });
   });
@@ -29,7 +30,13 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     const { begin, act, speech, engine, state, queued } = setUp();
     await begin(psalm23(2));
     await act(speech.pause, engine.sendLateCallbacks);
-    expect(state()).toEqual({ status: 'paused', position: psalm23(2), problem: null, sleep: null });
+    expect(state()).toEqual({
+      status: 'paused',
+      position: psalm23(2),
+      problem: null,
+      words: null,
+      sleep: null,
+    });
     expect(queued()).toEqual([]);
   });
 
@@ -104,7 +111,13 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     const { begin, act, speech, state, queued } = setUp();
     await begin(psalm23(2));
     await act(speech.stop, speech.next, speech.previous, speech.pause, speech.resume);
-    expect(state()).toEqual({ status: 'stopped', position: null, problem: null, sleep: null });
+    expect(state()).toEqual({
+      status: 'stopped',
+      position: null,
+      problem: null,
+      words: null,
+      sleep: null,
+    });
     expect(queued()).toEqual([]);
   });
 

@@ -9,6 +9,7 @@ const pausedAt = (verse, problem) => ({
   status: 'paused',
   position: psalm23(verse),
   problem,
+  words: null,
   sleep: null,
 });
 const waitAMinute = () => jest.advanceTimersByTimeAsync(60_000);

@@ -5,7 +5,13 @@ jest.mock('@/log');
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-const PAUSED_AT_2 = { status: 'paused', position: psalm23(2), problem: null, sleep: null };
+const PAUSED_AT_2 = {
+  status: 'paused',
+  position: psalm23(2),
+  problem: null,
+  words: null,
+  sleep: null,
+};
 const VERSE_2 = expect.stringMatching(/^He maketh me/);
 
 describe.each(PLATFORMS)('on %s', (platform) => {
@@ -107,6 +113,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
       status: 'playing',
       position: psalm23(3),
       problem: null,
+      words: null,
       sleep: null,
     });
   });

@@ -60,7 +60,13 @@ test('Revelation 22:21 ends playback', async () => {
   const { play, hear, state, queued, phone } = setUp();
   await play(at('WEB', 66, 22, 21));
   await hear(1);
-  expect(state()).toEqual({ status: 'stopped', position: null, problem: null, sleep: null });
+  expect(state()).toEqual({
+    status: 'stopped',
+    position: null,
+    problem: null,
+    words: null,
+    sleep: null,
+  });
   expect(queued()).toEqual([]);
   expect(phone).toMatchObject({ hasFocus: false, lockScreen: null });
 });
@@ -102,4 +108,21 @@ test('opening the player counts as one use, which names no passage', async () =>
   await act(speech.pause, speech.resume, speech.next);
   await play(psalm23(4));
   expect(analytics.track.mock.calls).toEqual([[{ name: 'audio_played' }]]);
+});
+
+test('progress through a long verse is given a stretch at a time', async () => {
+  const { begin, engine, state } = setUp();
+  await begin(at('KJV', 17, 8, 9));
+  const starts = [0, 30, 64, 100].map((offset) => {
+    engine.queue[0].onWord(offset);
+    return state().words.start;
+  });
+  expect(starts).toEqual([0, 0, 64, 64]);
+});
+
+test('the words of an announcement are not taken for the verse’s', async () => {
+  const { begin, engine, state } = setUp();
+  await begin(psalm23(1));
+  engine.queue[0].onWord(6);
+  expect(state().words).toBeNull();
 });
