@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
@@ -16,7 +16,7 @@ import { usePalette } from '@/contexts/theme-context';
 import { t } from '@/locales';
 
 type Props = {
-  /** For a gate that has no padding around it. */
+  /** For a gate that has no padding or scrolling around it. */
   isInset?: boolean;
   children: ReactNode;
 };
@@ -34,8 +34,8 @@ export function UnlockGate({ isInset, children }: Props): ReactNode {
     if (outcome === 'locked') showToast(t(`unlock.stillLocked.${request}`));
   }
 
-  return (
-    <Card style={[styles.card, isInset && styles.inset]}>
+  const card = (
+    <Card style={styles.card}>
       <Row>
         <Icon name="lock-closed" size={18} tone="accent" />
         <Text role="heading" variant="heading" style={layout.shrink}>
@@ -53,10 +53,14 @@ export function UnlockGate({ isInset, children }: Props): ReactNode {
       )}
     </Card>
   );
+  return isInset ? (
+    <ScrollView contentContainerStyle={[layout.stack, layout.belowField]}>{card}</ScrollView>
+  ) : (
+    card
+  );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
-  inset: { marginHorizontal: SIZES.padding, marginVertical: 4 },
   spinner: { height: SIZES.touch },
 });

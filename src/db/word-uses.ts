@@ -23,6 +23,14 @@ export async function selectChapterUses(db: Database, chapter: ChapterRef): Prom
   return rows.map(({ key, uses }) => ({ ref: fromVerseKey(key), uses: unpackUses(uses) }));
 }
 
+export async function selectVerseUses(db: Database, refs: VerseRef[]): Promise<VerseUses[]> {
+  const rows = await db.query<Row>(
+    'SELECT key, uses FROM verse_uses WHERE key IN (SELECT value FROM json_each(?)) ORDER BY key',
+    [JSON.stringify(refs.map(toVerseKey))],
+  );
+  return rows.map(({ key, uses }) => ({ ref: fromVerseKey(key), uses: unpackUses(uses) }));
+}
+
 /** The next verses that use an entry, in Bible order, each with that entry's uses alone. */
 export async function selectEntryUses(
   db: Database,

@@ -1,8 +1,8 @@
 import { BOOKS } from '@/constants/books';
 import type { Passage, Span, VerseRef } from '@/types/bible';
 
-import { bookOf } from './chapters';
-import { passageOf } from './passages';
+import { CHAPTERS, bookOf, chapterIndex } from './chapters';
+import { passageOf, versesOf } from './passages';
 import { citedBookName } from './reference-labels';
 import { cutAtSpans } from './spans';
 import { lastVerseOf } from './verse-numbering';
@@ -11,6 +11,11 @@ import { lastVerseOf } from './verse-numbering';
 export type Citation = Span & { first: VerseRef; last: VerseRef; namesVerses: boolean };
 
 export type ProseRun = { text: string; isItalic: boolean; citation?: Citation };
+
+/** Part of a paragraph, and the references whose verses are shown after it. */
+type ProsePiece = { runs: ProseRun[]; cited: { reference: string; citation: Citation }[] };
+
+const TO_SENTENCE_END = /^.*?[.!?][”’)]* (?![a-z(])/;
 
 const BOOK_NUMBERS = new Map(
   BOOKS.flatMap(({ name, number }) => [
@@ -58,6 +63,17 @@ export function citedPassage({ first, last, namesVerses }: Citation): Passage {
   return { ...passageOf(first), verseEnd };
 }
 
+/** Every verse that a citation names, through all of its chapters. */
+export function citedVerses({ first, last }: Citation): VerseRef[] {
+  return CHAPTERS.slice(chapterIndex(first), chapterIndex(last) + 1).flatMap((each) =>
+    versesOf({
+      ...each,
+      verseStart: each.chapter === first.chapter ? first.verse : 1,
+      verseEnd: each.chapter === last.chapter ? last.verse : lastVerseOf(each),
+    }),
+  );
+}
+
 export function paragraphsOf(body: string): string[] {
   return body.split(/\n{2,}/).map((paragraph) => paragraph.replaceAll('\n', ' '));
 }
@@ -73,4 +89,19 @@ export function proseRuns(paragraph: string): ProseRun[] {
       }),
     ),
   );
+}
+
+/** Cuts a paragraph after each sentence that holds one of the references given. */
+export function prosePieces(paragraph: string, references: string[]): ProsePiece[] {
+  const waiting = new Set(references);
+  const pieces: ProsePiece[] = [{ runs: [], cited: [] }];
+  for (const run of proseRuns(paragraph)) {
+    const { runs, cited } = pieces[pieces.length - 1];
+    const { text, citation } = run;
+    if (citation && waiting.delete(text)) cited.push({ reference: text, citation });
+    const ending = cited.length > 0 && TO_SENTENCE_END.exec(text)?.[0];
+    runs.push(ending ? { ...run, text: ending } : run);
+    if (ending) pieces.push({ runs: [{ ...run, text: text.slice(ending.length) }], cited: [] });
+  }
+  return pieces;
 }

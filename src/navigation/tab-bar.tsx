@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PlayerBar } from '@/components/speech/player-bar';
 import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
+import { TAB_ROLE } from '@/components/ui/tab-strip';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { CONTROL_TEXT_SCALE, FONTS, SIZES } from '@/constants/theme';
@@ -20,9 +21,6 @@ const ICONS = {
   Today: 'sunny',
   Notes: 'bookmark',
 } as const;
-
-// VoiceOver has no trait for a tab.
-const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The tabs, with the read-aloud player above them while it is in use. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

@@ -1,54 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
-import { CommentarySectionView } from '@/components/study/commentary-section-view';
+import { ChapterCommentary } from '@/components/study/chapter-commentary';
 import { ChapterSteps } from '@/components/ui/chapter-steps';
 import { layout } from '@/components/ui/layout';
-import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
 import { chapterLabel } from '@/domain/reference-labels';
-import { useCommentary } from '@/hooks/use-commentary';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
+import { MemoryContext, useMemory } from '@/hooks/use-remembered';
 import { t } from '@/locales';
-import type { ChapterRef } from '@/types/bible';
+import { studyRoute } from '@/navigation/study-route';
+import type { Passage } from '@/types/bible';
 import type { StudyRoutes } from '@/types/navigation';
 
+/** Reading on adds no screen, so the list of books stays two Backs away. */
 export function CommentaryChapterScreen({
   route,
   navigation,
 }: NativeStackScreenProps<StudyRoutes, 'CommentaryChapter'>): ReactElement {
-  const chapter = route.params;
-  const query = useCommentary(chapter);
+  const { book, chapter } = route.params;
+  const { navigate } = useNavigation();
   const jumpToRead = useJumpToRead();
+  const subject = chapterLabel({ book, chapter });
+  const title = t('commentary.on', { subject });
+  const memory = useMemory(subject, route.params.memory);
 
-  // Reading straight through, each new book starts with its introduction.
-  function step(to: ChapterRef): void {
-    if (to.book > chapter.book) navigation.push('CommentaryBook', { book: to.book });
-    else navigation.setParams(to);
+  function leaveFor(passage: Passage): void {
+    const here = studyRoute('CommentaryChapter', { book, chapter, memory: [...memory] });
+    jumpToRead(passage, { origin: { label: title, route: here } });
   }
 
   return (
-    <Screen
-      level="withinTab"
-      surface="card"
-      title={t('commentary.on', { subject: chapterLabel(chapter) })}>
-      <Loaded query={query}>
-        {(sections) => (
-          <ScrollView key={chapterLabel(chapter)}>
-            {sections.map((section) => (
-              <CommentarySectionView
-                key={section.verseStart}
-                section={section}
-                onPassage={jumpToRead}
-              />
-            ))}
+    <Screen level="withinTab" surface="card" title={title}>
+      <MemoryContext key={subject} value={memory}>
+        <ChapterCommentary
+          at={{ book, chapter, verse: 1 }}
+          onIntroduction={() => navigation.popTo('CommentaryBook', { book })}
+          onMap={(id) => navigate('Map', { id })}
+          onRange={leaveFor}
+          onPassage={leaveFor}
+          footer={
             <View style={layout.stack}>
-              <ChapterSteps from={chapter} onStep={step} />
+              <ChapterSteps from={{ book, chapter }} onStep={navigation.replaceParams} />
             </View>
-          </ScrollView>
-        )}
-      </Loaded>
+          }
+        />
+      </MemoryContext>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useState } from 'react';
 
 import { Notice } from '@/components/ui/notice';
@@ -8,24 +9,38 @@ import { WithWordFonts } from '@/components/words/with-word-fonts';
 import { WordResults } from '@/components/words/word-results';
 import { WordSheet } from '@/components/words/word-sheet';
 import { t } from '@/locales';
-import type { StrongsId } from '@/types/words';
+import { studyRoute } from '@/navigation/study-route';
+import type { StudyRoutes } from '@/types/navigation';
 
-export function DictionaryScreen(): ReactElement {
+export function DictionaryScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<StudyRoutes, 'Dictionary'>): ReactElement {
   const [text, setText] = useState('');
-  const [openId, setOpenId] = useState<StrongsId>();
+  const word = route.params?.word;
   return (
     <Screen level="withinTab" surface="card" title={t('dictionary.title')}>
       <UnlockGate isInset>
         <SearchField autoFocus label={t('dictionary.field')} value={text} onChangeText={setText} />
         <WithWordFonts>
           {text.trim() ? (
-            <WordResults text={text} onOpen={setOpenId} />
+            <WordResults
+              text={text}
+              onOpen={(id) => navigation.setParams({ word: { strongsIds: [id] } })}
+            />
           ) : (
             <Notice icon="language" message={t('dictionary.hint')} />
           )}
         </WithWordFonts>
       </UnlockGate>
-      {openId && <WordSheet strongsIds={[openId]} onClose={() => setOpenId(undefined)} />}
+      {word && (
+        <WordSheet
+          key={word.strongsIds[0]}
+          word={word}
+          wayBack={(left) => ({ route: studyRoute('Dictionary', { word: left }) })}
+          onClose={() => navigation.setParams({ word: undefined })}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,27 +1,41 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Prose } from '@/components/study/prose';
+import { StudyScroll } from '@/components/study/study-scroll';
 import { ZoomableMap } from '@/components/study/zoomable-map';
 import { IconButton } from '@/components/ui/icon-button';
 import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
 import { SIZES } from '@/constants/theme';
+import { useFeatures } from '@/contexts/features-context';
 import { useBookTypeAt } from '@/hooks/use-book-type';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
 import { useMaps } from '@/hooks/use-maps';
+import { MemoryContext, useMemory } from '@/hooks/use-remembered';
 import { t } from '@/locales';
+import type { Passage } from '@/types/bible';
 import type { RootRoutes } from '@/types/navigation';
 
 const CAPTION_SIZE = 14;
 
 export function MapScreen({ route }: NativeStackScreenProps<RootRoutes, 'Map'>): ReactElement {
+  const { reading } = useFeatures();
   const query = useMaps();
   const type = useBookTypeAt(CAPTION_SIZE);
   const jumpToRead = useJumpToRead();
   const [showsCaption, setShowsCaption] = useState(true);
   const found = query.data?.find(({ id }) => id === route.params.id);
+  const title = found?.title ?? t('maps.title');
+  const memory = useMemory(`${route.params.id}`, route.params.memory);
+
+  function leaveFor(passage: Passage): void {
+    const here = { id: route.params.id, memory: [...memory] };
+    const sheet = reading.store.getState().sheet ?? undefined;
+    jumpToRead(passage, { origin: { label: title, sheet, route: ['Map', here] } });
+  }
+
   const captionSwitch = (
     <IconButton
       icon={showsCaption ? 'information-circle' : 'information-circle-outline'}
@@ -34,22 +48,20 @@ export function MapScreen({ route }: NativeStackScreenProps<RootRoutes, 'Map'>):
   );
 
   return (
-    <Screen
-      level="overTabs"
-      surface="card"
-      isWide
-      title={found?.title ?? t('maps.title')}
-      actions={captionSwitch}>
+    <Screen level="overTabs" surface="card" isWide title={title} actions={captionSwitch}>
       <Loaded query={{ ...query, data: found }}>
         {(map) => (
-          <>
+          <MemoryContext value={memory}>
             <ZoomableMap map={map} />
             {showsCaption && (
-              <ScrollView style={styles.caption} contentContainerStyle={styles.captionText}>
-                <Prose body={map.caption} type={type} onPassage={jumpToRead} />
-              </ScrollView>
+              <StudyScroll
+                name="caption"
+                style={styles.caption}
+                contentContainerStyle={styles.captionText}>
+                <Prose body={map.caption} type={type} onPassage={leaveFor} />
+              </StudyScroll>
             )}
-          </>
+          </MemoryContext>
         )}
       </Loaded>
     </Screen>

@@ -2,14 +2,16 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { ChapterRef, Passage } from './bible';
 import type { Note } from './notes';
+import type { Memory } from './study';
+import type { WordView } from './words';
 
 export type StudyRoutes = {
   StudyHome: undefined;
   Search: { text: string } | undefined;
   CommentaryBooks: undefined;
-  CommentaryBook: { book: number };
-  CommentaryChapter: ChapterRef;
-  Dictionary: undefined;
+  CommentaryBook: { book: number; part?: 'introduction' | 'chapters'; memory?: Memory };
+  CommentaryChapter: ChapterRef & { memory?: Memory };
+  Dictionary: { word?: WordView } | undefined;
 };
 
 export type TabRoutes = {
@@ -27,7 +29,7 @@ export type RootRoutes = {
   Settings: undefined;
   About: undefined;
   Privacy: undefined;
-  Map: { id: number };
+  Map: { id: number; memory?: Memory };
   /** The verses of a new note, or a note to edit. */
   NoteEditor: Passage | Note;
 };

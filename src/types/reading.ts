@@ -1,14 +1,27 @@
 import type { Passage, TranslationId } from './bible';
 import type { RootRoutes } from './navigation';
-import type { StrongsId } from './words';
+import type { Memory } from './study';
+import type { WordView } from './words';
 
 export type StudyTab = 'commentary' | 'compare' | 'related' | 'words';
+
+export type StudyView = {
+  kind: 'study';
+  passage: Passage;
+  tab: StudyTab;
+  isFull?: boolean;
+  /** The book's introduction stands in for the commentary. */
+  showsIntroduction?: boolean;
+  /** Word Study is open over the sheet. */
+  word?: WordView;
+  memory?: Memory;
+};
 
 /** What is open over the page. A sheet's `passage` is the selection. */
 export type ReadSheet =
   | { kind: 'verse'; passage: Passage }
-  | { kind: 'study'; passage: Passage; tab: StudyTab }
-  | { kind: 'word'; strongsIds: StrongsId[] }
+  | StudyView
+  | ({ kind: 'word' } & WordView)
   | { kind: 'translation' }
   | { kind: 'lockedListening' };
 

@@ -1,4 +1,4 @@
-import type { Passage } from './bible';
+import type { Passage, TranslationId, VerseRef, VerseText } from './bible';
 
 /** `body` is paragraphs parted by blank lines, with *italics* and references written in full. */
 export type CommentarySection = Passage & { title: string; body: string };
@@ -12,3 +12,14 @@ export const RELATIONS = ['source', 'parallel', 'quotation', 'other'] as const;
 export type Relation = (typeof RELATIONS)[number];
 
 export type RelatedPassage = Passage & { relation: Relation };
+
+export type RelatedText = { passage: Passage; relation: Relation; verses: VerseText[] };
+
+/** A translation that omits the verse has none. */
+export type ComparedVerse = {
+  at: VerseRef;
+  wordings: { translationId: TranslationId; verse?: VerseText }[];
+};
+
+/** How the parts of a sheet or screen stood when it was left, by name: offsets, filters and the like. */
+export type Memory = [name: string, value: unknown][];

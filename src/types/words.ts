@@ -1,4 +1,5 @@
-import type { Span, VerseText } from './bible';
+import type { Span, VerseRef, VerseText } from './bible';
+import type { Memory } from './study';
 
 /** A Strong's number with its letter and no leading zero: "H430" or "G26". */
 export type StrongsId = string;
@@ -29,6 +30,17 @@ export type WordSummary = {
   transliteration: string;
   gloss: string;
   definition: TextPart[];
+};
+
+/** A Hebrew or Greek word, with the phrase that the KJV has for it in one verse. */
+export type PassageWord = VerseRef & { phrase: string; word: Omit<WordSummary, 'definition'> };
+
+/** Word Study, open on the entries behind one phrase. */
+export type WordView = {
+  strongsIds: StrongsId[];
+  /** The entries opened so far, one from a link in another. */
+  path?: StrongsId[];
+  memory?: Memory;
 };
 
 export type WordEntry = WordSummary & {

@@ -1,8 +1,9 @@
+import { RIDERS } from '@/domain/words/tags';
 import type { Rendering, StrongsId, WordUse } from '@/types/words';
 
 import type { Dictionary } from './dictionary';
 import { groupBy } from './group-by';
-import { type Place, RIDERS, findOccurrences } from './occurrences';
+import { type Place, findOccurrences } from './occurrences';
 import type { TaggedText } from './phrases';
 import { type Occurrence, countVerses, groupRenderings, toRendering } from './renderings';
 

@@ -1,3 +1,4 @@
+import { RIDERS } from '@/domain/words/tags';
 import type { StrongsId, WordTag } from '@/types/words';
 
 import { groupBy } from './group-by';
@@ -10,9 +11,6 @@ import { createUsageReader } from './usage-words';
 export type Place = { id: StrongsId; verseKey: number; text: string; tag: WordTag };
 
 type Picker = (words: ReadWord[], place: Place) => ReadWord[];
-
-/** The Hebrew object marker and the Greek article, which ride on the tags of other words. */
-export const RIDERS = ['H853', 'G3588'];
 
 const FIXED_PAIRS = ['out of', 'according to', 'because of', 'not so'];
 

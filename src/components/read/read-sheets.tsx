@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { CommentarySheet } from '@/components/study/commentary-sheet';
+import { StudySheet } from '@/components/study/study-sheet';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { UnlockGate } from '@/components/unlock-gate';
@@ -31,9 +31,15 @@ export function ReadSheets(): ReactElement | null {
         />
       );
     case 'study':
-      return <CommentarySheet at={firstVerseOf(sheet.passage)} onClose={close} />;
+      return <StudySheet sheet={sheet} />;
     case 'word':
-      return <WordSheet strongsIds={sheet.strongsIds} onClose={close} />;
+      return (
+        <WordSheet
+          word={sheet}
+          wayBack={(word) => ({ sheet: { kind: 'word', ...word } })}
+          onClose={close}
+        />
+      );
     case 'translation':
       return (
         <Sheet title={t('translations.title')} onClose={close}>

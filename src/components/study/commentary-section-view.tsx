@@ -16,10 +16,17 @@ import { Prose } from './prose';
 
 type Props = Pick<ViewProps, 'onLayout'> & {
   section: CommentarySection;
+  onRange: (passage: Passage) => void;
   onPassage: (passage: Passage) => void;
 };
 
-export function CommentarySectionView({ section, onPassage, onLayout }: Props): ReactElement {
+export function CommentarySectionView({
+  section,
+  onRange,
+  onPassage,
+  onLayout,
+}: Props): ReactElement {
+  const { title, body, ...range } = section;
   const type = useBookType();
   const titleType = {
     fontFamily: FONTS.bookStrong,
@@ -30,15 +37,15 @@ export function CommentarySectionView({ section, onPassage, onLayout }: Props): 
     <View style={styles.section} onLayout={onLayout}>
       <Row gap={10}>
         <Chip
-          text={verseRangeLabel(section)}
-          label={t('commentary.readVerses', { passage: passageLabel(section) })}
-          onPress={() => onPassage(section)}
+          text={verseRangeLabel(range)}
+          label={t('commentary.readVerses', { passage: passageLabel(range) })}
+          onPress={() => onRange(range)}
         />
         <Text role="heading" style={[titleType, layout.fill]}>
-          {section.title}
+          {title}
         </Text>
       </Row>
-      <Prose body={section.body} type={type} onPassage={onPassage} />
+      <Prose body={body} type={type} onPassage={onPassage} />
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Prose } from '@/components/study/prose';
+import { StudyScroll } from '@/components/study/study-scroll';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { layout } from '@/components/ui/layout';
@@ -35,7 +36,7 @@ export function DevotionalCard({ date }: { date: Date }): ReactElement {
   return (
     <Loaded query={query}>
       {({ dayOfYear, title, passage, verses, body }) => (
-        <ScrollView key={dayOfYear} contentContainerStyle={layout.stack}>
+        <StudyScroll name="devotional" key={dayOfYear} contentContainerStyle={layout.stack}>
           <Card style={styles.card}>
             <Text role="heading" variant="bookTitle" maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
               {title}
@@ -49,7 +50,12 @@ export function DevotionalCard({ date }: { date: Date }): ReactElement {
             <Prose
               body={body}
               type={type}
-              onPassage={(cited) => jumpToRead(cited, { translationId })}
+              onPassage={(cited) =>
+                jumpToRead(cited, {
+                  translationId,
+                  origin: { label: title, route: ['Tabs', { screen: 'Today' }] },
+                })
+              }
             />
             <Button
               icon="book-outline"
@@ -57,7 +63,7 @@ export function DevotionalCard({ date }: { date: Date }): ReactElement {
               onPress={() => jumpToRead(passage, { translationId })}
             />
           </Card>
-        </ScrollView>
+        </StudyScroll>
       )}
     </Loaded>
   );

@@ -1,8 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Keyboard } from 'react-native';
 
 type Props<Item> = FlashListProps<Item> & {
+  ref?: Ref<FlashListRef<Item>>;
   /** Names what is listed. When it changes, the list returns to its top. */
   subject: string;
   paging?: { hasNextPage: boolean; fetchNextPage(options: { cancelRefetch: boolean }): unknown };
@@ -13,14 +14,9 @@ const NO_ANCHOR = { disabled: true };
 
 /** A long list under a search field or filter, which loads more as its end nears. */
 export function ResultList<Item>({ subject, paging, ...list }: Props<Item>): ReactElement {
-  const listRef = useRef<FlashListRef<Item>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [subject]);
-
   return (
     <FlashList
-      ref={listRef}
+      key={subject}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       maintainVisibleContentPosition={NO_ANCHOR}

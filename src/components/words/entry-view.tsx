@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/ui/layout';
@@ -11,9 +11,11 @@ import { useFeatures } from '@/contexts/features-context';
 import { chapterLabel, verseLabel } from '@/domain/reference-labels';
 import type { WordVersesCursor } from '@/features/words';
 import { usePages } from '@/hooks/use-pages';
+import { useRemembered } from '@/hooks/use-remembered';
+import { useRememberedRow } from '@/hooks/use-remembered-row';
 import { t } from '@/locales';
 import type { VerseRef } from '@/types/bible';
-import type { Rendering, StrongsId, WordEntry } from '@/types/words';
+import type { Rendering, StrongsId, WordEntry, WordVerse } from '@/types/words';
 
 import { EntryHead } from './entry-head';
 import { RenderingChart } from './rendering-chart';
@@ -26,7 +28,11 @@ type Props = {
 
 export function EntryView({ entry, onOpen, onVerse }: Props): ReactElement {
   const { words } = useFeatures();
-  const [rendering, setRendering] = useState<Rendering>();
+  const [rendering, setRendering] = useRemembered<Rendering | undefined>(
+    `${entry.id} rendering`,
+    undefined,
+  );
+  const rememberedRow = useRememberedRow<WordVerse>(`${entry.id} row`);
   const sought = { id: entry.id, renderingId: rendering?.id };
   const query = usePages(['word-verses', sought], (cursor?: WordVersesCursor) =>
     words.loadVerses(sought, cursor),
@@ -47,6 +53,7 @@ export function EntryView({ entry, onOpen, onVerse }: Props): ReactElement {
 
   return (
     <ResultList
+      {...rememberedRow}
       subject={entry.id}
       paging={query}
       data={query.data?.pages.flatMap((page) => page.verses)}

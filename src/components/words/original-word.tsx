@@ -4,8 +4,10 @@ import { Text } from '@/components/ui/text';
 import { CONTROL_TEXT_SCALE, FONTS } from '@/constants/theme';
 import type { WordSummary } from '@/types/words';
 
+type Props = { word: Pick<WordSummary, 'language' | 'lemma'>; size: number };
+
 /** Hebrew is set larger than Greek to look the same size, with room above and below for its points. */
-export function OriginalWord({ word, size }: { word: WordSummary; size: number }): ReactElement {
+export function OriginalWord({ word, size }: Props): ReactElement {
   const face =
     word.language === 'greek'
       ? ({ fontFamily: FONTS.greek, fontSize: size } as const)

@@ -21,7 +21,9 @@ const MORE_BARS = 12;
 
 export function RenderingChart({ renderings, chosen, onChoose }: Props): ReactElement {
   const { accent, accentTint } = usePalette();
-  const [barCount, setBarCount] = useState(FIRST_BARS);
+  const [barCount, setBarCount] = useState(
+    Math.max(FIRST_BARS, renderings.findIndex(({ id }) => id === chosen?.id) + 1),
+  );
   return (
     <View>
       {renderings.slice(0, barCount).map((rendering) => {

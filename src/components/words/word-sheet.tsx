@@ -12,27 +12,37 @@ import { UnlockGate } from '@/components/unlock-gate';
 import { useFeatures } from '@/contexts/features-context';
 import { passageOf } from '@/domain/passages';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
+import { MemoryContext, useMemory } from '@/hooks/use-remembered';
 import { t } from '@/locales';
 import type { VerseRef } from '@/types/bible';
-import type { StrongsId } from '@/types/words';
+import type { Origin } from '@/types/reading';
+import type { WordView } from '@/types/words';
 
 import { EntryView } from './entry-view';
 import { WithWordFonts } from './with-word-fonts';
 
-type Props = { strongsIds: StrongsId[]; onClose: () => void };
+type Props = {
+  word: WordView;
+  /** The sheet or screen that reopens it as it was left, after a jump to one of its verses. */
+  wayBack: (left: WordView) => Omit<Origin, 'label'>;
+  onClose: () => void;
+};
 
 /** The entries behind one phrase. Following a link in a definition leaves a way back. */
-export function WordSheet({ strongsIds, onClose }: Props): ReactElement {
+export function WordSheet({ word, wayBack, onClose }: Props): ReactElement {
+  const { strongsIds } = word;
   const { words } = useFeatures();
   const jumpToRead = useJumpToRead();
-  const [path, setPath] = useState([strongsIds[0]]);
+  const memory = useMemory(strongsIds.join(), word.memory);
+  const [path, setPath] = useState(word.path ?? [strongsIds[0]]);
   const id = path[path.length - 1];
   const hasFollowedLink = path.length > 1;
   const query = useQuery({ queryKey: ['word', id], queryFn: () => words.loadEntry(id) });
 
   function openVerse(verse: VerseRef): void {
-    onClose();
-    jumpToRead(passageOf(verse), { translationId: 'KJV' });
+    const label = t('words.studyOf', { id });
+    const origin = { label, ...wayBack({ strongsIds, path, memory: [...memory] }) };
+    jumpToRead(passageOf(verse), { translationId: 'KJV', origin });
   }
 
   return (
@@ -60,12 +70,13 @@ export function WordSheet({ strongsIds, onClose }: Props): ReactElement {
           <Loaded query={query}>
             {(entry) =>
               entry && !entry.isUnused ? (
-                <EntryView
-                  key={entry.id}
-                  entry={entry}
-                  onOpen={(next) => setPath([...path, next])}
-                  onVerse={openVerse}
-                />
+                <MemoryContext key={entry.id} value={memory}>
+                  <EntryView
+                    entry={entry}
+                    onOpen={(next) => setPath([...path, next])}
+                    onVerse={openVerse}
+                  />
+                </MemoryContext>
               ) : (
                 <Notice icon="language" message={t(entry ? 'words.unused' : 'dictionary.none')} />
               )

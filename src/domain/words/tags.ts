@@ -1,6 +1,9 @@
 import type { Span } from '@/types/bible';
 import type { WordTag, WordUse } from '@/types/words';
 
+/** The Hebrew object marker and the Greek article, which ride on the tags of other words. */
+export const RIDERS = ['H853', 'G3588'];
+
 /** Gathers the numbers that share a phrase. The uses are in reading order. */
 export function toTags(uses: WordUse[]): WordTag[] {
   const tags: WordTag[] = [];

@@ -151,7 +151,9 @@ export async function loadReading({ saved, settings, analytics }: Dependencies):
     select(ref) {
       const { sheet } = store.getState();
       if (sheet?.kind === 'study')
-        return store.setState({ sheet: { ...sheet, passage: passageOf(ref) } });
+        return store.setState({
+          sheet: { kind: 'study', tab: sheet.tab, passage: passageOf(ref) },
+        });
       const passage =
         sheet?.kind === 'verse' ? selectionAfterTap(sheet.passage, ref.verse) : passageOf(ref);
       store.setState({ sheet: passage && { kind: 'verse', passage } });

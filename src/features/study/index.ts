@@ -1,22 +1,90 @@
 import { getDayOfYear } from 'date-fns/getDayOfYear';
 
-import { selectDevotional, selectIntroduction, selectMaps, selectSections } from '@/db/study';
-import type { ChapterRef } from '@/types/bible';
+import { TRANSLATION_IDS } from '@/constants/translations';
+import { selectRelated } from '@/db/related';
+import {
+  selectChapterMaps,
+  selectDevotional,
+  selectIntroduction,
+  selectMaps,
+  selectSections,
+} from '@/db/study';
+import { isSameChapter } from '@/domain/chapters';
+import { coversVerse, versesOf } from '@/domain/passages';
+import { mergeRelated, passageIn } from '@/domain/related';
+import { isSameVerse, verseIn, versesIn } from '@/domain/verse-numbering';
+import { createBible } from '@/features/bible';
+import type { ChapterRef, Passage, TranslationId } from '@/types/bible';
 import type { OpenContent } from '@/types/database';
-import type { CommentarySection, Devotional, MapItem } from '@/types/study';
+import type {
+  CommentarySection,
+  ComparedVerse,
+  Devotional,
+  MapItem,
+  RelatedText,
+} from '@/types/study';
 
 export type Study = {
   loadIntroduction(book: number): Promise<string>;
-  loadCommentary(chapter: ChapterRef): Promise<CommentarySection[]>;
+  loadCommentary(chapter: ChapterRef): Promise<{ sections: CommentarySection[]; maps: MapItem[] }>;
+  /** Each verse of a passage in all four translations, wherever each prints its words. */
+  loadComparison(passage: Passage): Promise<ComparedVerse[]>;
+  /** The best `count` of the related passages that a translation has, and how many it has in all. */
+  loadRelated(
+    translationId: TranslationId,
+    passage: Passage,
+    count: number,
+  ): Promise<{ best: RelatedText[]; total: number }>;
   /** The entry for the local date's day of the year. */
   loadDevotional(date: Date): Promise<Devotional>;
   loadMaps(): Promise<MapItem[]>;
 };
 
 export function createStudy(openContent: OpenContent): Study {
+  const bible = createBible(openContent);
   return {
     loadIntroduction: async (book) => selectIntroduction(await openContent('study'), book),
-    loadCommentary: async (chapter) => selectSections(await openContent('study'), chapter),
+    async loadCommentary(chapter) {
+      const db = await openContent('study');
+      return {
+        sections: await selectSections(db, chapter),
+        maps: await selectChapterMaps(db, chapter),
+      };
+    },
+    async loadComparison(passage) {
+      const refs = versesOf(passage);
+      const texts = await Promise.all(TRANSLATION_IDS.map((id) => bible.loadVerses(id, refs)));
+      return refs.map((at) => ({
+        at,
+        wordings: TRANSLATION_IDS.map((translationId, index) => {
+          const ref = verseIn(translationId, at);
+          return { translationId, verse: texts[index].find((verse) => isSameVerse(verse, ref)) };
+        }),
+      }));
+    },
+    async loadRelated(translationId, studied, count) {
+      const refs = versesIn('KJV', studied);
+      const ranked = mergeRelated(await selectRelated(await openContent('related'), refs), refs);
+      const printed = ranked.flatMap((related) => {
+        const passage = passageIn(translationId, related);
+        return passage ? { passage, relation: related.relation } : [];
+      });
+      const best = printed.slice(0, count);
+      const texts = await bible.loadVerses(
+        translationId,
+        best.flatMap(({ passage }) => versesOf(passage)),
+      );
+      return {
+        total: printed.length,
+        best: best.map(({ passage, relation }) => ({
+          passage,
+          relation,
+          verses: texts.filter(
+            (text) => isSameChapter(text, passage) && coversVerse(passage, text.verse),
+          ),
+        })),
+      };
+    },
     loadDevotional: async (date) =>
       selectDevotional(await openContent('study'), getDayOfYear(date)),
     loadMaps: async () => selectMaps(await openContent('study')),

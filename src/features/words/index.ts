@@ -3,16 +3,18 @@ import { selectChapterUses } from '@/db/word-uses';
 import { toTags } from '@/domain/words/tags';
 import { toTextParts } from '@/domain/words/text-parts';
 import type { Bible } from '@/features/bible';
-import type { ChapterRef } from '@/types/bible';
+import type { ChapterRef, Passage } from '@/types/bible';
 import type { OpenContent } from '@/types/database';
 import type {
   ChapterTags,
+  PassageWord,
   StrongsId,
   WordEntry,
   WordSummary,
   WordVersesQuery,
 } from '@/types/words';
 
+import { loadPassageWords } from './passage-words';
 import { searchDictionary } from './search-dictionary';
 import { type WordVersesCursor, type WordVersesPage, loadVersesPage } from './verses-page';
 
@@ -21,6 +23,8 @@ export type { WordVersesCursor, WordVersesPage };
 export type Words = {
   /** Offsets count into the KJV's text. */
   loadTags(chapter: ChapterRef): Promise<ChapterTags>;
+  /** In the KJV's order, whichever translation numbers the passage. */
+  loadPassageWords(passage: Passage): Promise<PassageWord[]>;
   /** Null if there is no such number. */
   loadEntry(id: StrongsId): Promise<WordEntry | null>;
   /** KJV verses in Bible order. Pass a page's `next` to get the page after it. */
@@ -36,6 +40,9 @@ export function createWords({ openContent, bible }: Dependencies): Words {
     async loadTags(chapter) {
       const verses = await selectChapterUses(await openContent('words'), chapter);
       return Object.fromEntries(verses.map(({ ref, uses }) => [ref.verse, toTags(uses)]));
+    },
+    async loadPassageWords(passage) {
+      return loadPassageWords(await openContent('words'), bible, passage);
     },
     async loadEntry(id) {
       const entry = await selectEntry(await openContent('words'), id);

@@ -1,0 +1,88 @@
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { Loaded } from '@/components/ui/loaded';
+import { SIZES } from '@/constants/theme';
+import { useFeatures } from '@/contexts/features-context';
+import { bookOf } from '@/domain/chapters';
+import { coversVerse } from '@/domain/passages';
+import { t } from '@/locales';
+import type { Passage, VerseRef } from '@/types/bible';
+
+import { CommentarySectionView } from './commentary-section-view';
+import { StudyScroll } from './study-scroll';
+
+type Props = {
+  /** The verse whose section it opens at, in the KJV's numbering. */
+  at: VerseRef;
+  footer?: ReactNode;
+  onIntroduction: () => void;
+  onMap: (id: number) => void;
+  /** A section's verse range was tapped. */
+  onRange: (passage: Passage) => void;
+  onPassage: (passage: Passage) => void;
+};
+
+/** A chapter's sections, under chips that lead to the book's introduction and the chapter's maps. */
+export function ChapterCommentary(props: Props): ReactElement {
+  const { at, footer, onIntroduction, onMap, onRange, onPassage } = props;
+  const { book, chapter, verse } = at;
+  const { study } = useFeatures();
+  const [opensAt, setOpensAt] = useState(verse === 1 ? 0 : null);
+  const query = useQuery({
+    queryKey: ['commentary', book, chapter],
+    queryFn: () => study.loadCommentary({ book, chapter }),
+  });
+
+  return (
+    <Loaded query={query}>
+      {({ sections, maps }) => (
+        <>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            alwaysBounceHorizontal={false}
+            style={styles.chipRow}
+            contentContainerStyle={styles.chips}>
+            <Chip
+              label={t('commentary.about', { book: bookOf(book).name })}
+              onPress={onIntroduction}
+            />
+            {maps.map(({ id, title }) => (
+              <Chip
+                key={id}
+                icon="map-outline"
+                text={title}
+                label={t('maps.open', { title })}
+                onPress={() => onMap(id)}
+              />
+            ))}
+          </ScrollView>
+          <StudyScroll name="commentary" opensAt={opensAt}>
+            {sections.map((section) => (
+              <CommentarySectionView
+                key={section.verseStart}
+                section={section}
+                onRange={onRange}
+                onPassage={onPassage}
+                onLayout={
+                  coversVerse(section, verse)
+                    ? ({ nativeEvent }) => setOpensAt(nativeEvent.layout.y)
+                    : undefined
+                }
+              />
+            ))}
+            {footer}
+          </StudyScroll>
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  chipRow: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: 6, paddingHorizontal: SIZES.padding, paddingTop: 4 },
+});

@@ -1,0 +1,116 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  createContext,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import {
+  type HostInstance,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
+
+import { SIZES } from '@/constants/theme';
+import { useNoted, useRemembered } from '@/hooks/use-remembered';
+
+/** Scrolls just far enough to show a view that has opened out of sight. */
+export const RevealContext = createContext<(view: HostInstance) => void>(() => {});
+
+type Props = Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children'> & {
+  /** What its offset is remembered under. */
+  name: string;
+  /** Where it opens if no offset is remembered. Null while that is being measured. */
+  opensAt?: number | null;
+  onNearEnd?: () => void;
+};
+
+/** The lines that led to a revealed view stay in sight above it. */
+const KEPT_ABOVE = 64;
+
+/** A scroll view that reopens where it was left. */
+export function StudyScroll(props: Props): ReactElement {
+  const { name, opensAt = 0, onNearEnd, style, contentContainerStyle, children } = props;
+  const window = useWindowDimensions();
+  const scroller = useRef<ScrollView>(null);
+  const offset = useRef(0);
+  const [leftAt, noteOffset] = useNoted<number>(`${name} offset`);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const start = leftAt ?? opensAt;
+  const isReady = isLaidOut && start !== null;
+
+  const goToStart = useEffectEvent(() => {
+    if (start) scroller.current?.scrollTo({ y: start, animated: false });
+  });
+  useLayoutEffect(() => {
+    if (isReady) goToStart();
+  }, [isReady]);
+
+  function watchForEnd(contentHeight: number): void {
+    if (contentHeight - offset.current < 1.5 * window.height) onNearEnd?.();
+  }
+
+  function reveal(view: HostInstance): void {
+    scroller.current?.getNativeScrollRef()?.measureInWindow((_x, frameTop, _width, frameHeight) => {
+      view.measureInWindow((_viewX, top, _viewWidth, height) => {
+        const hidden = top + height + SIZES.padding - (frameTop + frameHeight);
+        const distance = Math.min(hidden, top - frameTop - KEPT_ABOVE);
+        if (distance > 0) scroller.current?.scrollTo({ y: offset.current + distance });
+      });
+    });
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      testID={name}
+      style={[style, !isReady && start !== 0 && styles.unseen]}
+      contentContainerStyle={contentContainerStyle}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        offset.current = nativeEvent.contentOffset.y;
+        noteOffset(offset.current);
+        watchForEnd(nativeEvent.contentSize.height);
+      }}
+      onContentSizeChange={(_width, height) => {
+        setIsLaidOut(true);
+        watchForEnd(height);
+      }}>
+      <RevealContext value={reveal}>{children}</RevealContext>
+    </ScrollView>
+  );
+}
+
+type ListProps<Item> = {
+  name: string;
+  items: Item[];
+  /** How many are drawn at first, and each time that the end nears. */
+  batch: number;
+  renderItem: (item: Item, index: number) => ReactElement;
+  footer?: ReactNode;
+};
+
+/** Draws a batch at a time, so that a long passage opens as fast as one verse. */
+export function StudyList<Item>(props: ListProps<Item>): ReactElement {
+  const { name, items, batch, renderItem, footer } = props;
+  const [count, setCount] = useRemembered(`${name} count`, batch);
+  const hasMore = count < items.length;
+  return (
+    <StudyScroll
+      name={name}
+      contentContainerStyle={styles.list}
+      onNearEnd={hasMore ? () => setCount(count + batch) : undefined}>
+      {items.slice(0, count).map(renderItem)}
+      {!hasMore && footer}
+    </StudyScroll>
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { opacity: 0 },
+  list: { paddingHorizontal: SIZES.padding, paddingBottom: SIZES.padding },
+});
