@@ -46,13 +46,32 @@ test('acceptance 9: an edit persists, and deleting empties the list', async ({ a
   await expect(app.text('No notes or highlights yet — tap any verse to start.')).toBeVisible();
 });
 
-test('a draft survives the app being killed', async ({ app }) => {
+test('a note survives the app being killed in mid-sentence', async ({ app, page }) => {
   await startNote(app, 'Half a thought');
+  await expect
+    .poll(() => page.evaluate(async () => (await caches.match('/notes.db')).text()))
+    .toContain('Half a thought');
   await app.open();
-  await app.expectAtTop(28);
-  await app.verse(28).click();
-  await app.tap('Add note');
-  await expect(app.control('Your note', 'textbox')).toHaveValue('Half a thought');
+  await app.tab('Notes');
+  await expect(app.control('Note on Romans 8:28: Half a thought')).toBeVisible();
+});
+
+test('the editor can delete its note', async ({ app }) => {
+  await startNote(app, 'Memorise');
+  await app.tap('Delete note');
+  await app.tap('Delete');
+  await app.tab('Notes');
+  await expect(app.text('No notes or highlights yet')).toBeVisible();
+});
+
+test('a damaged file is set aside for a backup', async ({ app, page }) => {
+  await app.open('/?notes=damaged');
+  await app.tab('Notes');
+  await app.tap('Set the damaged file aside');
+  const chooser = page.waitForEvent('filechooser');
+  await app.tap(/^Restore from a backup/);
+  await (await chooser).setFiles('test/fixtures/notes-v1.json');
+  await expect(app.control('Note on Romans 8:28: Memorise')).toBeAttached();
 });
 
 test('a note’s range can be widened', async ({ app }) => {
@@ -95,7 +114,7 @@ test('an export brings the notes to a new phone', async ({ app, page }) => {
   await app.open();
   await app.tap('Settings');
   await importFile(app, page, file);
-  await expect(app.text('Added 1 note and 0 highlights.')).toBeVisible();
+  await expect(app.text('Added 1 note.')).toBeVisible();
 });
 
 test('a foreign file gets a message naming the cause', async ({ app, page }) => {

@@ -12,6 +12,7 @@ import { memoryPreferences } from './memory-preferences';
 /** One phone's notes on real SQLite, with a clock that moves on a minute each time it is read. */
 export function notePhone(overrides: Partial<NotesDependencies> = {}) {
   const db = openNodeDatabase();
+  let file = db;
   const saved = new Map<string, string>();
   const shared: { name: string; json: string }[] = [];
   const clock = { time: new Date(2027, 0, 7, 9).getTime() };
@@ -22,7 +23,8 @@ export function notePhone(overrides: Partial<NotesDependencies> = {}) {
     pick: async () => picked,
   };
   const dependencies: NotesDependencies = {
-    openUserDatabase: async () => db,
+    openUserDatabase: async () =>
+      Object.assign(file, { setAside: async () => void (file = openNodeDatabase()) }),
     preferences: memoryPreferences(saved),
     files,
     bible: createBible(openNodeContent),
@@ -31,6 +33,11 @@ export function notePhone(overrides: Partial<NotesDependencies> = {}) {
     ...overrides,
   };
   const notes = createNotes(dependencies);
+
+  function pick(content: string | Uint8Array): void {
+    const bytes = Buffer.from(content);
+    picked = { size: bytes.length, bytes: async () => bytes };
+  }
 
   async function exported(): Promise<string> {
     await notes.exportMarks();
@@ -45,9 +52,9 @@ export function notePhone(overrides: Partial<NotesDependencies> = {}) {
     clock,
     exported,
     relaunch: () => createNotes(dependencies),
+    pick,
     importFile(content: string | Uint8Array) {
-      const bytes = Buffer.from(content);
-      picked = { size: bytes.length, bytes: async () => bytes };
+      pick(content);
       return notes.importMarks();
     },
     /** Every page of the list. */

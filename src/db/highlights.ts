@@ -12,6 +12,8 @@ import type {
 import { insertObjects, objectFields, selectObjects } from './json-rows';
 import { EDIT_TIME, MARK_COLUMNS } from './mark-tables';
 
+export type HighlightMergeCounts = { added: number; updated: number };
+
 const COLUMNS = { ...MARK_COLUMNS, verse: 'verse', translationId: 'translation', colour: 'colour' };
 
 const UPSERT = `${insertObjects('highlights', COLUMNS)}
@@ -79,13 +81,24 @@ export async function upsertHighlights(
 }
 
 /** Adds the highlights. Where a verse has one already, the later choice of colour and run stays. */
-export async function mergeHighlights(db: Database, highlights: Highlight[]): Promise<void> {
-  await db.query(
-    `${UPSERT}, created_at = excluded.created_at, updated_at = excluded.updated_at
-     WHERE excluded.updated_at > updated_at
-     ON CONFLICT (id) DO NOTHING`,
-    [JSON.stringify(highlights)],
-  );
+export async function mergeHighlights(
+  db: Database,
+  batches: Highlight[][],
+): Promise<HighlightMergeCounts> {
+  type Tally = { size: number; changes: number };
+  const tally = 'SELECT count(*) AS size, total_changes() AS changes FROM highlights';
+  const [before] = await db.query<Tally>(tally);
+  for (const batch of batches) {
+    await db.query(
+      `${UPSERT}, created_at = excluded.created_at, updated_at = excluded.updated_at
+       WHERE excluded.updated_at > updated_at
+       ON CONFLICT (id) DO NOTHING`,
+      [JSON.stringify(batch)],
+    );
+  }
+  const [after] = await db.query<Tally>(tally);
+  const added = after.size - before.size;
+  return { added, updated: after.changes - before.changes - added };
 }
 
 export async function deleteHighlights(db: Database, passage: TranslatedPassage): Promise<void> {

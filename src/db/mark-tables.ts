@@ -1,7 +1,5 @@
 import type { Database } from '@/types/database';
 
-export type MergeCounts = { added: number; updated: number };
-
 /** The columns that notes and highlights both have. */
 export const MARK_COLUMNS = {
   id: 'id',
@@ -11,21 +9,14 @@ export const MARK_COLUMNS = {
   chapter: 'chapter',
 };
 
-/** In an upsert: an edit is dated after the one it replaces, even if the clock has gone back. */
+/**
+ * In an upsert: an edit is dated after the one it replaces, even if the clock has gone back.
+ * Past the end of the year 9999, `strftime` gives null.
+ */
 export const EDIT_TIME = `max(excluded.updated_at,
-  strftime('%Y-%m-%dT%H:%M:%fZ', updated_at, '+0.001 seconds'))`;
+  ifnull(strftime('%Y-%m-%dT%H:%M:%fZ', updated_at, '+0.001 seconds'), updated_at))`;
 
-/** Runs a merge into one table and counts the rows that it added and updated. */
-export async function countMerge(
-  db: Database,
-  table: 'notes' | 'highlights',
-  merge: () => Promise<void>,
-): Promise<MergeCounts> {
-  type Tally = { size: number; changes: number };
-  const tally = `SELECT count(*) AS size, total_changes() AS changes FROM ${table}`;
-  const [before] = await db.query<Tally>(tally);
-  await merge();
-  const [after] = await db.query<Tally>(tally);
-  const added = after.size - before.size;
-  return { added, updated: after.changes - before.changes - added };
+export async function selectHasMarks(db: Database): Promise<boolean> {
+  const rows = await db.query('SELECT 1 FROM notes UNION ALL SELECT 1 FROM highlights LIMIT 1');
+  return rows.length > 0;
 }

@@ -1,4 +1,3 @@
-import type { ChapterRef } from '@/types/bible';
 import type { Database } from '@/types/database';
 import type { MarkCursor, MarkSearch, Note, SearchableNote } from '@/types/notes';
 
@@ -14,39 +13,54 @@ const UPSERT = `${insertObjects('notes', { ...COLUMNS, searchText: 'search_text'
     verse_start = excluded.verse_start, verse_end = excluded.verse_end,
     text = excluded.text, search_text = excluded.search_text`;
 
-/** Newest first. Unlike LIKE, instr has no wildcards, so % and _ are only text. */
-export function selectNotesBefore(
+export async function selectNote(db: Database, id: string): Promise<Note | undefined> {
+  const [note] = await selectObjects<Note>(db, `${SELECT} WHERE id = ?`, [id]);
+  return note;
+}
+
+export function selectChapterNotes(
   db: Database,
-  { createdAt, id }: MarkCursor,
-  { terms, place }: MarkSearch,
-  limit: number,
+  book: number,
+  chapters: number[],
 ): Promise<Note[]> {
   return selectObjects(
     db,
-    `${SELECT} WHERE (created_at, id) < (?, ?)
-       AND (book = ? AND chapter = ifnull(?, chapter)
-              AND ifnull(?, verse_start) BETWEEN verse_start AND verse_end
-            OR NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(search_text, value) = 0))
-     ORDER BY created_at DESC, id DESC LIMIT ?`,
-    [
-      createdAt,
-      id,
-      place?.book ?? null,
-      place?.chapter ?? null,
-      place?.verse ?? null,
-      JSON.stringify(terms),
-      limit,
-    ],
+    `${SELECT} WHERE book = ? AND chapter IN (SELECT value FROM json_each(?))
+     ORDER BY verse_start, created_at`,
+    [book, JSON.stringify(chapters)],
   );
-}
-
-export function selectChapterNotes(db: Database, { book, chapter }: ChapterRef): Promise<Note[]> {
-  const sql = `${SELECT} WHERE book = ? AND chapter = ? ORDER BY verse_start, created_at`;
-  return selectObjects(db, sql, [book, chapter]);
 }
 
 export function selectAllNotes(db: Database): Promise<Note[]> {
   return selectObjects(db, `${SELECT} ORDER BY created_at, id`);
+}
+
+/**
+ * Newest first: the notes that a search for words finds, or those that a search for a reference
+ * might, being in its books or having a number in their text.
+ */
+export function selectNotesBefore(
+  db: Database,
+  { createdAt, id }: MarkCursor,
+  search: MarkSearch,
+  limit: number,
+): Promise<Note[]> {
+  const isForWords = search.kind === 'words';
+  const books = isForWords ? search.books : search.passages.map(({ book }) => book);
+  // Unlike LIKE, instr has no wildcards, so % and _ are only text.
+  const [byText, param] = isForWords
+    ? [
+        'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(search_text, value) = 0)',
+        JSON.stringify(search.terms),
+      ]
+    : ['text GLOB ?', '*[0-9]*'];
+  return selectObjects(
+    db,
+    `${SELECT} WHERE (created_at, id) < (?, ?)
+       AND (book IN (SELECT value FROM json_each(?)) OR ${byText})
+     ORDER BY created_at DESC, id DESC LIMIT ?`,
+    [createdAt, id, JSON.stringify(books), param, limit],
+  );
 }
 
 /** Adds the note, or edits the one with its id, which keeps its `createdAt`. */
@@ -54,12 +68,9 @@ export async function upsertNote(db: Database, note: SearchableNote): Promise<vo
   await db.query(`${UPSERT}, updated_at = ${EDIT_TIME}`, [JSON.stringify([note])]);
 }
 
-/** Adds the notes. Where one is here already, the newer edit stays. */
-export async function mergeNotes(db: Database, notes: SearchableNote[]): Promise<void> {
-  await db.query(
-    `${UPSERT}, updated_at = excluded.updated_at WHERE excluded.updated_at > updated_at`,
-    [JSON.stringify(notes)],
-  );
+/** As `upsertNote`, but each note keeps the `updatedAt` that it comes with. */
+export async function putNotes(db: Database, notes: SearchableNote[]): Promise<void> {
+  await db.query(`${UPSERT}, updated_at = excluded.updated_at`, [JSON.stringify(notes)]);
 }
 
 export async function deleteNote(db: Database, id: string): Promise<void> {

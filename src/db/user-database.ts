@@ -1,10 +1,9 @@
-import type { Database } from '@/types/database';
+import { logError } from '@/log';
+import type { Database, UserConnection } from '@/types/database';
 
-import { openOnce } from './open-once';
+type UnavailableReason = 'damaged' | 'diskFull' | 'newerVersion' | 'cannotOpen';
 
-type UnavailableReason = 'damaged' | 'newerVersion' | 'cannotOpen';
-
-/** The notes cannot be reached. Their file is left as it is, and the next call tries again. */
+/** The notes cannot be read or written. Their file is left as it is, and the next call tries again. */
 export class NotesUnavailableError extends Error {
   readonly reason: UnavailableReason;
 
@@ -21,11 +20,17 @@ export type UserDatabase = {
   read<Result>(work: Work<Result>): Promise<Result>;
   /** Runs in one transaction. */
   write<Result>(work: Work<Result>): Promise<Result>;
+  /** If the file has been found damaged, keeps it under another name and starts an empty one. */
+  setAside(): Promise<void>;
 };
 
 // expo-sqlite's errors have no field for the result code, only SQLite's own message.
-function isDamage(error: unknown): boolean {
-  return /not a database|disk image is malformed|malformed database schema/.test(String(error));
+function reasonFor(error: unknown): UnavailableReason | undefined {
+  if (error instanceof NotesUnavailableError) return error.reason;
+  const message = String(error);
+  if (/not a database|image is malformed|malformed database|unsupported file format/.test(message))
+    return 'damaged';
+  return message.includes('disk is full') ? 'diskFull' : undefined;
 }
 
 async function inTransaction<Result>(db: Database, work: Work<Result>): Promise<Result> {
@@ -54,39 +59,59 @@ async function migrate(db: Database, migrations: string[]): Promise<void> {
 }
 
 export function createUserDatabase(
-  open: () => Promise<Database>,
+  open: () => Promise<UserConnection>,
   migrations: string[],
+  onDamageChange?: (isDamaged: boolean) => void,
 ): UserDatabase {
-  const connect = openOnce(open);
+  let connection: UserConnection | undefined;
+  let isReady = false;
+  let isDamaged = false;
 
-  const prepare = openOnce(async () => {
-    try {
-      const db = await connect();
-      await migrate(db, migrations);
-      // Changing the journal mode writes to the file, so it waits until the file is known to be good.
-      await db.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
-      return db;
-    } catch (error) {
-      if (error instanceof NotesUnavailableError || isDamage(error)) throw error;
-      throw new NotesUnavailableError('cannotOpen', error);
-    }
-  });
+  function setDamaged(value: boolean): void {
+    if (value === isDamaged) return;
+    isDamaged = value;
+    onDamageChange?.(value);
+  }
 
   async function run<Result>(work: Work<Result>): Promise<Result> {
     try {
-      return await work(await prepare());
+      connection ??= await open();
+      if (!isReady) {
+        await migrate(connection, migrations);
+        // Changing the journal mode writes to the file, so it waits until the file is known to be good.
+        await connection.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+        isReady = true;
+      }
+      return await work(connection);
     } catch (error) {
-      throw isDamage(error) ? new NotesUnavailableError('damaged', error) : error;
+      const reason = reasonFor(error) ?? (isReady ? undefined : 'cannotOpen');
+      if (reason === 'damaged') setDamaged(true);
+      if (!reasonFor(error)) logError(error);
+      throw reason ? new NotesUnavailableError(reason, error) : error;
     }
+  }
+
+  async function setAside(): Promise<void> {
+    if (!isDamaged) return;
+    const damaged = connection ?? (await open());
+    // Even a failed attempt may close the connection.
+    connection = undefined;
+    isReady = false;
+    await damaged.setAside();
+    setDamaged(false);
   }
 
   // Any statement on the connection would join an open transaction, so reads take turns too.
   let lastTurn: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(work: Work<Result>): Promise<Result> {
-    const turn = lastTurn.then(() => run(work));
-    lastTurn = turn.catch(() => undefined);
+  function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+    const turn = lastTurn.then(task, task);
+    lastTurn = turn;
     return turn;
   }
 
-  return { read: inTurn, write: (work) => inTurn((db) => inTransaction(db, work)) };
+  return {
+    read: (work) => inTurn(() => run(work)),
+    write: (work) => inTurn(() => run((db) => inTransaction(db, work))),
+    setAside: () => inTurn(setAside),
+  };
 }

@@ -39,4 +39,10 @@ export const USER_MIGRATIONS = [
    DROP INDEX highlights_by_age;
    DROP INDEX highlights_by_colour;
    CREATE INDEX highlights_by_age ON highlights (created_at, position, colour);`,
+
+  // Version 1 imported years past 9999, which it stored with a sign and could not read again.
+  `UPDATE notes SET created_at = strftime('%Y-%m-%dT%H:%M:%fZ') WHERE created_at < '0';
+   UPDATE notes SET updated_at = created_at WHERE updated_at < '0';
+   UPDATE highlights SET created_at = strftime('%Y-%m-%dT%H:%M:%fZ') WHERE created_at < '0';
+   UPDATE highlights SET updated_at = created_at WHERE updated_at < '0';`,
 ];

@@ -1,14 +1,16 @@
 import type { HighlightRun } from '@/types/notes';
 
 import { isSameChapter } from './chapters';
+import { versesIn } from './verse-numbering';
 
 function leadsInto(earlier: HighlightRun, later: HighlightRun): boolean {
+  const between = { ...earlier, verseStart: earlier.verseEnd + 1, verseEnd: later.verseStart - 1 };
   return (
     earlier.createdAt === later.createdAt &&
     earlier.colour === later.colour &&
     earlier.translationId === later.translationId &&
     isSameChapter(earlier, later) &&
-    earlier.verseEnd + 1 === later.verseStart
+    versesIn(earlier.translationId, between).length === 0
   );
 }
 

@@ -1,17 +1,18 @@
-import type { Passage } from '@/types/bible';
-import type { MarkSearch, Note, SearchableNote } from '@/types/notes';
+import type { Passage, Span } from '@/types/bible';
+import type { Excerpt, MarkSearch, Note, SearchableNote } from '@/types/notes';
 
 import { bookOf } from './chapters';
+import { findReference } from './citations';
 import { foldText } from './fold-text';
-import { coversVerse } from './passages';
+import { sharesWords } from './mark-verses';
 import { verseRangeLabel } from './reference-labels';
 import { readTypedReference } from './typed-reference';
 
-/**
- * What a mark is found by: its reference and its words. The parts are on separate lines so that
- * the phrase "psalm 1" is never found in the reference of Psalm 119.
- */
-function searchTextOf(passage: Passage, words: string): string {
+/** In characters: enough to fill a card, and how much of that may come before the match. */
+const EXCERPT = { length: 600, lead: 40 };
+
+/** What a search for words looks through: a mark's reference and its words. */
+export function searchTextOf(passage: Passage, words: string): string {
   const numbers = `${passage.chapter}:${verseRangeLabel(passage)}`;
   return foldText(`${bookOf(passage.book).name}\n${numbers}\n${words}`);
 }
@@ -20,37 +21,77 @@ export function searchableNote(note: Note): SearchableNote {
   return { ...note, searchText: searchTextOf(note, note.text) };
 }
 
-/** Words are found in any order. A reference finds its place, and notes that cite it as typed. */
-export function readMarkSearch(typed: string): MarkSearch | undefined {
-  const words = foldText(typed).match(/[^\s"“”]+/g);
-  if (!words) return undefined;
-
-  const phrase = words.join(' ');
-  const reference = readTypedReference(phrase);
-  const terms = [phrase];
-  switch (reference.kind) {
-    case 'books': {
-      const { books } = reference;
-      if (books.length === 0) return { terms: words };
-      // The start of a name is in the search text. A short form such as "jn" is not.
-      return { terms, place: books.length === 1 ? { book: books[0].number } : undefined };
-    }
-    case 'passages': {
-      const [{ passage, isWholeChapter }] = reference.choices;
-      return {
-        terms,
-        place: { ...passage, verse: isWholeChapter ? undefined : passage.verseStart },
-      };
-    }
-    default:
-      return { terms };
+/** With nothing typed there are no terms, and every mark is found. */
+export function readMarkSearch(text: string): MarkSearch {
+  const words = foldText(text).match(/[^\s"“”]+/g) ?? [];
+  const typed = words.join(' ');
+  const reference = readTypedReference(typed);
+  if (reference.kind === 'books') {
+    const books = reference.books.map(({ number }) => number);
+    // A book's name is one term, so that "1 john" does not find John 1.
+    return { kind: 'words', terms: books.length > 0 ? [typed] : words, books };
   }
+  const choices = reference.kind === 'passages' ? reference.choices : [];
+  return { kind: 'reference', passages: choices.map(({ passage }) => passage), typed };
 }
 
-export function isFound({ terms, place }: MarkSearch, passage: Passage, words: string): boolean {
-  const { book, chapter = passage.chapter, verse = passage.verseStart } = place ?? {};
-  if (book === passage.book && chapter === passage.chapter && coversVerse(passage, verse))
-    return true;
-  const text = searchTextOf(passage, words);
-  return terms.every((term) => text.includes(term));
+/** Whether a search names a mark's verses or their book, and so finds it whatever its words. */
+export function namesPassage(search: MarkSearch, passage: Passage): boolean {
+  return search.kind === 'words'
+    ? search.books.includes(passage.book)
+    : search.passages.some((named) => sharesWords(named, passage));
+}
+
+/** For each character of the folded text, and for its end, the offset that it came from. */
+function foldedOffsets(text: string): number[] {
+  const offsets: number[] = [];
+  let offset = 0;
+  for (const character of text) {
+    const length = character < '\x80' ? 1 : foldText(character).length;
+    for (let count = 0; count < length; count += 1) offsets.push(offset);
+    offset += character.length;
+  }
+  return [...offsets, offset];
+}
+
+function findTerms(text: string, terms: string[]): Span[] {
+  if (terms.length === 0) return [];
+  const folded = foldText(text);
+  const offsets = foldedOffsets(text);
+  const spans: Span[] = [];
+  for (const term of terms) {
+    for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + term.length)) {
+      spans.push({ start: offsets[at], end: offsets[at + term.length] });
+    }
+  }
+  return spans;
+}
+
+/** The start of the match's line if that is near, and otherwise of a word a little before it. */
+function excerptStart(text: string, match: number): number {
+  const line = text.lastIndexOf('\n', match) + 1;
+  if (match - line <= EXCERPT.lead) return line;
+  const space = text.indexOf(' ', match - EXCERPT.lead);
+  return space >= 0 && space < match ? space + 1 : match;
+}
+
+/** The part of a text that holds the longest match, or its start if nothing in it matched. */
+export function excerptOf(text: string, search: MarkSearch): Excerpt {
+  const spans =
+    search.kind === 'words' ? findTerms(text, search.terms) : findReference(text, search);
+  spans.sort((one, other) => one.start - other.start);
+  const longest = spans.reduce(
+    (best, span) => (span.end - span.start > best.end - best.start ? span : best),
+    { start: 0, end: 0 },
+  );
+  const start = longest.start > 0 ? excerptStart(text, longest.start) : 0;
+  const end = start + EXCERPT.length;
+  const opening = start > 0 ? '… ' : '';
+  const shift = opening.length - start;
+  return {
+    text: opening + text.slice(start, end) + (end < text.length ? '…' : ''),
+    matches: spans
+      .filter((span) => span.start >= start && span.end <= end)
+      .map((span) => ({ start: span.start + shift, end: span.end + shift })),
+  };
 }

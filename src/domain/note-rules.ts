@@ -1,25 +1,48 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { MAX_NOTE_LENGTH } from '@/constants/notes';
-import type { NoteDraft } from '@/types/notes';
+import type { NoteContent } from '@/types/notes';
 
 import { lastVerseOf } from './verse-numbering';
 
 export type NoteProblem = 'empty' | 'tooLong' | 'badRange';
 
-/** Characters as a person counts them: an emoji, or a letter with its accents, is one. */
-export function noteLength(text: string): number {
-  return countGraphemes(text);
+/** A character can take any number of accents. The longest emoji takes 15 code units. */
+const MAX_CODE_UNITS = MAX_NOTE_LENGTH * 16;
+
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
+
+export function isBlank(text: string): boolean {
+  return !VISIBLE.test(text);
 }
 
-/** Why a note cannot be saved, if it cannot. The editor, saving and import all ask here. */
-export function noteProblem(draft: NoteDraft): NoteProblem | undefined {
-  const { text, verseStart, verseEnd } = draft;
-  if (text.trim() === '') return 'empty';
-  // Counting is slow, and a text never has more characters than code units.
-  if (text.length > MAX_NOTE_LENGTH && noteLength(text) > MAX_NOTE_LENGTH) return 'tooLong';
-  if (verseStart < 1 || verseEnd < verseStart || verseEnd > lastVerseOf(draft)) return 'badRange';
-  return undefined;
+/**
+ * How far a text is over the limit, in characters as a person counts them: an emoji, or a letter
+ * with its accents, is one. Infinity stands for a text too long to count.
+ */
+export function excessOf(text: string): number {
+  if (text.length <= MAX_NOTE_LENGTH) return 0;
+  if (text.length > MAX_CODE_UNITS) return Infinity;
+  return Math.max(0, countGraphemes(text) - MAX_NOTE_LENGTH);
+}
+
+/** Why a note cannot be stored, if it cannot. The editor and import both ask here. */
+export function noteProblem(note: NoteContent): NoteProblem | undefined {
+  const { text, verseStart, verseEnd } = note;
+  if (verseStart < 1 || verseEnd < verseStart || verseEnd > lastVerseOf(note)) return 'badRange';
+  if (isBlank(text)) return 'empty';
+  return excessOf(text) > 0 ? 'tooLong' : undefined;
+}
+
+/** A text of any length as the texts of one or more notes, parted after a space where there is one. */
+export function splitToFit(text: string): string[] {
+  const characters = [...splitGraphemes(text)];
+  const parts: string[] = [];
+  while (characters.length > MAX_NOTE_LENGTH) {
+    const length = characters.lastIndexOf(' ', MAX_NOTE_LENGTH - 1) + 1 || MAX_NOTE_LENGTH;
+    parts.push(characters.splice(0, length).join(''));
+  }
+  return [...parts, characters.join('')];
 }
 
 // No `u` flag: Babel rewrites it into a pattern that also takes the character before a lone half.

@@ -6,19 +6,25 @@ import { TRANSLATION_IDS } from '@/constants/translations';
 import type { ChapterRef } from '@/types/bible';
 import type { AllMarks, Mark } from '@/types/notes';
 
+import { BATCH_SIZE, breathe } from './batches';
 import { noteProblem, storableText } from './note-rules';
 import { lastVerseOf, verseExists } from './verse-numbering';
 
 /** `position` counts from 1 within the file's notes or highlights. `field` is the key at fault. */
 type BadItem = { cause: 'badItem'; kind: Mark['kind']; position: number; field: string };
-export type FileFault =
-  | { cause: 'notText' | 'cutOff' | 'badJson' | 'notOurs' | 'newerVersion' }
-  | BadItem;
+export type FileFault = { cause: 'notText' | 'damaged' | 'notOurs' | 'newerVersion' } | BadItem;
 
 const HEADER = z.object({ format: z.literal(NOTES_FILE.format), version: z.int().min(1) });
 const LISTS = z.object({ notes: z.array(z.unknown()), highlights: z.array(z.unknown()) });
 
-const TIME = z.iso.datetime({ offset: true }).transform((time) => new Date(time).toISOString());
+// An offset can carry a time out of the years 0000 to 9999, which neither sorts nor reads back.
+const TIME = z.iso
+  .datetime({ offset: true })
+  .transform((time) => new Date(time).toISOString())
+  .refine((time) => /^\d/.test(time));
+
+/** A phone decodes UTF-8 in JavaScript, and gets through this much in a frame or two. */
+const BYTES_AT_ONCE = 256_000;
 
 const COMMON_FIELDS = {
   id: z.guid().toLowerCase(),
@@ -42,7 +48,8 @@ const NOTE = z
   .refine(chapterExists, { path: ['chapter'] })
   .superRefine((note, context) => {
     const problem = noteProblem(note);
-    if (!problem) return;
+    // A blank note costs nothing to leave out, so it does not keep the rest of its file out.
+    if (!problem || problem === 'empty') return;
     context.addIssue({ code: 'custom', path: [problem === 'badRange' ? 'verseEnd' : 'text'] });
   });
 
@@ -59,11 +66,11 @@ const HIGHLIGHT = z
   .transform((item) => ({ ...item, updatedAt: item.updatedAt ?? item.createdAt }));
 
 /** Stops at the first bad item. A repeated id is bad, since one item would replace the other. */
-function readItems<Item extends { id: string }>(
+async function readItems<Item extends { id: string }>(
   kind: Mark['kind'],
   schema: z.ZodType<Item>,
   list: unknown[],
-): Item[] | BadItem {
+): Promise<Item[] | BadItem> {
   const items = new Map<string, Item>();
   for (const entry of list) {
     const { data: item, error } = schema.safeParse(entry);
@@ -72,49 +79,46 @@ function readItems<Item extends { id: string }>(
       return { cause: 'badItem', kind, position: items.size + 1, field };
     }
     items.set(item.id, item);
+    if (items.size % BATCH_SIZE === 0) await breathe();
   }
   return [...items.values()];
 }
 
-function readJson(json: unknown): AllMarks | FileFault {
+async function readJson(json: unknown): Promise<AllMarks | FileFault> {
   const header = HEADER.safeParse(json).data;
   if (header && header.version > NOTES_FILE.version) return { cause: 'newerVersion' };
   const lists = LISTS.safeParse(json).data;
   if (!header || !lists) return { cause: 'notOurs' };
 
-  const notes = readItems('note', NOTE, lists.notes);
+  const notes = await readItems('note', NOTE, lists.notes);
   if ('cause' in notes) return notes;
-  const highlights = readItems('highlight', HIGHLIGHT, lists.highlights);
+  const highlights = await readItems('highlight', HIGHLIGHT, lists.highlights);
   return 'cause' in highlights ? highlights : { notes, highlights };
 }
 
-function whyNotJson(text: string): FileFault {
-  const name = JSON.stringify(NOTES_FILE.format);
-  const endsBeforeName = `{"format":${name}`.startsWith(text.slice(0, 100).replace(/\s/g, ''));
-  if (!endsBeforeName && !text.includes(name)) return { cause: 'notOurs' };
-  // Only the brace that closes the file starts a line or follows a list.
-  const isClosed = /[\n\]]\}/.test(text.slice(-100));
-  return { cause: isClosed ? 'badJson' : 'cutOff' };
-}
-
-function readText(text: string): AllMarks | FileFault {
-  let json: unknown;
-  try {
-    json = JSON.parse(text);
-  } catch {
-    return whyNotJson(text);
+async function decode(bytes: Uint8Array): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const pieces: string[] = [];
+  for (let start = 0; start < bytes.length; start += BYTES_AT_ONCE) {
+    pieces.push(decoder.decode(bytes.subarray(start, start + BYTES_AT_ONCE), { stream: true }));
+    await breathe();
   }
-  return readJson(json);
+  return pieces.join('');
 }
 
 /** All of a file's notes and highlights, or why none of them can be used. */
-export function readNotesFile(bytes: Uint8Array): AllMarks | FileFault {
+export async function readNotesFile(bytes: Uint8Array): Promise<AllMarks | FileFault> {
   let text: string;
+  let json: unknown;
   try {
-    // With `stream`, a file that ends part-way through a character is cut off, not bad UTF-8.
-    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
+    text = await decode(bytes);
   } catch {
     return { cause: 'notText' };
   }
-  return readText(text);
+  try {
+    json = JSON.parse(text);
+  } catch {
+    return { cause: 'damaged' };
+  }
+  return readJson(json);
 }

@@ -1,4 +1,4 @@
-import type { Passage, ReadingPosition, TranslationId, VerseRef, VerseText } from './bible';
+import type { Passage, ReadingPosition, Span, TranslationId, VerseText } from './bible';
 
 export type HighlightColour = 'yellow' | 'green' | 'blue' | 'pink';
 
@@ -11,18 +11,18 @@ export type Highlight = Stamped & ReadingPosition & { colour: HighlightColour };
 /** Verses as one translation numbers and words them. */
 export type TranslatedPassage = Passage & { translationId: TranslationId };
 
+/** What the list is ordered by, highest first. */
+export type MarkCursor = { createdAt: string; id: string };
+
 /** Neighbouring verses that were highlighted together, which Notes shows as one card. */
 export type HighlightRun = MarkCursor & TranslatedPassage & { colour: HighlightColour };
 
-/** A mark's place in the list, which runs from the highest of these to the lowest. */
-export type MarkCursor = { createdAt: string; id: string };
-
 /** What the editor holds. */
-export type NoteDraft = Passage & { text: string };
-export type Note = Stamped & NoteDraft;
+export type NoteContent = Passage & { text: string };
+export type Note = Stamped & NoteContent;
 
-/** What the editor was opened for: a new note on a verse, or a saved note. */
-export type NoteTarget = VerseRef | { noteId: string };
+/** A note as it is stored, with the folded text that searches look through. */
+export type SearchableNote = Note & { searchText: string };
 
 export type ChapterMarks = {
   /** By verse number. */
@@ -34,14 +34,15 @@ export type ChapterMarks = {
 export type AllMarks = { notes: Note[]; highlights: Highlight[] };
 export type Mark = (Note & { kind: 'note' }) | (HighlightRun & { kind: 'highlight' });
 
-/** Verses, and the translation that they were taken from. */
-export type Quote = { translationId: TranslationId; verses: VerseText[] };
+export type Quote = TranslatedPassage & { verses: VerseText[] };
 
-/** A mark matches if its search text holds every term, or if it lies in the place. */
-export type MarkSearch = {
-  terms: string[];
-  place?: { book: number; chapter?: number; verse?: number };
-};
+/** The part of a text that a card shows, and what a search found in that part. */
+export type Excerpt = { text: string; matches: Span[] };
 
-/** A note as it is stored, with the folded text that searches look through. */
-export type SearchableNote = Note & { searchText: string };
+/** Finds the marks that hold every term, and those in any of the books. */
+export type WordSearch = { kind: 'words'; terms: string[]; books: number[] };
+
+/** Finds the marks on any of the passages, and the notes that cite one or hold the typed words. */
+export type ReferenceSearch = { kind: 'reference'; passages: Passage[]; typed: string };
+
+export type MarkSearch = WordSearch | ReferenceSearch;

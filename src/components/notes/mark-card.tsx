@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Text as NestedText, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -11,14 +11,21 @@ import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { SIZES, SWATCHES } from '@/constants/theme';
+import { FONTS, SIZES, SWATCHES } from '@/constants/theme';
+import { usePalette } from '@/contexts/theme-context';
 import { passageLabel } from '@/domain/reference-labels';
-import type { ListedMark } from '@/features/notes';
+import { cutAtSpans } from '@/domain/spans';
+import { type ListedMark, wordsOf } from '@/features/notes';
+import { useBookType } from '@/hooks/use-book-type';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
 import { useTranslationId } from '@/hooks/use-translation-id';
 import { t } from '@/locales';
+import type { Excerpt } from '@/types/notes';
 
 type Props = { mark: ListedMark; today: Date; onMore: (mark: ListedMark) => void };
+
+/** More than two lines can show, so that a long range is not laid out only to be cut. */
+const QUOTED_CHARACTERS = 300;
 
 function dayLabel(date: Date, today: Date): string {
   const daysAgo = differenceInCalendarDays(today, date);
@@ -27,16 +34,34 @@ function dayLabel(date: Date, today: Date): string {
   return format(date, isSameYear(date, today) ? 'd MMM' : 'd MMM y');
 }
 
+function Matches({
+  excerpt,
+  fontFamily,
+}: {
+  excerpt: Excerpt;
+  fontFamily: string;
+}): ReactElement[] {
+  const { text, matches } = excerpt;
+  const style = { fontFamily, backgroundColor: usePalette().accentTint };
+  return cutAtSpans({ start: 0, end: text.length }, matches).map(({ start, end, marked }) => (
+    <NestedText key={start} style={marked && style}>
+      {text.slice(start, end)}
+    </NestedText>
+  ));
+}
+
 export function MarkCard({ mark, today, onMore }: Props): ReactElement {
   const jumpToRead = useJumpToRead();
   const readingIn = useTranslationId();
-  const place = passageLabel(mark);
-  const { translationId, verses } = mark.quote;
-  const verseText = verses.map(({ text }) => text).join(' ');
+  const { fontSize, lineHeight } = useBookType();
+  const { quote, excerpt } = mark;
+  const { translationId } = quote;
+  const passage = passageLabel(quote);
+  const verseText = wordsOf(quote);
   const isNote = mark.kind === 'note';
   const label = isNote
-    ? `${t('notes.noteOn', { passage: place })}: ${mark.text}`
-    : `${t('notes.highlightOn', { passage: place, colour: t(`notes.colours.${mark.colour}`), translationId })}: ${verseText}`;
+    ? `${t('notes.noteOn', { passage })}: ${mark.text}`
+    : `${t('notes.highlightOn', { passage, colour: t(`notes.colours.${mark.colour}`), translationId })}: ${verseText}`;
 
   return (
     <View style={styles.item}>
@@ -50,7 +75,7 @@ export function MarkCard({ mark, today, onMore }: Props): ReactElement {
                 <View style={[styles.dot, { backgroundColor: SWATCHES[mark.colour] }]} />
               )}
               <Text variant="strong" style={layout.shrink}>
-                {place}
+                {passage}
               </Text>
               {(!isNote || translationId !== readingIn) && (
                 <Text variant="detail" tone="quiet">
@@ -62,16 +87,28 @@ export function MarkCard({ mark, today, onMore }: Props): ReactElement {
               {dayLabel(new Date(mark.createdAt), today)}
             </Text>
           </Row>
-          {isNote && <Text numberOfLines={6}>{mark.text}</Text>}
-          <Text variant="excerpt" tone="quiet" numberOfLines={isNote ? 3 : 6}>
-            {verseText}
+          {isNote && (
+            <Text numberOfLines={6}>
+              <Matches excerpt={excerpt} fontFamily={FONTS.controlStrong} />
+            </Text>
+          )}
+          <Text
+            variant="excerpt"
+            tone={isNote ? 'quiet' : 'text'}
+            numberOfLines={isNote ? 2 : 6}
+            style={{ fontSize, lineHeight }}>
+            {isNote ? (
+              verseText.slice(0, QUOTED_CHARACTERS)
+            ) : (
+              <Matches excerpt={excerpt} fontFamily={FONTS.bookStrong} />
+            )}
           </Text>
         </Card>
       </Touchable>
       <IconButton
         icon="ellipsis-horizontal"
         tone="quiet"
-        label={t(`notes.options.${mark.kind}`, { passage: place })}
+        label={t(`notes.options.${mark.kind}`, { passage })}
         onPress={() => onMore(mark)}
         style={styles.more}
       />

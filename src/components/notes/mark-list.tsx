@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Loaded } from '@/components/ui/loaded';
 import { Notice } from '@/components/ui/notice';
 import { ResultList } from '@/components/ui/result-list';
 import { useFeatures } from '@/contexts/features-context';
@@ -13,7 +11,7 @@ import type { MarkCursor } from '@/types/notes';
 
 import { MarkCard } from './mark-card';
 import { MarkOptions } from './mark-options';
-import { unavailableMessage } from './notes-failure';
+import { NotesLoaded } from './notes-loaded';
 
 export function MarkList(filter: MarkQuery): ReactElement {
   const { notes } = useFeatures();
@@ -23,28 +21,12 @@ export function MarkList(filter: MarkQuery): ReactElement {
     notes.listMarks(filter, cursor),
   );
 
-  const unavailable = unavailableMessage(query.error);
-  if (unavailable) {
-    return (
-      <Notice
-        icon="alert-circle-outline"
-        title={t('notes.unavailable.title')}
-        message={unavailable}>
-        <Button label={t('common.retry')} onPress={() => query.refetch()} />
-      </Notice>
-    );
-  }
-
-  const isFiltered = Boolean(filter.kind ?? filter.colour ?? filter.text?.trim());
   return (
     <>
-      <Loaded query={query}>
+      <NotesLoaded query={query}>
         {({ pages }) =>
           pages[0].items.length === 0 ? (
-            <Notice
-              icon={isFiltered ? 'search' : 'bookmark-outline'}
-              message={t(isFiltered ? 'notes.noneMatch' : 'notes.empty')}
-            />
+            <Notice icon="search" message={t('notes.noneMatch')} />
           ) : (
             <ResultList
               subject={JSON.stringify(filter)}
@@ -58,7 +40,7 @@ export function MarkList(filter: MarkQuery): ReactElement {
             />
           )
         }
-      </Loaded>
+      </NotesLoaded>
       {markInHand && <MarkOptions mark={markInHand} onClose={() => setMarkInHand(undefined)} />}
     </>
   );

@@ -6,18 +6,25 @@ import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { useFeatures } from '@/contexts/features-context';
 import { passageLabel } from '@/domain/reference-labels';
+import type { ListedMark } from '@/features/notes';
 import { t } from '@/locales';
-import type { Mark, Note } from '@/types/notes';
+import type { Note } from '@/types/notes';
 
 import { HighlightChoices } from './highlight-choices';
 import { reportUnsavedChange } from './notes-failure';
 
 /** Edits a note or highlight, or deletes it after asking. */
-export function MarkOptions({ mark, onClose }: { mark: Mark; onClose: () => void }): ReactElement {
+export function MarkOptions({
+  mark,
+  onClose,
+}: {
+  mark: ListedMark;
+  onClose: () => void;
+}): ReactElement {
   const { notes } = useFeatures();
   const navigation = useNavigation();
   const [asksToDelete, setAsksToDelete] = useState(false);
-  const passage = passageLabel(mark);
+  const passage = passageLabel(mark.quote);
 
   function edit(note: Note): void {
     onClose();

@@ -1,99 +1,124 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AnnouncedText } from '@/components/ui/announced-text';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { IconButton } from '@/components/ui/icon-button';
 import { layout } from '@/components/ui/layout';
 import { QuotedPassage } from '@/components/ui/quoted-passage';
 import { Row } from '@/components/ui/row';
-import { Sheet } from '@/components/ui/sheet';
-import { Stepper } from '@/components/ui/stepper';
 import { TextField } from '@/components/ui/text-field';
-import { MAX_NOTE_LENGTH } from '@/constants/notes';
 import { useFeatures } from '@/contexts/features-context';
-import { noteLength, noteProblem } from '@/domain/note-rules';
+import { isBlank } from '@/domain/note-rules';
 import { passageLabel } from '@/domain/reference-labels';
-import { lastVerseOf } from '@/domain/verse-numbering';
-import { useTranslationId } from '@/hooks/use-translation-id';
+import type { OpenNote } from '@/features/notes';
+import { useBookType } from '@/hooks/use-book-type';
 import { t } from '@/locales';
-import type { Passage } from '@/types/bible';
-import type { NoteDraft } from '@/types/notes';
+import type { TranslatedPassage } from '@/types/notes';
 
-function NoteVerses({ passage }: { passage: Passage }): ReactElement | undefined {
+import { RangeSheet } from './range-sheet';
+import { SetAsideButton } from './set-aside-button';
+
+function NoteVerses({ passage }: { passage: TranslatedPassage }): ReactElement | undefined {
   const { notes } = useFeatures();
-  const translationId = useTranslationId();
-  const { data } = useQuery({
-    queryKey: ['quote', translationId, passageLabel(passage)],
-    queryFn: () => notes.loadQuote(translationId, passage),
+  const bookType = useBookType();
+  const { data: quote } = useQuery({
+    queryKey: ['quote', passage],
+    queryFn: () => notes.loadQuote(passage),
     placeholderData: keepPreviousData,
   });
-  return data && <QuotedPassage passage={passage} {...data} />;
+  return quote && <QuotedPassage passage={quote} {...quote} textStyle={bookType} />;
 }
 
 type Props = {
-  draft: NoteDraft;
+  note: OpenNote;
+  isNew: boolean;
+  /** The note's verses, as they are shown. */
+  passage: TranslatedPassage;
   failure: string | undefined;
-  onChange: (changes: Partial<NoteDraft>) => void;
-  /** Given while there are unsaved changes. */
-  onDiscard: (() => void) | undefined;
+  onDelete: () => void;
 };
 
-export function NoteForm({ draft, failure, onChange, onDiscard }: Props): ReactElement {
-  const [showsRange, setShowsRange] = useState(false);
-  const isTooLong = noteProblem(draft) === 'tooLong';
-  const alert = isTooLong
-    ? t('notes.tooLong', { most: MAX_NOTE_LENGTH, over: noteLength(draft.text) - MAX_NOTE_LENGTH })
-    : failure;
+export function NoteForm({ note, isNew, passage, failure, onDelete }: Props): ReactElement {
+  const text = useStore(note.store, ({ content }) => content.text);
+  const isChanged = useStore(note.store, (state) => state.isChanged);
+  const [question, setQuestion] = useState<'range' | 'discard' | 'delete'>();
+  const dismiss = (): void => setQuestion(undefined);
+  const isEmpty = isBlank(text);
+  const alert = failure ?? (isEmpty && !isNew ? t('notes.emptied') : undefined);
 
   return (
     <View style={[layout.fill, layout.gutters, styles.form]}>
-      <ScrollView style={styles.verses} onScrollBeginDrag={() => Keyboard.dismiss()}>
-        <NoteVerses passage={draft} />
+      <ScrollView keyboardDismissMode="on-drag" style={styles.verses}>
+        <NoteVerses passage={passage} />
       </ScrollView>
-      <Row wraps spreads>
-        <Chip
-          icon="resize-outline"
-          label={t('notes.changeVerses')}
-          onPress={() => setShowsRange(true)}
+      <Row>
+        <Row wraps style={layout.fill}>
+          <Chip
+            icon="resize-outline"
+            text={t('notes.verses')}
+            label={t('notes.changeVerses')}
+            onPress={() => setQuestion('range')}
+          />
+          {isChanged && (
+            <Chip label={t('notes.discarding.action')} onPress={() => setQuestion('discard')} />
+          )}
+        </Row>
+        <IconButton
+          icon="trash-outline"
+          tone="quiet"
+          label={t('notes.deletion.note.action')}
+          disabled={isNew && isEmpty}
+          onPress={() => setQuestion('delete')}
         />
-        {onDiscard && <Chip label={t('notes.discardDraft')} onPress={onDiscard} />}
       </Row>
       {alert ? (
-        <AnnouncedText variant="detail" tone="danger">
+        <AnnouncedText variant="detail" tone={failure ? 'danger' : 'quiet'}>
           {alert}
         </AnnouncedText>
       ) : null}
+      {failure ? <SetAsideButton onDone={() => note.change({})} /> : null}
       <Card style={styles.paper}>
         <TextField
           multiline
           autoFocus
           label={t('notes.field')}
-          value={draft.text}
-          onChangeText={(text) => onChange({ text })}
+          placeholder={t('notes.placeholder')}
+          value={text}
+          onChangeText={(typed) => note.change({ text: typed })}
           style={styles.field}
         />
       </Card>
-      {showsRange && (
-        <Sheet title={passageLabel(draft)} onClose={() => setShowsRange(false)}>
-          <Card>
-            <Stepper
-              label={t('notes.firstVerse')}
-              value={draft.verseStart}
-              min={1}
-              max={draft.verseEnd}
-              onChange={(verseStart) => onChange({ verseStart })}
-            />
-            <Stepper
-              label={t('notes.lastVerse')}
-              value={draft.verseEnd}
-              min={draft.verseStart}
-              max={lastVerseOf(draft)}
-              onChange={(verseEnd) => onChange({ verseEnd })}
-            />
-          </Card>
-        </Sheet>
+      {question === 'range' && (
+        <RangeSheet passage={passage} onChange={note.change} onClose={dismiss} />
+      )}
+      {question === 'discard' && (
+        <ConfirmDialog
+          title={t('notes.discarding.title')}
+          message={t(isNew ? 'notes.discarding.newNote' : 'notes.discarding.message')}
+          confirmLabel={t('notes.discard')}
+          onConfirm={() => {
+            dismiss();
+            void note.discardChanges();
+          }}
+          onCancel={dismiss}
+        />
+      )}
+      {question === 'delete' && (
+        <ConfirmDialog
+          title={t('notes.deletion.note.title')}
+          message={t('notes.deletion.note.message', { passage: passageLabel(passage) })}
+          confirmLabel={t('notes.delete')}
+          onConfirm={() => {
+            dismiss();
+            onDelete();
+          }}
+          onCancel={dismiss}
+        />
       )}
     </View>
   );
@@ -102,6 +127,7 @@ export function NoteForm({ draft, failure, onChange, onDiscard }: Props): ReactE
 const styles = StyleSheet.create({
   form: { gap: 6, paddingTop: 4, paddingBottom: 12 },
   verses: { flexGrow: 0, maxHeight: '28%' },
-  paper: { flex: 1, padding: 0 },
+  // With the keyboard up on a small phone, the verses give way before the field does.
+  paper: { flex: 1, minHeight: 100, padding: 0 },
   field: { padding: 14, paddingTop: 14, lineHeight: 24, verticalAlign: 'top' },
 });

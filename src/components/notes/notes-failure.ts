@@ -2,13 +2,13 @@ import { showToast } from '@/components/ui/toast';
 import { NotesUnavailableError } from '@/features/notes';
 import { t } from '@/locales';
 
-/** Why the notes could not be reached, when that is what went wrong. */
-export function unavailableMessage(error: unknown): string | undefined {
-  return error instanceof NotesUnavailableError
-    ? t(`notes.unavailable.${error.reason}`)
-    : undefined;
+/** Why the notes could not be read or written. */
+export function causeOf(error: unknown): string {
+  return t(`notes.causes.${error instanceof NotesUnavailableError ? error.reason : 'unknown'}`);
 }
 
 export function reportUnsavedChange(error: unknown): void {
-  showToast(unavailableMessage(error) ?? t('common.notSaved'));
+  const message = t('notes.changeFailed', { cause: causeOf(error) });
+  const isDamaged = error instanceof NotesUnavailableError && error.reason === 'damaged';
+  showToast(isDamaged ? `${message} ${t('notes.seeSettings')}` : message);
 }

@@ -1,58 +1,46 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AnnouncedText } from '@/components/ui/announced-text';
+import { layout } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
+import { Row } from '@/components/ui/row';
 import { useFeatures } from '@/contexts/features-context';
-import type { ImportResult } from '@/features/notes';
+import { usePalette } from '@/contexts/theme-context';
+import { type Notes, NotesUnavailableError } from '@/features/notes';
 import { t } from '@/locales';
+import { logError } from '@/log';
 
-import { unavailableMessage } from './notes-failure';
+import { type Report, importReport } from './import-report';
+import { causeOf } from './notes-failure';
+import { SetAsideButton } from './set-aside-button';
 
-type Report = { message: string; isFailure?: boolean } | null;
-
-function importReport(result: ImportResult): Report {
-  if ('cause' in result) {
-    if (result.cause === 'cancelled') return null;
-    const cause =
-      result.cause === 'badItem'
-        ? t(`transfer.badItem.${result.kind}`, result)
-        : t(`transfer.causes.${result.cause}`);
-    return { message: t('transfer.nothingImported', { cause }), isFailure: true };
+async function exportReport(notes: Notes): Promise<Report> {
+  try {
+    const result = await notes.exportMarks();
+    return result === 'nothingToExport' ? { message: t('transfer.nothingToExport') } : null;
+  } catch (error) {
+    if (error instanceof NotesUnavailableError) return { message: causeOf(error), isFailure: true };
+    logError(error);
+    return { message: t('transfer.exportFailed'), isFailure: true };
   }
-  const { notes, highlights } = result;
-  const updated = notes.updated + highlights.updated;
-  if (notes.added + highlights.added + updated === 0) return { message: t('transfer.nothingNew') };
-  const added = t('transfer.added', {
-    notes: t('transfer.notes', { count: notes.added }),
-    highlights: t('transfer.highlights', { count: highlights.added }),
-  });
-  return { message: updated > 0 ? `${added} ${t('transfer.updated', { count: updated })}` : added };
 }
 
 /** Export and import. What happened stays on the screen, since a toast could be missed. */
 export function TransferRows(): ReactElement {
   const { notes } = useFeatures();
-  const transfer = useMutation({
-    mutationFn: (run: () => Promise<Report>) => run(),
+  const { accent } = usePalette();
+  const {
+    mutate,
+    reset,
+    isPending,
+    variables,
+    data: report,
+  } = useMutation({
+    mutationFn: (way: 'exporting' | 'importing') =>
+      way === 'exporting' ? exportReport(notes) : importReport(notes.importMarks()),
   });
-
-  function exportAll(): Promise<Report> {
-    return notes.exportMarks().then(
-      (result) =>
-        result === 'nothingToExport' ? { message: t('transfer.nothingToExport') } : null,
-      (error: unknown) => ({
-        message: unavailableMessage(error) ?? t('transfer.exportFailed'),
-        isFailure: true,
-      }),
-    );
-  }
-
-  const importAll = (): Promise<Report> => notes.importMarks().then(importReport);
-  const report: Report | undefined = transfer.isPending
-    ? { message: t('transfer.working') }
-    : transfer.data;
 
   return (
     <>
@@ -61,16 +49,24 @@ export function TransferRows(): ReactElement {
         icon="share-outline"
         label={t('transfer.export')}
         detail={t('transfer.exportDetail')}
-        disabled={transfer.isPending}
-        onPress={() => transfer.mutate(exportAll)}
+        disabled={isPending}
+        onPress={() => mutate('exporting')}
       />
       <ListRow
         icon="download-outline"
         label={t('transfer.import')}
         detail={t('transfer.importDetail')}
-        disabled={transfer.isPending}
-        onPress={() => transfer.mutate(importAll)}
+        disabled={isPending}
+        onPress={() => mutate('importing')}
       />
+      {isPending && (
+        <Row style={styles.report}>
+          <ActivityIndicator aria-hidden color={accent} />
+          <AnnouncedText variant="label" tone="quiet" style={layout.shrink}>
+            {t(`transfer.${variables}`)}
+          </AnnouncedText>
+        </Row>
+      )}
       {report && (
         <AnnouncedText
           variant="label"
@@ -79,10 +75,11 @@ export function TransferRows(): ReactElement {
           {report.message}
         </AnnouncedText>
       )}
+      <SetAsideButton style={styles.report} onDone={reset} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  report: { paddingBottom: 14 },
+  report: { marginBottom: 14 },
 });

@@ -7,12 +7,26 @@ import { usePalette } from '@/contexts/theme-context';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
-type Props = { text: string; icon?: IconName; fill?: Tone; ink?: Tone };
+type Props = {
+  text: string;
+  icon?: IconName;
+  /** A colour to show before the text. */
+  dot?: string;
+  fill?: Tone;
+  ink?: Tone;
+};
 
-export function Badge({ text, icon, fill = 'accentTint', ink = 'accent' }: Props): ReactElement {
+export function Badge({
+  text,
+  icon,
+  dot,
+  fill = 'accentTint',
+  ink = 'accent',
+}: Props): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor: usePalette()[fill] }]}>
       {icon && <Icon name={icon} size={16} tone={ink} />}
+      {dot ? <View style={[styles.dot, { backgroundColor: dot }]} /> : null}
       <Text
         variant="label"
         tone={ink}
@@ -34,5 +48,6 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: 8,
   },
+  dot: { width: 14, height: 14, borderRadius: 7 },
   text: { flexShrink: 1 },
 });

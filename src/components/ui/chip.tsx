@@ -8,16 +8,18 @@ type Props = TouchableProps & {
   /** What is shown, where that is shorter than the label. */
   text?: string;
   icon?: IconName;
+  dot?: string;
   /** Makes the chip one of a set of choices. */
   isChosen?: boolean;
 };
 
-export function Chip({ text, icon, isChosen, ...rest }: Props): ReactElement {
+export function Chip({ text, icon, dot, isChosen, ...rest }: Props): ReactElement {
   return (
     <Touchable role={isChosen === undefined ? 'button' : 'radio'} aria-checked={isChosen} {...rest}>
       <Badge
         text={text ?? rest.label}
         icon={icon}
+        dot={dot}
         fill={isChosen ? 'accent' : 'accentTint'}
         ink={isChosen ? 'onAccent' : 'accent'}
       />

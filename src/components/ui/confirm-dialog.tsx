@@ -8,6 +8,7 @@ import { Button } from './button';
 import { ButtonRow } from './button-row';
 import { Card } from './card';
 import { Icon } from './icon';
+import { TapShield } from './tap-shield';
 import { Text } from './text';
 
 type Props = {
@@ -33,7 +34,10 @@ export function ConfirmDialog({
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onCancel}>
-      <ScrollView bounces={false} contentContainerStyle={styles.shade}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.shade}>
         <Card role="alertdialog" aria-label={title} style={styles.dialog}>
           <Icon name="trash-outline" size={32} tone="danger" />
           <Text role="heading" variant="heading" style={styles.text}>
@@ -48,6 +52,7 @@ export function ConfirmDialog({
           </ButtonRow>
         </Card>
       </ScrollView>
+      <TapShield />
     </Modal>
   );
 }

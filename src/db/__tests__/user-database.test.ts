@@ -2,6 +2,8 @@ import { openNodeDatabase } from '../../../scripts/node-sqlite';
 import { withDatabaseFile } from '../../../test/database-file';
 import { NotesUnavailableError, createUserDatabase } from '../user-database';
 
+jest.mock('@/log');
+
 const FIRST = `CREATE TABLE items (name TEXT); INSERT INTO items VALUES ('kept')`;
 const SECOND = 'ALTER TABLE items ADD COLUMN size INTEGER DEFAULT 1';
 

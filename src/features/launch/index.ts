@@ -46,6 +46,8 @@ export async function launch(services: Services, onSaveFailed: () => void): Prom
   const speech = createSpeech({ ...services, bible, settings, analytics });
   const unlock = createUnlock(services.purchases, saved('purchase'));
   void unlock.check();
+  const notes = createNotes({ ...services, bible, now: () => new Date() });
+  void notes.adoptDrafts();
 
   return {
     analytics,
@@ -58,7 +60,7 @@ export async function launch(services: Services, onSaveFailed: () => void): Prom
     scan: createScan({ openContent, analytics }),
     speech,
     listening: createListening(reading, speech, unlock),
-    notes: createNotes({ ...services, bible, now: () => new Date() }),
+    notes,
     study: createStudy(openContent),
     words: createWords({ openContent, bible }),
     unlock,

@@ -1,57 +1,66 @@
 import { notePhone } from '../../../../test/note-phone';
-import { JOHN_3_16, ROMANS_8_28, addNote, draftOn, gist } from './samples';
+import { ROMANS_8_28, addNote, contentOn, gist } from './samples';
 
-const DRAFT = draftOn(ROMANS_8_28, 'Half a thou', 30);
+jest.mock('@/log');
 
-test('a draft survives a relaunch, however long it is', async () => {
-  const { notes, relaunch } = notePhone();
-  const draft = { ...DRAFT, text: 'a'.repeat(6_000) };
-  await notes.keepDraft(ROMANS_8_28, draft);
-  expect(await relaunch().loadDraft(ROMANS_8_28)).toEqual(draft);
+const ON_THE_VERSE = 'note-draft:45008028';
+
+function draft(text, verseEnd = 30) {
+  return JSON.stringify(contentOn(ROMANS_8_28, text, verseEnd));
+}
+
+async function launchWith(phone, drafts) {
+  for (const [key, value] of Object.entries(drafts)) phone.saved.set(key, value);
+  await phone.notes.adoptDrafts();
+  return phone;
+}
+
+test('a draft becomes a note on its own range', async () => {
+  const json = '{"book":45,"chapter":8,"verseStart":31,"verseEnd":39,"text":"Half a thou"}';
+  const { list } = await launchWith(notePhone(), { [ON_THE_VERSE]: json });
+  expect(await list()).toMatchObject([JSON.parse(json)]);
 });
 
-test('each verse and each note has a draft of its own', async () => {
-  const { notes } = notePhone();
-  const noteId = await addNote(notes, ROMANS_8_28, 'Memorise');
-  await notes.keepDraft(ROMANS_8_28, DRAFT);
-  expect(await notes.loadDraft(JOHN_3_16)).toBeNull();
-  expect(await notes.loadDraft({ noteId })).toBeNull();
+test('only the draft’s key is removed', async () => {
+  const { saved } = await launchWith(notePhone(), { [ON_THE_VERSE]: draft('One'), settings: '{}' });
+  expect([...saved.keys()]).toEqual(['settings']);
 });
 
 test.each([
-  ['discarding', (notes, noteId) => notes.discardDraft({ noteId })],
-  ['saving', (notes, noteId) => notes.saveNote({ noteId }, DRAFT)],
-  ['deleting', (notes, noteId) => notes.deleteNote(noteId)],
-])('%s clears the draft of an edit', async (_, act) => {
-  const { notes, saved } = notePhone();
-  const noteId = await addNote(notes, ROMANS_8_28, 'Memorise');
-  await notes.keepDraft({ noteId }, DRAFT);
-  await act(notes, noteId);
-  expect(saved.size).toBe(0);
+  ['new text goes beside the note', 'Learn by heart', ['Learn by heart', 'Memorise']],
+  ['the same text adds nothing', 'Memorise', ['Memorise']],
+  ['no text adds nothing', '', ['Memorise']],
+])('the draft of an edit with %s', async (_, text, expected) => {
+  const phone = notePhone();
+  const { id } = await addNote(phone.notes, { ...ROMANS_8_28, verse: 29 }, 'Memorise');
+  await launchWith(phone, { [`note-draft:${id}`]: draft(text) });
+  expect(gist(await phone.list())).toEqual(expected);
 });
 
-test('saving a new note clears its draft even if the range now starts earlier', async () => {
-  const { notes } = notePhone();
-  await notes.keepDraft(ROMANS_8_28, DRAFT);
-  await notes.saveNote(ROMANS_8_28, { ...DRAFT, verseStart: 26 });
-  expect(await notes.loadDraft(ROMANS_8_28)).toBeNull();
+test.each(['A long sermon. '.repeat(800), '👨‍👩‍👧'.repeat(12_000)].map((text) => ({ text })))(
+  'a draft that is too long for one note becomes several, in order (%#)',
+  async ({ text }) => {
+    const { exported } = await launchWith(notePhone(), { [ON_THE_VERSE]: draft(text) });
+    const other = notePhone();
+    await other.importFile(await exported());
+    expect(gist(await other.list()).join('')).toBe(text);
+  },
+);
+
+test('a launch killed before the key was removed leads to no second copy', async () => {
+  const phone = await launchWith(notePhone(), { [ON_THE_VERSE]: draft('Once') });
+  await launchWith(phone, { [ON_THE_VERSE]: draft('Once') });
+  expect(gist(await phone.list())).toEqual(['Once']);
 });
 
-test('a failed save rejects and keeps the draft', async () => {
-  const { notes } = notePhone({ openUserDatabase: () => Promise.reject(new Error('I/O error')) });
-  await notes.keepDraft(ROMANS_8_28, DRAFT);
-  await expect(notes.saveNote(ROMANS_8_28, DRAFT)).rejects.toMatchObject({ reason: 'cannotOpen' });
-  expect(await notes.loadDraft(ROMANS_8_28)).toEqual(DRAFT);
+test('a draft that cannot be stored is kept for the next launch', async () => {
+  const phone = notePhone({ openUserDatabase: () => Promise.reject(new Error('I/O error')) });
+  const { saved } = await launchWith(phone, { [ON_THE_VERSE]: draft('Waiting') });
+  expect(saved.get(ON_THE_VERSE)).toBe(draft('Waiting'));
 });
 
-test('a stored note counts as saved even if its draft cannot be cleared', async () => {
-  const preferences = { removeItem: () => Promise.reject(new Error('I/O error')) };
-  const { notes, list } = notePhone({ preferences });
-  await notes.saveNote(ROMANS_8_28, DRAFT);
-  expect(gist(await list())).toEqual([DRAFT.text]);
-});
-
-test('a damaged draft does not stop the editor from opening', async () => {
-  const { notes } = notePhone({ preferences: { getItem: async () => '{"book":45,"te' } });
-  expect(await notes.loadDraft(ROMANS_8_28)).toBeNull();
+test('an unreadable draft does not hold up the others', async () => {
+  const drafts = { 'note-draft:1001001': '{"book":1,"te', [ON_THE_VERSE]: draft('Whole') };
+  const { list } = await launchWith(notePhone(), drafts);
+  expect(gist(await list())).toEqual(['Whole']);
 });

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { HIGHLIGHT_COLOURS } from '@/constants/notes';
 import { TRANSLATION_IDS } from '@/constants/translations';
 import { CHAPTERS } from '@/domain/chapters';
-import { storableText } from '@/domain/note-rules';
+import { isBlank, storableText } from '@/domain/note-rules';
 import { lastVerseOf } from '@/domain/verse-numbering';
 
 import { notePhone, notesFile } from '../../../../test/note-phone';
@@ -17,7 +17,7 @@ const anyText = fc
   .oneof(
     ...['grapheme', 'binary', 'binary-ascii'].map((unit) => fc.string({ unit, size: 'medium' })),
   )
-  .filter((text) => text.trim() !== '');
+  .filter((text) => !isBlank(text));
 
 const anyNotes = fc.array(fc.tuple(anyVerse, anyText, fc.nat(5)), { minLength: 1 });
 const anyHighlights = fc.array(

@@ -3,6 +3,9 @@ import { passageLabel } from '@/domain/reference-labels';
 import { lastVerseOf } from '@/domain/verse-numbering';
 
 import { notePhone } from '../../../../test/note-phone';
+import { ROMANS_8_28, addNote, gist } from './samples';
+
+jest.mock('@/log');
 
 function love(verseStart, verseEnd) {
   return { translationId: 'WEB', book: 46, chapter: 13, verseStart, verseEnd };
@@ -84,4 +87,34 @@ test('a passage that fails part-way is not highlighted at all', async () => {
                        BEGIN SELECT RAISE(FAIL, 'disk I/O error'); END`);
   await expect(phone.notes.setHighlight(love(1, 13), 'blue')).rejects.toThrow('disk I/O error');
   expect(await cards(phone)).toEqual(['1 Corinthians 13:4–8 pink']);
+});
+
+test('a verse that the translation omits does not split a card', async () => {
+  const phone = notePhone();
+  await phone.notes.setHighlight({ ...love(36, 38), book: 44, chapter: 8 }, 'blue');
+  expect(await cards(phone)).toEqual(['Acts 8:36–38 blue']);
+});
+
+test('a highlight shows only in its own translation', async () => {
+  const { notes } = await phoneWithLove();
+  expect((await notes.loadChapterMarks('KJV', love(4, 8))).highlights).toEqual({});
+});
+
+test('removing a highlight leaves that of another translation', async () => {
+  const phone = await phoneWithLove();
+  await phone.notes.removeHighlight({ ...love(4, 8), translationId: 'KJV' });
+  expect(await cards(phone)).toEqual(['1 Corinthians 13:4–8 pink']);
+});
+
+test('a recoloured card stays where it was in the list', async () => {
+  const { notes, list } = await phoneWithLove();
+  await addNote(notes, ROMANS_8_28, 'newer');
+  await notes.setHighlight(love(4, 8), 'green');
+  expect(gist(await list())).toEqual(['newer', 'green']);
+});
+
+test('quick taps take effect in the order they were made', async () => {
+  const { notes, list } = notePhone();
+  await Promise.all([notes.setHighlight(love(4, 8), 'green'), notes.removeHighlight(love(4, 8))]);
+  expect(await list()).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { CHAPTERS } from '@/domain/chapters';
+import { passageLabel } from '@/domain/reference-labels';
 import { lastVerseOf } from '@/domain/verse-numbering';
 
 import { notePhone, notesFile } from '../../../../test/note-phone';
@@ -8,7 +9,6 @@ import {
   ROMANS_8_28,
   addHighlight,
   addNote,
-  draftOn,
   gist,
   highlightItem,
   noteItem,
@@ -83,29 +83,25 @@ test('a note quotes the translation being read, and a highlight its own', async 
   ]);
 });
 
+const romans = (chapter, verse) => ({ book: 45, chapter, verse });
+
 test.each([
-  ['Acts 8:37', 'WEB', 'KJV', ACTS_8_37],
-  ['Romans 14:25', 'KJV', 'WEB', { book: 45, chapter: 14, verse: 25 }],
-])('a note on %s, which the %s lacks, quotes the %s', async (_, reading, source, ref) => {
+  ['an omitted verse', ACTS_8_37, 37, 'WEB', 'Acts 8:37 KJV', [37]],
+  ['a range with a gap', { ...ACTS_8_37, verse: 36 }, 38, 'WEB', 'Acts 8:36–38 WEB', [36, 38]],
+  ['the KJV’s doxology', romans(16, 25), 27, 'WEB', 'Romans 14:24–26 WEB', [24, 25, 26]],
+  ['the WEB’s doxology', romans(14, 24), 24, 'KJV', 'Romans 16:25 KJV', [25]],
+  ['verses that the WEB prints apart', romans(16, 24), 25, 'WEB', 'Romans 16:24–25 KJV', [24, 25]],
+  ['verses that the KJV prints apart', romans(14, 23), 24, 'KJV', 'Romans 14:23–24 WEB', [23, 24]],
+])('a note on %s quotes its words', async (_, ref, verseEnd, translationId, label, numbers) => {
   const { notes, list } = notePhone();
-  await addNote(notes, ref, 'Not in every Bible');
-  const [note] = await list({ translationId: reading });
-  expect(note.quote).toMatchObject({ translationId: source, verses: [ref] });
-  expect(await notes.loadQuote(reading, note)).toEqual(note.quote);
+  await addNote(notes, ref, 'Not the same in every Bible', verseEnd);
+  const [{ quote }] = await list({ translationId });
+  expect(`${passageLabel(quote)} ${quote.translationId}`).toBe(label);
+  expect(quote.verses.map(({ verse }) => verse)).toEqual(numbers);
 });
 
-test('a range with a gap in it stays in the translation being read', async () => {
-  const passage = draftOn({ ...ACTS_8_37, verse: 36 }, '', 38);
-  expect(await notePhone().notes.loadQuote('WEB', passage)).toMatchObject({
-    translationId: 'WEB',
-    verses: [{ verse: 36 }, { verse: 38 }],
-  });
-});
-
-test('a card quotes the start of a long range, and the editor all of it', async () => {
-  const { notes, list } = notePhone();
-  await addNote(notes, { book: 19, chapter: 119, verse: 1 }, 'An acrostic', 176);
-  const [note] = await list();
-  expect(note.quote.verses).toHaveLength(4);
-  expect((await notes.loadQuote('WEB', note)).verses).toHaveLength(176);
+test('a chapter’s notes include those made where another translation has its words', async () => {
+  const { notes } = notePhone();
+  await addNote(notes, romans(16, 25), 'Doxology');
+  expect(gist((await notes.loadChapterMarks('WEB', romans(14, 1))).notes)).toEqual(['Doxology']);
 });

@@ -1,6 +1,8 @@
 import { notePhone, notesFile } from '../../../../test/note-phone';
 import { noteItem } from './samples';
 
+jest.mock('@/log');
+
 function importPicked(file) {
   return notePhone({ files: { pick: async () => file } }).notes.importMarks();
 }
@@ -28,7 +30,12 @@ test('a file that cannot be read says so', async () => {
 
 test('one bad item keeps the whole file out', async () => {
   const { importFile, list } = notePhone();
-  const result = await importFile(notesFile({ notes: [noteItem(), noteItem({ text: '' })] }));
+  const result = await importFile(notesFile({ notes: [noteItem(), noteItem({ text: null })] }));
   expect(result).toEqual({ cause: 'badItem', kind: 'note', position: 2, field: 'text' });
   expect(await list()).toEqual([]);
+});
+
+test('an empty note is counted and left out, and the rest come in', async () => {
+  const file = notesFile({ notes: [noteItem(), noteItem({ text: '\u200b' })] });
+  expect(await notePhone().importFile(file)).toMatchObject({ notes: { added: 1 }, blank: 1 });
 });

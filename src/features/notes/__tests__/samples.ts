@@ -8,12 +8,21 @@ export const ACTS_8_37 = { book: 44, chapter: 8, verse: 37 };
 
 const MAY_DAY = { createdAt: '2026-05-01T08:00:00.000Z', updatedAt: '2026-05-01T08:00:00.000Z' };
 
-export function draftOn(ref, text, verseEnd = ref.verse) {
+export function contentOn(ref, text, verseEnd = ref.verse) {
   return { ...passageOf(ref), verseEnd, text };
 }
 
-export function addNote(notes, ref, text, verseEnd) {
-  return notes.saveNote(ref, draftOn(ref, text, verseEnd));
+/** Opens the editor on a passage or a note, makes the change and leaves. */
+export async function edit(notes, opened, changes) {
+  const note = notes.openNote(opened);
+  await note.change(changes);
+  note.close();
+}
+
+export async function addNote(notes, ref, text, verseEnd) {
+  await edit(notes, passageOf(ref), contentOn(ref, text, verseEnd));
+  const marks = await notes.loadChapterMarks('WEB', ref);
+  return marks.notes.findLast((note) => note.text === text);
 }
 
 export function addHighlight(notes, ref, colour, translationId = 'WEB') {
@@ -21,7 +30,7 @@ export function addHighlight(notes, ref, colour, translationId = 'WEB') {
 }
 
 export function noteItem(changes) {
-  return { id: randomUUID(), ...draftOn(ROMANS_8_28, 'Memorise'), ...MAY_DAY, ...changes };
+  return { id: randomUUID(), ...contentOn(ROMANS_8_28, 'Memorise'), ...MAY_DAY, ...changes };
 }
 
 export function highlightItem(changes) {

@@ -1,0 +1,13 @@
+/** Lets the screen draw and answer a touch in the middle of long work. */
+export function breathe(): Promise<void> {
+  return new Promise((resume) => setTimeout(resume));
+}
+
+/** Each is checked or stored in a frame or two. */
+export const BATCH_SIZE = 500;
+
+export function inBatches<Item>(items: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
+    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  );
+}
