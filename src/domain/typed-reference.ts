@@ -6,7 +6,7 @@ import type { Book, ChapterRef, Passage } from '@/types/bible';
 
 import { foldText } from './fold-text';
 import { chapterLabel, passageLabel } from './reference-labels';
-import { lastVerseOf, verseIn, verseExists } from './verse-numbering';
+import { lastVerseOf, verseExists, verseIn } from './verse-numbering';
 
 /** One thing that a reference could mean. A whole chapter's passage holds all its verses. */
 export type TypedPassage = { passage: Passage; isWholeChapter: boolean; label: string };
@@ -86,7 +86,9 @@ function lookUp(book: Book, { first, second, last }: Numbers): TypedPassage | Mi
   // In a book of one chapter, "Jude 6" and "Jude 1-4" are verses.
   const isVerseAlone = book.chapterCount === 1 && !second && (first > 1 || last !== undefined);
   const [chapter, verse] = isVerseAlone ? [1, first] : [first, second];
-  const ref = verseIn('WEB', { book: book.number, chapter, verse: verse ?? 1 });
+  const asTyped = { book: book.number, chapter, verse: verse ?? 1 };
+  // Only other Bibles have a 3 John 15. Whatever one of ours numbers stays as it was typed.
+  const ref = verseExists(asTyped) ? asTyped : verseIn('KJV', asTyped);
   const inChapter = { book: ref.book, chapter: ref.chapter };
   const lastVerse = lastVerseOf(ref);
   if (!verseExists(ref)) return { ...inChapter, lacks: lastVerse === 0 ? 'chapter' : 'verse' };
