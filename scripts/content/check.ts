@@ -13,6 +13,7 @@ import {
 } from './checks/prose';
 import { findTagFaults } from './checks/strongs-tags';
 import { lengthFaults, wordCount } from './checks/word-count';
+import { findPassageNameFaults } from './search-lists';
 import { readTranslation } from './usfm';
 import { readCommentary, readDevotionals } from './writings';
 
@@ -62,6 +63,7 @@ const faults = [
   ...findQuotationFaults(units, scripture),
   ...findRepeatedRuns(units),
   ...findTagFaults(),
+  ...findPassageNameFaults(),
 ];
 
 for (const fault of faults) console.error(fault);

@@ -30,8 +30,8 @@ test('search is never locked', async () => {
   await renderWithStore('locked');
   await tap('Study', 'tab');
   await tap(/^Search,/);
-  await type('Search the WEB', '"Jesus wept"');
-  expect(screen.getByText('John 11:35')).toBeOnTheScreen();
+  await type('Search the Bible', 'Eubulus');
+  expect(screen.getByText('2 Timothy 4:21')).toBeOnTheScreen();
 });
 
 test('Unlock replaces the card with what it stood for', async () => {

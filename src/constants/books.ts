@@ -1,6 +1,17 @@
-import type { Book } from '@/types/bible';
+import type { Book, BookGroup } from '@/types/bible';
 
 const OLD_TESTAMENT_BOOKS = 39;
+
+const FIRST_BOOKS: [group: BookGroup, book: number][] = [
+  ['law', 1],
+  ['history', 6],
+  ['wisdom', 18],
+  ['majorProphets', 23],
+  ['minorProphets', 28],
+  ['gospels', 40],
+  ['paul', 45],
+  ['otherLetters', 58],
+];
 
 const CANON: [
   code: string,
@@ -84,5 +95,6 @@ export const BOOKS: Book[] = CANON.map(([code, osis, name, chapterCount, shortNa
   name,
   shortName: shortName ?? name,
   testament: index < OLD_TESTAMENT_BOOKS ? 'OT' : 'NT',
+  group: FIRST_BOOKS.findLast(([, first]) => first <= index + 1)![0],
   chapterCount,
 }));

@@ -1,54 +1,63 @@
-import type { TranslationId, VerseRef } from '@/types/bible';
+import type { TranslationId } from '@/types/bible';
 import type { Database } from '@/types/database';
+import type { RowFame, RowRange, SearchTerm } from '@/types/search';
 
-import { fromVerseKey, toVerseKey } from './verse-key';
+// FTS5 seeks by rowid only when given integers, and iOS binds numbers as REAL, hence each CAST.
 
-/** Verses that hold one phrase from each list, between two verses that are themselves left out. */
-export type VerseMatch = {
-  translationId: TranslationId;
-  terms: string[][][];
-  after: VerseRef;
-  before: VerseRef;
-};
+/** The verses of one translation that hold every term. */
+export type VerseMatch = { translationId: TranslationId; terms: SearchTerm[]; rows: RowRange };
 
 export function searchTable(translationId: TranslationId): string {
   return `search_${translationId}`;
 }
 
 /** Every phrase is quoted and holds only letters and digits, so none is read as an operator. */
-function matchExpression(terms: VerseMatch['terms']): string {
+function matchExpression(terms: SearchTerm[]): string {
   return terms
     .map((phrases) => `(${phrases.map((words) => `"${words.join(' ')}"`).join(' OR ')})`)
     .join(' AND ');
 }
 
-function fromMatch({
-  translationId,
-  terms,
-  after,
-  before,
-}: VerseMatch): [string, (string | number)[]] {
-  // FTS5 seeks by rowid only when given integers, and iOS binds numbers as REAL.
-  const sql = `FROM ${searchTable(translationId)}(?)
-               WHERE rowid > CAST(? AS INTEGER) AND rowid < CAST(? AS INTEGER)`;
-  return [sql, [matchExpression(terms), toVerseKey(after), toVerseKey(before)]];
-}
-
-export async function countMatches(db: Database, match: VerseMatch): Promise<number> {
-  const [from, params] = fromMatch(match);
-  const [{ total }] = await db.query<{ total: number }>(`SELECT count(*) AS total ${from}`, params);
+export async function countMatches(
+  db: Database,
+  { translationId, terms, rows }: VerseMatch,
+): Promise<number> {
+  const [{ total }] = await db.query<{ total: number }>(
+    `SELECT count(*) AS total FROM ${searchTable(translationId)}(?)
+     WHERE rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER)`,
+    [matchExpression(terms), ...rows],
+  );
   return total;
 }
 
+/** The first matches in Bible order. */
 export async function selectMatches(
   db: Database,
-  match: VerseMatch,
+  { translationId, terms, rows }: VerseMatch,
   limit: number,
-): Promise<VerseRef[]> {
-  const [from, params] = fromMatch(match);
-  const rows = await db.query<{ key: number }>(
-    `SELECT rowid AS key ${from} ORDER BY rowid LIMIT ?`,
-    [...params, limit],
+): Promise<number[]> {
+  const found = await db.query<{ row: number }>(
+    `SELECT rowid AS row FROM ${searchTable(translationId)}(?)
+     WHERE rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER)
+     ORDER BY rowid LIMIT ?`,
+    [matchExpression(terms), ...rows, limit],
   );
-  return rows.map(({ key }) => fromVerseKey(key));
+  return found.map(({ row }) => row);
+}
+
+/** The verses that hold the most of some phrases and, among equals, are the best known. */
+export function selectByPhrases(
+  db: Database,
+  { translationId, terms, rows }: VerseMatch,
+  limit: number,
+): Promise<RowFame[]> {
+  return db.query(
+    `WITH held AS (SELECT found.rowid AS row, count(*) AS phrases
+                   FROM json_each(?) AS query
+                   CROSS JOIN ${searchTable(translationId)}(query.value) AS found
+                   GROUP BY row)
+     SELECT row, fame FROM held CROSS JOIN verse_fame USING (row) WHERE row BETWEEN ? AND ?
+     ORDER BY phrases DESC, fame DESC, row LIMIT ?`,
+    [JSON.stringify(terms.map((term) => matchExpression([term]))), ...rows, limit],
+  );
 }

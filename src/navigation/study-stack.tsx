@@ -17,7 +17,12 @@ export function StudyStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
       <Stack.Screen name="StudyHome" component={StudyScreen} />
-      <Stack.Screen name="Search" component={SearchScreen} getId={({ params }) => params?.text} />
+      <Stack.Screen
+        name="Search"
+        component={SearchScreen}
+        // A search from the picker goes back to Read, but iOS's swipe would uncover Study.
+        options={({ route }) => ({ gestureEnabled: !route.params })}
+      />
       <Stack.Screen name="CommentaryBooks" component={CommentaryBooksScreen} />
       <Stack.Screen name="CommentaryBook" component={CommentaryBookScreen} />
       <Stack.Screen name="CommentaryChapter" component={CommentaryChapterScreen} />

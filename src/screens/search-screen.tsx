@@ -1,9 +1,10 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { TypedChoices } from '@/components/picker/typed-choices';
-import { SearchResults } from '@/components/study/search-results';
+import { SearchResults } from '@/components/search/search-results';
 import { Chip } from '@/components/ui/chip';
 import { layout } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
@@ -11,7 +12,7 @@ import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { readTypedReference } from '@/domain/typed-reference';
-import type { SearchQuery } from '@/features/search';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
 import { useTranslationId } from '@/hooks/use-translation-id';
 import { t } from '@/locales';
@@ -20,33 +21,23 @@ import type { StudyRoutes } from '@/types/navigation';
 
 const SCOPES = [undefined, 'OT', 'NT'] as const;
 
-function Found(query: SearchQuery): ReactElement {
-  const jumpToRead = useJumpToRead();
-  if (!query.text.trim()) return <Notice icon="search" message={t('search.hint')} />;
-  // The texts spell out their numbers, so digits suggest a reference.
-  const typed = /\d/.test(query.text) ? readTypedReference(query.text) : undefined;
-  if (!typed || typed.kind === 'books') return <SearchResults {...query} />;
-  return (
-    <View style={layout.stack}>
-      <TypedChoices typed={typed} onOpen={({ passage }) => jumpToRead(passage)} />
-    </View>
-  );
-}
-
-export function SearchScreen({
-  route,
-}: NativeStackScreenProps<StudyRoutes, 'Search'>): ReactElement {
+function Found({ text }: { text: string }): ReactElement {
   const translationId = useTranslationId();
-  const [text, setText] = useState(route.params?.text ?? '');
+  const jumpToRead = useJumpToRead();
   const [testament, setTestament] = useState<Testament>();
+  const typed = readTypedReference(text);
+
+  if (typed.kind !== 'books') {
+    return (
+      <ScrollView
+        contentContainerStyle={[layout.stack, layout.belowField]}
+        keyboardShouldPersistTaps="handled">
+        <TypedChoices typed={typed} onOpen={({ passage }) => jumpToRead(passage)} />
+      </ScrollView>
+    );
+  }
   return (
-    <Screen level="withinTab" surface="card" title={t('search.title')}>
-      <SearchField
-        label={t('search.field', { translationId })}
-        value={text}
-        onChangeText={setText}
-        autoFocus={!route.params}
-      />
+    <>
       <Row role="radiogroup" wraps style={layout.gutters}>
         {SCOPES.map((scope) => (
           <Chip
@@ -57,7 +48,48 @@ export function SearchScreen({
           />
         ))}
       </Row>
-      <Found text={text} translationId={translationId} testament={testament} />
+      {text.trim() ? (
+        <SearchResults text={text} translationId={translationId} testament={testament} />
+      ) : (
+        <Notice icon="search" message={t('search.hint')} />
+      )}
+    </>
+  );
+}
+
+function SearchForm({ startingText = '' }: { startingText?: string }): ReactElement {
+  const [text, setText] = useState(startingText);
+  return (
+    <>
+      <SearchField
+        label={t('search.field')}
+        value={text}
+        onChangeText={setText}
+        autoFocus={!startingText}
+      />
+      <Found text={text} />
+    </>
+  );
+}
+
+export function SearchScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<StudyRoutes, 'Search'>): ReactElement {
+  const fromPicker = route.params;
+  const root = useNavigation();
+  const isFocused = useIsFocused();
+
+  function goBack(): void {
+    navigation.goBack();
+    if (fromPicker) root.navigate('Tabs', { screen: 'Read' });
+  }
+  useAndroidBack(isFocused ? goBack : undefined);
+
+  return (
+    <Screen level="withinTab" surface="card" title={t('search.title')} onBack={goBack}>
+      {/* Each search from the picker starts afresh, even with the text that the last one began with. */}
+      <SearchForm key={fromPicker?.askedAt} startingText={fromPicker?.text} />
     </Screen>
   );
 }

@@ -3,6 +3,16 @@ export type Translation = { id: TranslationId; name: string; hasStrongs: boolean
 
 export type Testament = 'OT' | 'NT';
 
+export type BookGroup =
+  | 'law'
+  | 'history'
+  | 'wisdom'
+  | 'majorProphets'
+  | 'minorProphets'
+  | 'gospels'
+  | 'paul'
+  | 'otherLetters';
+
 export type Book = {
   number: number;
   /** The USFM code, which links use. */
@@ -13,6 +23,7 @@ export type Book = {
   /** For where the name does not fit: eight characters at most. */
   shortName: string;
   testament: Testament;
+  group: BookGroup;
   chapterCount: number;
 };
 

@@ -7,7 +7,8 @@ import type { WordView } from './words';
 
 export type StudyRoutes = {
   StudyHome: undefined;
-  Search: { text: string } | undefined;
+  /** The picker hands on its text, and the time, which tells one search from the next. */
+  Search: { text: string; askedAt: number } | undefined;
   CommentaryBooks: undefined;
   CommentaryBook: { book: number; part?: 'introduction' | 'chapters'; memory?: Memory };
   CommentaryChapter: ChapterRef & { memory?: Memory };

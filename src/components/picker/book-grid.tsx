@@ -1,48 +1,54 @@
-import { type ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps, useWindowDimensions } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { SectionLabel } from '@/components/ui/section-label';
-import { bookOf } from '@/domain/chapters';
+import { CONTROL_TEXT_SCALE } from '@/constants/theme';
 import { t } from '@/locales';
-import type { Book, Testament } from '@/types/bible';
+import type { Book, BookGroup } from '@/types/bible';
 
-import { ChoiceGrid } from './choice-grid';
+import { ChoiceGrid, type Opening } from './choice-grid';
 
 type Props = {
   books: Book[];
   current?: number;
+  opening?: Opening;
+  onGroupTop?: (group: BookGroup, y: number) => void;
   onChoose: (book: number) => void;
-  /** Reports where the current book's testament begins. */
-  onCurrentLayout?: ViewProps['onLayout'];
 };
 
-const TESTAMENTS: Testament[] = ['OT', 'NT'];
-/** Below this, "Thessalonians" does not fit a third of the screen. */
-const WIDTH_FOR_THREE_COLUMNS = 360;
+/** For a screen at least so wide beside its text, the columns and the longest name given in full. */
+const LAYOUTS = [
+  { width: 480, columns: 3, longestName: Infinity },
+  { width: 360, columns: 3, longestName: '1 Corinthians'.length },
+  { width: 310, columns: 3, longestName: 'Revelation'.length },
+  { width: 0, columns: 2, longestName: 'Revelation'.length },
+];
 
-export function BookGrid({ books, current, onChoose, onCurrentLayout }: Props): ReactElement[] {
+export function BookGrid({ books, onGroupTop, ...grid }: Props): ReactElement[] {
   const { width, fontScale } = useWindowDimensions();
-  const columns = width / fontScale >= WIDTH_FOR_THREE_COLUMNS ? 3 : 2;
-  return TESTAMENTS.filter((testament) => books.some((book) => book.testament === testament)).map(
-    (testament) => (
-      <View
-        key={testament}
-        style={styles.testament}
-        onLayout={current && bookOf(current).testament === testament ? onCurrentLayout : undefined}>
-        <SectionLabel>{t(`testaments.${testament}`)}</SectionLabel>
-        <ChoiceGrid
-          choices={books
-            .filter((book) => book.testament === testament)
-            .map(({ number, name }) => ({ value: number, text: name, label: name }))}
-          columns={columns}
-          current={current}
-          onChoose={onChoose}
-        />
-      </View>
-    ),
-  );
+  const room = width / Math.min(fontScale, CONTROL_TEXT_SCALE);
+  const { columns, longestName } = LAYOUTS.find((each) => room >= each.width)!;
+  return [...new Set(books.map(({ group }) => group))].map((group) => (
+    <View
+      key={group}
+      style={styles.group}
+      onLayout={({ nativeEvent }) => onGroupTop?.(group, nativeEvent.layout.y)}>
+      <SectionLabel>{t(`picker.groups.${group}`)}</SectionLabel>
+      <ChoiceGrid
+        choices={books
+          .filter((book) => book.group === group)
+          .map(({ number, name, shortName }) => ({
+            value: number,
+            text: name.length <= longestName ? name : shortName,
+            label: name,
+          }))}
+        columns={columns}
+        {...grid}
+      />
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({
-  testament: { gap: 12 },
+  group: { gap: 8 },
 });

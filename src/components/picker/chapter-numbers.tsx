@@ -3,15 +3,20 @@ import type { ReactElement } from 'react';
 import { CHAPTERS } from '@/domain/chapters';
 import { chapterLabel } from '@/domain/reference-labels';
 
-import { ChoiceGrid } from './choice-grid';
+import { ChoiceGrid, type Opening } from './choice-grid';
 
-type Props = { book: number; current?: number; onChoose: (chapter: number) => void };
+type Props = {
+  book: number;
+  current?: number;
+  opening?: Opening;
+  onChoose: (chapter: number) => void;
+};
 
-export function ChapterNumbers({ book, current, onChoose }: Props): ReactElement {
+export function ChapterNumbers({ book, ...grid }: Props): ReactElement {
   const choices = CHAPTERS.filter((ref) => ref.book === book).map((ref) => ({
     value: ref.chapter,
     text: String(ref.chapter),
     label: chapterLabel(ref),
   }));
-  return <ChoiceGrid choices={choices} columns={6} current={current} onChoose={onChoose} />;
+  return <ChoiceGrid choices={choices} columns={6} {...grid} />;
 }

@@ -1,20 +1,31 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { CONTROL_TEXT_SCALE } from '@/constants/theme';
 import { usePalette } from '@/contexts/theme-context';
 
+/** The choice to open at. `onOffset` is told how far to scroll from the grid's top to show it. */
+export type Opening = { value?: number; onOffset: (y: number) => void };
+
+const ROWS_ABOVE_OPENING = 3;
+
 type Props = {
   choices: { value: number; text: string; label: string }[];
   columns: number;
   current?: number;
+  opening?: Opening;
   onChoose: (value: number) => void;
 };
 
-export function ChoiceGrid({ choices, columns, current, onChoose }: Props): ReactElement {
+export function ChoiceGrid({ choices, columns, current, opening, onChoose }: Props): ReactElement {
   const { accent, card, line } = usePalette();
+
+  function reportOffset({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    opening?.onOffset(Math.max(layout.y - ROWS_ABOVE_OPENING * layout.height, 0));
+  }
+
   return (
     <View style={styles.grid}>
       {choices.map(({ value, text, label }) => {
@@ -27,6 +38,7 @@ export function ChoiceGrid({ choices, columns, current, onChoose }: Props): Reac
             key={value}
             label={label}
             aria-selected={isCurrent}
+            onLayout={value === opening?.value ? reportOffset : undefined}
             onPress={() => onChoose(value)}
             style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}>
             <View style={[styles.tile, colours]}>

@@ -1,50 +1,51 @@
-import { BOOKS } from '@/constants/books';
 import { type VerseMatch, countMatches, selectMatches } from '@/db/verse-search';
-import { findTerms, parseSearchTerms } from '@/domain/search-terms';
+import { fromSearchRow, rowsOf } from '@/domain/search/index-rows';
+import { findTerms, parseSearchTerms } from '@/domain/search/terms';
 import type { Bible } from '@/features/bible';
-import type { Span, Testament, TranslationId, VerseRef, VerseText } from '@/types/bible';
 import type { OpenContent } from '@/types/database';
+import type { SearchCursor, SearchPage, SearchQuery } from '@/types/search';
 
-export type SearchQuery = { text: string; translationId: TranslationId; testament?: Testament };
-export type SearchCursor = { after: VerseRef; total: number };
-export type SearchPage = {
-  total: number;
-  verses: (VerseText & { marks: Span[] })[];
-  next?: SearchCursor;
+import { findBestMatches } from './best-matches';
+
+export type Search = {
+  /** The verses of the reader's translation that hold every word, in Bible order. */
+  findVerses(query: SearchQuery, cursor?: SearchCursor): Promise<SearchPage>;
+  /** The same, with the best matches of all the translations on the first page. */
+  find(query: SearchQuery, cursor?: SearchCursor): Promise<SearchPage>;
 };
-export type Search = { findVerses(query: SearchQuery, cursor?: SearchCursor): Promise<SearchPage> };
 
 const PAGE_SIZE = 20;
 
-function boundsOf(testament?: Testament): Pick<VerseMatch, 'after' | 'before'> {
-  const books = BOOKS.filter((book) => !testament || book.testament === testament);
-  return {
-    after: { book: books[0].number, chapter: 0, verse: 0 },
-    before: { book: books[0].number + books.length, chapter: 0, verse: 0 },
-  };
-}
-
 export function createSearch(openContent: OpenContent, bible: Bible): Search {
-  return {
-    async findVerses({ text, translationId, testament }, cursor) {
-      const terms = parseSearchTerms(text);
-      if (terms.length === 0) return { total: 0, verses: [] };
+  async function findVerses(query: SearchQuery, cursor?: SearchCursor): Promise<SearchPage> {
+    const { translationId, testament } = query;
+    const terms = parseSearchTerms(query.text);
+    if (terms.length === 0) return { query, total: 0, verses: [] };
 
-      const db = await openContent('search');
-      const match = { translationId, terms, ...boundsOf(testament) };
-      const refs = await selectMatches(
-        db,
-        { ...match, after: cursor?.after ?? match.after },
-        PAGE_SIZE,
-      );
-      const isFull = refs.length === PAGE_SIZE;
-      const total = cursor?.total ?? (isFull ? await countMatches(db, match) : refs.length);
-      const verses = await bible.loadVerses(translationId, refs);
-      return {
-        total,
-        verses: verses.map((verse) => ({ ...verse, marks: findTerms(verse.text, terms) })),
-        next: isFull ? { after: refs[PAGE_SIZE - 1], total } : undefined,
-      };
+    const db = await openContent('search');
+    const [first, last] = rowsOf(testament);
+    const match: VerseMatch = { translationId, terms, rows: [cursor?.fromRow ?? first, last] };
+    const rows = await selectMatches(db, match, PAGE_SIZE);
+    const isFull = rows.length === PAGE_SIZE;
+    const total = cursor?.total ?? (isFull ? await countMatches(db, match) : rows.length);
+    const verses = await bible.loadVerses(translationId, rows.map(fromSearchRow));
+    return {
+      query,
+      total,
+      verses: verses.map(({ text, ...ref }) => ({
+        ref,
+        own: { text, marks: findTerms(text, terms) },
+      })),
+      next: isFull ? { fromRow: rows[PAGE_SIZE - 1] + 1, total } : undefined,
+    };
+  }
+
+  return {
+    findVerses,
+    async find(query, cursor) {
+      const page = await findVerses(query, cursor);
+      if (cursor || parseSearchTerms(query.text).length === 0) return page;
+      return { ...page, best: await findBestMatches(await openContent('search'), bible, query) };
     },
   };
 }

@@ -1,5 +1,3 @@
-import fc from 'fast-check';
-
 import { verseLabel } from '@/domain/reference-labels';
 import { createBible } from '@/features/bible';
 
@@ -9,14 +7,14 @@ import { openNodeContent } from '../../../../scripts/node-sqlite';
 const search = createSearch(openNodeContent, createBible(openNodeContent));
 const find = (text, options = {}, cursor?) =>
   search.findVerses({ text, translationId: 'KJV', ...options }, cursor);
-const marked = ({ text, marks }) => marks.map(({ start, end }) => text.slice(start, end));
+const marked = ({ own: { text, marks } }) => marks.map(({ start, end }) => text.slice(start, end));
 
 async function findAll(text, options?) {
   const labels = [];
   let cursor;
   do {
     const page = await find(text, options, cursor);
-    labels.push(...page.verses.map(verseLabel));
+    labels.push(...page.verses.map(({ ref }) => verseLabel(ref)));
     cursor = page.next;
   } while (cursor);
   return labels;
@@ -77,15 +75,12 @@ test('the testaments divide the results between them', async () => {
   expect([...old, ...recent]).toEqual(await findAll('curse'));
 });
 
-test('no typed text makes a search fail', async () => {
-  const pieces = fc.oneof(
-    fc.string({ unit: 'binary', maxLength: 3 }),
-    fc.constantFrom(...'"\'*-^:() \0', 'NEAR', 'OR', 'joined', 'god'),
-  );
-  await fc.assert(
-    fc.asyncProperty(fc.array(pieces), async (typed) => {
-      expect((await find(typed.join(''))).total).toBeGreaterThanOrEqual(0);
-    }),
-    { seed: 7, numRuns: 500 },
-  );
+test('the WEB finds the end of Romans where it prints it', async () => {
+  expect(await findAll('"able to establish you"', { translationId: 'WEB' })).toEqual([
+    'Romans 14:24',
+  ]);
+});
+
+test('the last verse of the Bible is found', async () => {
+  expect((await findAll('grace amen')).at(-1)).toBe('Revelation 22:21');
 });

@@ -1,12 +1,7 @@
 import type { Span } from '@/types/bible';
+import type { Phrase, SearchTerm } from '@/types/search';
 
-import { foldText } from './fold-text';
-
-/** Words that must follow one another. */
-type Phrase = string[];
-
-/** One thing to find, in each way that its hyphens could be printed. */
-export type SearchTerm = Phrase[];
+import { foldText } from '../fold-text';
 
 type Word = Span & { folded: string };
 
@@ -37,13 +32,21 @@ export function searchablePhrases(text: string): Phrase[] {
   return readingsOf(text).map((words) => words.map(({ folded }) => folded));
 }
 
-/** Words and quoted phrases. Anything else, a stray quote included, is punctuation. */
-export function parseSearchTerms(typed: string): SearchTerm[] {
+function termsOf(typed: string, piece: RegExp): SearchTerm[] {
   const pieces =
     foldText(typed)
       .replace(/[“”„«»]/g, '"')
-      .match(/"[^"]*"|[^\s"]+/g) ?? [];
+      .match(piece) ?? [];
   return pieces.map(searchablePhrases).filter(([phrase]) => phrase.length > 0);
+}
+
+/** Words and quoted phrases. Anything else, a stray quote included, is punctuation. */
+export function parseSearchTerms(typed: string): SearchTerm[] {
+  return termsOf(typed, /"[^"]*"|[^\s"]+/g);
+}
+
+export function quotedTerms(typed: string): SearchTerm[] {
+  return termsOf(typed, /"[^"]*"/g);
 }
 
 /** Where the terms stand in a verse, in order. */

@@ -1,0 +1,42 @@
+import { readFileSync } from 'node:fs';
+import { z } from 'zod';
+
+import { resultRows } from '@/domain/search/result-rows';
+import { isSameVerse, verseIn } from '@/domain/verse-numbering';
+import type { Search } from '@/features/search';
+import type { VerseRef } from '@/types/bible';
+
+const PHRASE = z.object({
+  typed: z.string(),
+  book: z.int().optional(),
+  chapter: z.int().optional(),
+  verse: z.int().optional(),
+  group: z.string().optional(),
+});
+
+/** What someone typed and, if it is labelled, the verse that they meant. */
+export type Phrase = z.infer<typeof PHRASE>;
+
+/** Reads a file of one JSON phrase a line. */
+export function readPhrases(file: string): Phrase[] {
+  return readFileSync(file, 'utf8')
+    .split('\n')
+    .flatMap((line, index) => {
+      try {
+        return line.trim() ? [PHRASE.parse(JSON.parse(line))] : [];
+      } catch (cause) {
+        const shape = '{"typed":"jesus wept","book":43,"chapter":11,"verse":35}';
+        throw new Error(`${file}, line ${index + 1}: expected JSON such as ${shape}`, { cause });
+      }
+    });
+}
+
+/** The first five different verses that a reader of the WEB sees. A passage counts as its first. */
+export async function firstFive(search: Search, text: string): Promise<VerseRef[]> {
+  const page = await search.find({ text, translationId: 'WEB' });
+  return resultRows([page])
+    .filter((row) => row.kind !== 'heading')
+    .map((row) => verseIn('WEB', row.kind === 'verse' ? row.ref : row.first))
+    .filter((ref, index, refs) => refs.findIndex((other) => isSameVerse(ref, other)) === index)
+    .slice(0, 5);
+}

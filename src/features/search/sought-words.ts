@@ -1,0 +1,66 @@
+import { type StemChoice, selectStemChoices, selectWordsUnder } from '@/db/stem-search';
+import { likeliestWord } from '@/domain/search/spelling';
+import { type StemmedWord, stemWords } from '@/domain/search/stems';
+import { isSmallWord } from '@/domain/words/small-words';
+import type { Database } from '@/types/database';
+import type { SoughtWord } from '@/types/search';
+
+/** A pasted passage is ranked by its opening, which is about one verse. */
+export const MOST_WORDS = 20;
+const VERSES_IN_BIBLE = 31_102;
+/** What an older word is worth beside the one that was typed. */
+const OLDER_WORD_SHARE = 0.8;
+
+/** Translators choose words such as "about" and "whose" freely, so their rarity means less. */
+const SMALL_WORD_SHARE = 0.6;
+
+/** Inverse document frequency, smoothed: about 8 for a word in one verse, and 0.2 for "the". */
+function weightOf(verseCount: number): number {
+  return Math.log(VERSES_IN_BIBLE / (verseCount + 10));
+}
+
+function weigh({ word, stem }: StemmedWord, choices: StemChoice[]): SoughtWord {
+  const verseCount = choices.find((choice) => choice.stem === stem)?.verseCount ?? 0;
+  const own = weightOf(verseCount) * (isSmallWord(word) ? SMALL_WORD_SHARE : 1);
+  const weights = new Map(
+    choices.map((choice) => [
+      choice.stem,
+      choice.stem === stem ? own : OLDER_WORD_SHARE * Math.min(own, weightOf(choice.verseCount)),
+    ]),
+  );
+  return { word, stem, weights, weight: weights.size > 0 ? Math.max(...weights.values()) : own };
+}
+
+async function weighWords(db: Database, words: StemmedWord[]): Promise<SoughtWord[]> {
+  const choices = await selectStemChoices(
+    db,
+    words.map(({ stem }) => stem),
+  );
+  return words.map((word) =>
+    weigh(
+      word,
+      choices.filter(({ typed }) => typed === word.stem),
+    ),
+  );
+}
+
+/** The words to look for. `readAs` is the text once its unknown words are respelled, if any are. */
+export async function readSoughtWords(
+  db: Database,
+  typed: string,
+): Promise<{ sought: SoughtWord[]; readAs?: string }> {
+  const words = stemWords(typed).slice(0, MOST_WORDS);
+  const sought = await weighWords(db, words);
+  const unknown = words.filter(
+    ({ word }, index) => sought[index].weights.size === 0 && /^[a-z]+$/.test(word),
+  );
+
+  let readAs = typed;
+  // From the end, so that the earlier words stay where they are.
+  for (const { word, start, end } of unknown.reverse()) {
+    const meant = likeliestWord(word, await selectWordsUnder(db, word[0]), end === typed.length);
+    if (meant) readAs = readAs.slice(0, start) + meant + readAs.slice(end);
+  }
+  if (readAs === typed) return { sought };
+  return { sought: await weighWords(db, stemWords(readAs).slice(0, MOST_WORDS)), readAs };
+}
