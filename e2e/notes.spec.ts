@@ -145,3 +145,17 @@ test('a note on KJV Acts 8:37 lists, opens and edits while reading the WEB', asy
   await expect(app.text('Acts 8:37 · KJV')).toBeVisible();
   await expect(app.control('Save')).toBeEnabled();
 });
+
+test('a note on KJV Romans 16:25 opens at the WEB’s 14:24', async ({ app }) => {
+  await app.open('/read/KJV/ROM/16/25');
+  await app.verse(25).click();
+  await app.tap('Add note');
+  await app.control('Your note', 'textbox').fill('The doxology');
+  await app.tap('Save');
+  await expect(app.control('Notes on verse 25', 'link')).toBeVisible();
+  await app.open('/read/WEB/GEN/1');
+  await app.tab('Notes');
+  await app.tap('Note on Romans 14:24: The doxology');
+  await app.expectChapter('Romans 14');
+  await expect(app.control('Notes on verse 24', 'link')).toBeVisible();
+});

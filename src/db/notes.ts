@@ -37,7 +37,7 @@ export function selectAllNotes(db: Database): Promise<Note[]> {
 
 /**
  * Newest first: the notes that a search for words finds, or those that a search for a reference
- * might, being in its books or having a number in their text.
+ * might, being in its books or having its digits in their text.
  */
 export function selectNotesBefore(
   db: Database,
@@ -53,7 +53,7 @@ export function selectNotesBefore(
         'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(search_text, value) = 0)',
         JSON.stringify(search.terms),
       ]
-    : ['text GLOB ?', '*[0-9]*'];
+    : ['instr(text, ?) > 0', search.digits];
   return selectObjects(
     db,
     `${SELECT} WHERE (created_at, id) < (?, ?)

@@ -3,7 +3,7 @@ export function breathe(): Promise<void> {
   return new Promise((resume) => setTimeout(resume));
 }
 
-/** Each is checked or stored in a frame or two. */
+/** Few trips to native code, yet each short enough for the screen to draw between them. */
 export const BATCH_SIZE = 500;
 
 export function inBatches<Item>(items: Item[]): Item[][] {

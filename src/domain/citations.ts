@@ -1,11 +1,13 @@
 import type { Passage, Span } from '@/types/bible';
 import type { ReferenceSearch } from '@/types/notes';
 
+import { bookOf } from './chapters';
 import { sharesWords } from './mark-verses';
 import { type TypedPassage, readTypedReference } from './typed-reference';
 
-/** A word, or numbers such as "8", "8:28" or "8:28-30". */
-const TOKEN = /\p{L}+|\d+(?:[:.]\d+)?(?:[-–]\d+)?/gu;
+/** "8", "8:28" or "8:28-30". */
+const NUMBERS = /\d+(?:[:.]\d+)?(?:[-–]\d+)?/g;
+const WORD = /[a-z]+/gi;
 
 /** What could be a book's name, at the end of a text: "Rom. ", "1 John " or "Song of Songs ". */
 const NAME_AT_END =
@@ -15,19 +17,22 @@ const LONGEST_NAME = 'Second Thessalonians '.length;
 type Token = Span & { text: string };
 type Citation = Span & TypedPassage;
 
-function tokensOf(text: string): Token[] {
-  return [...text.matchAll(TOKEN)].map(({ 0: token, index }) => ({
-    text: token.toLowerCase(),
+function tokensOf(text: string, pattern: RegExp): Token[] {
+  return [...text.matchAll(pattern)].map(({ 0: token, index }) => ({
+    text: token.toLowerCase().replace('–', '-'),
     start: index,
     end: index + token.length,
   }));
 }
 
+/** The longer comes first, so "1 John 3" is not John's, yet "point 1 Romans 8" is Romans'. */
+function namesBefore(text: string, { start }: Token): string[] {
+  return [...new Set(NAME_AT_END.exec(text.slice(Math.max(0, start - LONGEST_NAME), start)))];
+}
+
 /** The citation that ends with these numbers, if a book's name comes before them. */
 function citationAt(text: string, numbers: Token): Citation | undefined {
-  const before = text.slice(Math.max(0, numbers.start - LONGEST_NAME), numbers.start);
-  // The longer reading comes first, so "1 John 3" is not John's, yet "point 1 Romans 8" is read.
-  for (const name of new Set(NAME_AT_END.exec(before))) {
+  for (const name of namesBefore(text, numbers)) {
     // "Is 40" and "is 40:31" are Isaiah, but "is 40" is English.
     if (/^[a-z]{1,3}\W*\d+$/.test(name + numbers.text)) return undefined;
     const reference = readTypedReference(name + numbers.text);
@@ -38,41 +43,42 @@ function citationAt(text: string, numbers: Token): Citation | undefined {
   return undefined;
 }
 
+/** Reading a citation is slow, so most are ruled out by their first number or first letter. */
+function mayCite(text: string, numbers: Token, sought: Passage): boolean {
+  const { name, chapterCount } = bookOf(sought.book);
+  if (chapterCount > 1 && parseInt(numbers.text, 10) !== sought.chapter) return false;
+  return namesBefore(text, numbers).at(-1)?.[0].toUpperCase() === name.replace(/^\d /, '')[0];
+}
+
 /** To mention a chapter is not to cite each of its verses. */
 function cites({ passage, isWholeChapter }: Citation, sought: Passage): boolean {
   const isNarrower = sought.verseStart > 1 || sought.verseEnd < passage.verseEnd;
   return !(isWholeChapter && isNarrower) && sharesWords(passage, sought);
 }
 
-function isNumbers({ text }: Token): boolean {
-  return /^\d/.test(text);
-}
+/** Every typed word and number, outside any citation: "job 40" is in "my job is 40 hours". */
+function findAsWords(text: string, numbers: Token[], typed: string): Span[] {
+  const findEach = (pattern: RegExp, among: Token[]): Token[][] =>
+    tokensOf(typed, pattern).map((wanted) => among.filter((token) => token.text === wanted.text));
+  const isComplete = (found: Token[][]): boolean => found.every((each) => each.length > 0);
 
-/** Every typed word, outside any citation: "job 40" is in "my job is 40 hours". */
-function findAsWords(text: string, tokens: Token[], typed: Token[]): Span[] {
-  function findEach(among: Token[]): Token[] {
-    const found = typed.map((wanted) => among.filter((token) => token.text === wanted.text));
-    return found.every((each) => each.length > 0) ? found.flat() : [];
-  }
+  const found = findEach(NUMBERS, numbers);
+  if (isComplete(found)) found.push(...findEach(WORD, tokensOf(text, WORD)));
+  if (!isComplete(found)) return [];
 
-  const found = findEach(tokens);
-  if (found.length === 0) return [];
-  const citations = tokens.filter(isNumbers).flatMap((token) => citationAt(text, token) ?? []);
-  return findEach(
-    found.filter(({ end }) => !citations.some((cited) => end > cited.start && end <= cited.end)),
-  );
+  const citations = numbers.flatMap((token) => citationAt(text, token) ?? []);
+  const isUncited = ({ start }: Token): boolean =>
+    !citations.some((cited) => start >= cited.start && start < cited.end);
+  const uncited = found.map((each) => each.filter(isUncited));
+  return isComplete(uncited) ? uncited.flat() : [];
 }
 
 /** Where a note's text cites one of the passages or, failing that, has the words that were typed. */
 export function findReference(text: string, { passages, typed }: ReferenceSearch): Span[] {
-  const tokens = tokensOf(text);
-  // Reading a citation is slow, so only those that start with a likely number are read.
-  const likely = passages.flatMap(({ chapter, verseStart }) =>
-    chapter === 1 ? [1, verseStart] : chapter,
-  );
-  const citations = tokens
-    .filter((token) => likely.includes(parseInt(token.text, 10)))
+  const numbers = tokensOf(text, NUMBERS);
+  const citations = numbers
+    .filter((token) => passages.some((passage) => mayCite(text, token, passage)))
     .flatMap((token) => citationAt(text, token) ?? [])
     .filter((cited) => passages.some((passage) => cites(cited, passage)));
-  return citations.length > 0 ? citations : findAsWords(text, tokens, tokensOf(typed));
+  return citations.length > 0 ? citations : findAsWords(text, numbers, typed);
 }

@@ -32,7 +32,11 @@ export function readMarkSearch(text: string): MarkSearch {
     return { kind: 'words', terms: books.length > 0 ? [typed] : words, books };
   }
   const choices = reference.kind === 'passages' ? reference.choices : [];
-  return { kind: 'reference', passages: choices.map(({ passage }) => passage), typed };
+  const passages = choices.map(({ passage }) => passage);
+  // "Jude 3" cites Jude 1:3, and has no chapter to look for.
+  const hasChapter = passages.every(({ book }) => bookOf(book).chapterCount > 1);
+  const digits = hasChapter ? String(passages[0]?.chapter ?? '') : '';
+  return { kind: 'reference', passages, typed, digits };
 }
 
 /** Whether a search names a mark's verses or their book, and so finds it whatever its words. */

@@ -14,16 +14,23 @@ import { lastVerseOf, verseExists } from './verse-numbering';
 type BadItem = { cause: 'badItem'; kind: Mark['kind']; position: number; field: string };
 export type FileFault = { cause: 'notText' | 'damaged' | 'notOurs' | 'newerVersion' } | BadItem;
 
-const HEADER = z.object({ format: z.literal(NOTES_FILE.format), version: z.int().min(1) });
-const LISTS = z.object({ notes: z.array(z.unknown()), highlights: z.array(z.unknown()) });
+const HEADER = z.object({ format: z.literal(NOTES_FILE.format), version: z.int().catch(0) });
+const BODY = z.object({
+  version: z.int().min(1),
+  notes: z.array(z.unknown()),
+  highlights: z.array(z.unknown()),
+});
 
-// An offset can carry a time out of the years 0000 to 9999, which neither sorts nor reads back.
-const TIME = z.iso
-  .datetime({ offset: true })
+const TIME = z
+  .string()
+  // Other tools write a space for the T, and an offset without its colon.
+  .overwrite((time) => time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true }))
   .transform((time) => new Date(time).toISOString())
+  // An offset can carry a time out of the years 0000 to 9999, where it neither sorts nor reads back.
   .refine((time) => /^\d/.test(time));
 
-/** A phone decodes UTF-8 in JavaScript, and gets through this much in a frame or two. */
+/** A phone decodes UTF-8 in JavaScript, so a large file is decoded piece by piece. */
 const BYTES_AT_ONCE = 256_000;
 
 const COMMON_FIELDS = {
@@ -86,9 +93,10 @@ async function readItems<Item extends { id: string }>(
 
 async function readJson(json: unknown): Promise<AllMarks | FileFault> {
   const header = HEADER.safeParse(json).data;
-  if (header && header.version > NOTES_FILE.version) return { cause: 'newerVersion' };
-  const lists = LISTS.safeParse(json).data;
-  if (!header || !lists) return { cause: 'notOurs' };
+  if (!header) return { cause: 'notOurs' };
+  if (header.version > NOTES_FILE.version) return { cause: 'newerVersion' };
+  const lists = BODY.safeParse(json).data;
+  if (!lists) return { cause: 'damaged' };
 
   const notes = await readItems('note', NOTE, lists.notes);
   if ('cause' in notes) return notes;

@@ -43,6 +43,12 @@ export type Excerpt = { text: string; matches: Span[] };
 export type WordSearch = { kind: 'words'; terms: string[]; books: number[] };
 
 /** Finds the marks on any of the passages, and the notes that cite one or hold the typed words. */
-export type ReferenceSearch = { kind: 'reference'; passages: Passage[]; typed: string };
+export type ReferenceSearch = {
+  kind: 'reference';
+  passages: Passage[];
+  typed: string;
+  /** Any text that matches has these digits in it. */
+  digits: string;
+};
 
 export type MarkSearch = WordSearch | ReferenceSearch;

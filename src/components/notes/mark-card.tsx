@@ -16,7 +16,7 @@ import { usePalette } from '@/contexts/theme-context';
 import { passageLabel } from '@/domain/reference-labels';
 import { cutAtSpans } from '@/domain/spans';
 import { type ListedMark, wordsOf } from '@/features/notes';
-import { useBookType } from '@/hooks/use-book-type';
+import { useExcerptType } from '@/hooks/use-book-type';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
 import { useTranslationId } from '@/hooks/use-translation-id';
 import { t } from '@/locales';
@@ -53,11 +53,13 @@ function Matches({
 export function MarkCard({ mark, today, onMore }: Props): ReactElement {
   const jumpToRead = useJumpToRead();
   const readingIn = useTranslationId();
-  const { fontSize, lineHeight } = useBookType();
+  const { fontSize, lineHeight } = useExcerptType();
+  const { line } = usePalette();
   const { quote, excerpt } = mark;
   const { translationId } = quote;
   const passage = passageLabel(quote);
   const verseText = wordsOf(quote);
+  const day = dayLabel(new Date(mark.createdAt), today);
   const isNote = mark.kind === 'note';
   const label = isNote
     ? `${t('notes.noteOn', { passage })}: ${mark.text}`
@@ -65,26 +67,16 @@ export function MarkCard({ mark, today, onMore }: Props): ReactElement {
 
   return (
     <View style={styles.item}>
-      <Touchable label={label} onPress={() => jumpToRead(mark, isNote ? {} : { translationId })}>
+      <Touchable label={label} onPress={() => jumpToRead(quote, isNote ? {} : { translationId })}>
         <Card style={styles.card}>
-          <Row wraps spreads style={styles.heading}>
-            <Row style={layout.shrink}>
-              {isNote ? (
-                <Icon name="document-text" size={16} tone="accent" />
-              ) : (
-                <View style={[styles.dot, { backgroundColor: SWATCHES[mark.colour] }]} />
-              )}
-              <Text variant="strong" style={layout.shrink}>
-                {passage}
-              </Text>
-              {(!isNote || translationId !== readingIn) && (
-                <Text variant="detail" tone="quiet">
-                  {translationId}
-                </Text>
-              )}
-            </Row>
-            <Text variant="detail" tone="quiet">
-              {dayLabel(new Date(mark.createdAt), today)}
+          <Row style={styles.heading}>
+            {isNote ? (
+              <Icon name="document-text" size={16} tone="accent" />
+            ) : (
+              <View style={[styles.dot, { backgroundColor: SWATCHES[mark.colour] }]} />
+            )}
+            <Text variant="strong" style={layout.shrink}>
+              {passage}
             </Text>
           </Row>
           {isNote && (
@@ -95,13 +87,16 @@ export function MarkCard({ mark, today, onMore }: Props): ReactElement {
           <Text
             variant="excerpt"
             tone={isNote ? 'quiet' : 'text'}
-            numberOfLines={isNote ? 2 : 6}
-            style={{ fontSize, lineHeight }}>
+            numberOfLines={isNote ? 2 : 5}
+            style={[{ fontSize, lineHeight }, isNote && [styles.quoted, { borderColor: line }]]}>
             {isNote ? (
               verseText.slice(0, QUOTED_CHARACTERS)
             ) : (
               <Matches excerpt={excerpt} fontFamily={FONTS.bookStrong} />
             )}
+          </Text>
+          <Text variant="detail" tone="quiet">
+            {isNote && translationId === readingIn ? day : `${day} · ${translationId}`}
           </Text>
         </Card>
       </Touchable>
@@ -120,6 +115,7 @@ const styles = StyleSheet.create({
   item: { marginHorizontal: SIZES.padding, marginBottom: 12 },
   card: { gap: 6, paddingTop: 13 },
   heading: { paddingRight: 32 },
+  quoted: { marginTop: 2, paddingLeft: 10, borderLeftWidth: 3 },
   dot: { width: 14, height: 14, margin: 1, borderRadius: 7 },
   more: { position: 'absolute', top: 3, right: 4 },
 });

@@ -44,5 +44,5 @@ export function MarkFilters({ filter, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 8, paddingHorizontal: SIZES.padding, paddingBottom: 4 },
+  chips: { gap: 5, paddingHorizontal: SIZES.padding, paddingBottom: 4 },
 });

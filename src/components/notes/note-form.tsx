@@ -16,7 +16,7 @@ import { useFeatures } from '@/contexts/features-context';
 import { isBlank } from '@/domain/note-rules';
 import { passageLabel } from '@/domain/reference-labels';
 import type { OpenNote } from '@/features/notes';
-import { useBookType } from '@/hooks/use-book-type';
+import { useExcerptType } from '@/hooks/use-book-type';
 import { t } from '@/locales';
 import type { TranslatedPassage } from '@/types/notes';
 
@@ -25,13 +25,13 @@ import { SetAsideButton } from './set-aside-button';
 
 function NoteVerses({ passage }: { passage: TranslatedPassage }): ReactElement | undefined {
   const { notes } = useFeatures();
-  const bookType = useBookType();
+  const excerptType = useExcerptType();
   const { data: quote } = useQuery({
     queryKey: ['quote', passage],
     queryFn: () => notes.loadQuote(passage),
     placeholderData: keepPreviousData,
   });
-  return quote && <QuotedPassage passage={quote} {...quote} textStyle={bookType} />;
+  return quote && <QuotedPassage passage={quote} {...quote} textStyle={excerptType} />;
 }
 
 type Props = {

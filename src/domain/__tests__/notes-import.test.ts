@@ -32,6 +32,7 @@ test.each([
   ['unknown keys', withEachObject((object) => ({ tags: ['new'], ...object }))],
   ['ids in capitals', withEachObject((object) => ({ ...object, id: object.id?.toUpperCase() }))],
   ['times with an offset and no milliseconds', TEXT.replaceAll('.000Z', '+00:00')],
+  ['times as other tools write them', TEXT.replace(/T([\d:.]+)Z/g, ' $1+0000')],
 ])('a file with %s reads the same', async (_, text) => {
   expect(await read(text)).toEqual(MARKS);
 });
@@ -56,14 +57,19 @@ test('a large file is read whole, with turns for other work on the way', async (
   expect(otherWork).toHaveBeenCalled();
 });
 
-test.each([
-  'null',
-  '[]',
-  '{"version":1,"notes":[],"highlights":[]}',
-  '{"format":"lampleaf-notes","version":1}',
-])('%s is not one of our files', async (text) => {
-  expect(await read(text)).toEqual({ cause: 'notOurs' });
-});
+test.each(['null', '[]', '{"version":1,"notes":[],"highlights":[]}'])(
+  '%s is not one of our files',
+  async (text) => {
+    expect(await read(text)).toEqual({ cause: 'notOurs' });
+  },
+);
+
+test.each([{ version: '1' }, { notes: undefined }])(
+  'our file with %o is damaged',
+  async (change) => {
+    expect(await read(JSON.stringify({ ...FILE, ...change }))).toEqual({ cause: 'damaged' });
+  },
+);
 
 test.each(['latin1', 'utf16le'])(
   'a file saved again as %s is refused, not garbled',
