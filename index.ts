@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, createElement } from 'react';
+import { Share } from 'react-native';
 
 import { App } from '@/app';
 import { deviceCamera } from '@/services/camera/device-camera';
@@ -19,6 +20,7 @@ const services: Services = {
   openUserDatabase: openDeviceUserDatabase,
   preferences: AsyncStorage,
   files: createNoteFiles(),
+  shareText: (message) => Share.share({ message }),
   newId: () => randomUUID(),
   camera: deviceCamera,
   speaker: deviceSpeaker,

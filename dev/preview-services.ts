@@ -68,6 +68,7 @@ export function createPreviewServices(): Services {
     openUserDatabase: openBrowserUserDatabase,
     preferences: AsyncStorage,
     files: browserFiles,
+    shareText: async (text) => alert(`A phone would share:\n\n${text}`),
     newId: () => crypto.randomUUID(),
     camera: previewCamera,
     speaker: chooseSpeaker(),

@@ -94,3 +94,60 @@ test('a chapter’s last verse lands clear of the way back', async ({ app }) => 
     .poll(() => app.verse(30).evaluate((verse) => verse.getBoundingClientRect().bottom))
     .toBeLessThan(button.y);
 });
+
+test('the text holds still while the rest of a long chapter is drawn around it', async ({
+  app,
+}) => {
+  await app.open('/read/KJV/PSA/119/105');
+  await app.tap('Strong’s numbers', 'switch');
+  await expect(app.control(/^Verse 105\./)).toBeInViewport();
+  const landed = await app.verse(105).boundingBox();
+  await expect(app.control(/^Verse 1\./)).toBeAttached({ timeout: 60_000 });
+  expect((await app.verse(105).boundingBox()).y).toBeCloseTo(landed.y, -1);
+});
+
+test('a long chapter’s last verse is in view once all of it is drawn', async ({ app }) => {
+  await app.open('/read/WEB/PSA/119/176');
+  await expect(app.verse(1)).toBeAttached();
+  await expect(app.verse(176)).toBeInViewport({ ratio: 1 });
+});
+
+test('after three search results, the way back leads to the place being read', async ({ app }) => {
+  await app.open('/read/WEB/MRK/4/26');
+  await app.tab('Study');
+  await app.tap(/^Search,/);
+  await app.type('hyssop');
+  for (const result of [/^Exodus 12:22/, /^Leviticus 14:4\b/, /^Leviticus 14:6/]) {
+    await app.tap(result, 'link');
+    await expect(app.control('Back to Mark 4:26')).toBeVisible();
+    await app.tab('Study');
+  }
+});
+
+test('the way back goes once the reader has read on', async ({ app }) => {
+  await app.open('/read/WEB/MRK/4');
+  await expect(app.control(/^Back to/)).toBeVisible();
+  await app.scroll(1800);
+  await expect(app.control(/^Back to/)).toHaveCount(0);
+});
+
+test('an omitted verse is said to be so, and its neighbour is not tinted', async ({ app }) => {
+  await app.open('/read/ASV/JHN/5/4');
+  await expect(app.text('John 5:4 is omitted from the ASV. The KJV has it.')).toBeVisible();
+  await app.expectAtTop(3);
+  expect(await app.tintedVerses()).toEqual([]);
+});
+
+test('the notice of an omitted verse opens it in the KJV', async ({ app }) => {
+  await app.open('/read/WEB/ACT/8/37');
+  await app.tap(/The KJV has it/);
+  await expect(app.verse(37)).toBeInViewport();
+});
+
+test('switching translation follows the doxology of Romans to its chapter', async ({ app }) => {
+  await app.open('/read/KJV/ROM/16/25');
+  await app.tap(/choose a translation/);
+  await app.tap(/^World English/, 'radio');
+  await app.expectChapter('Romans 14');
+  await expect(app.verse(24)).toBeInViewport();
+});

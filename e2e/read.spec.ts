@@ -87,3 +87,30 @@ test('the first launch follows the phone’s dark theme', async ({ app, page }) 
   await app.tap('Settings');
   await expect(app.control('Dark', 'radio')).toBeChecked();
 });
+
+test('a chapter ends with a way to the one before', async ({ app }) => {
+  await app.open('/read/WEB/PSA/117');
+  await app.tap('Previous: Psalm 116');
+  await expect(app.control('Psalm 116', 'heading')).toBeInViewport();
+});
+
+test('the hint that verses can be tapped is given once', async ({ app }) => {
+  await app.open();
+  await expect(app.text(/^Tap a verse/)).toBeVisible();
+  await app.open();
+  await expect(app.text(/^Tap a verse/)).toHaveCount(0);
+});
+
+for (const [path, label, shown] of [
+  ['KJV/1TH/5', '1 Thessalonians 5', /^1 Thess\.? 5/],
+  ['KJV/2CH/36', '2 Chronicles 36', /^2 Chr 36/],
+  ['WEB/SNG/8', 'Song of Solomon 8', /^Song 8/],
+]) {
+  test(`at 320 wide the title shortens ${label} to one line`, async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.open(`/read/${path}`);
+    const title = app.control(`${label}, choose a chapter`).getByText(shown);
+    await expect(title).toHaveCSS('font-size', '15px');
+    expect((await title.boundingBox()).height).toBeLessThan(30);
+  });
+}

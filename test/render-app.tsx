@@ -32,3 +32,8 @@ export const tapVerse = (verse) => press(screen.getAllByTestId(`verse-${verse}`)
 export const type = (label, text) =>
   settle(() => fireEvent.changeText(screen.getByLabelText(label), text));
 export const pressAndroidBack = () => settle(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+export function changeAppState(state) {
+  AppState.currentState = state;
+  return settle(() => AppState.addEventListener.mock.calls.forEach(([, hear]) => hear(state)));
+}

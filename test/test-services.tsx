@@ -43,6 +43,7 @@ export function createTestServices() {
     openUserDatabase: async () => userDatabase,
     preferences: memoryPreferences(),
     files: { share: jest.fn(), pick: async () => null },
+    shareText: jest.fn(async () => {}),
     newId: randomUUID,
     camera: createFakeCamera(),
     speaker: createFakeSpeaker('android'),

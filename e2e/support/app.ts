@@ -3,8 +3,7 @@ import { type Page, test as base, expect } from '@playwright/test';
 /** The preview, as a user handles it. */
 function drive(page: Page) {
   const control = (name, role = 'button') => page.getByRole(role, { name, exact: true });
-  const verseParts = (number) => page.getByTestId('page').getByTestId(`verse-${number}`);
-  const verse = (number) => verseParts(number).first();
+  const verse = (number) => page.getByTestId('page').getByTestId(`verse-${number}`).first();
 
   return {
     control,
@@ -35,25 +34,40 @@ function drive(page: Page) {
       await send('touchEnd', []);
     },
 
-    /** In steps, as a finger does. One leap would land among rows that have only estimated heights. */
+    /** In steps, as a finger does. A negative distance goes back up. */
     async scroll(distance) {
-      await page.mouse.move(195, 500);
-      for (let moved = 0; moved < distance; moved += 100) {
-        await page.mouse.wheel(0, 100);
+      await page.mouse.move(160, 200);
+      for (let moved = 0; moved < Math.abs(distance); moved += 100) {
+        await page.mouse.wheel(0, 100 * Math.sign(distance));
         await page.waitForTimeout(50);
       }
     },
+
+    /** On its first words, since the middle of its box may belong to another verse. */
+    async tapVerse(number) {
+      await expect(page.getByTestId('tap-shield')).toHaveCount(0);
+      const { x, y, height } = await verse(number).evaluate((part) =>
+        part.getClientRects()[0].toJSON(),
+      );
+      await page.touchscreen.tap(x + 16, y + Math.min(height / 2, 14));
+    },
+
+    /** The verses of the open chapter that have a tint of any kind. */
+    tintedVerses: () =>
+      page
+        .getByTestId('page')
+        .getByTestId(/^verse-/)
+        .evaluateAll((parts) => {
+          const tinted = parts.filter((part) => part.style.backgroundColor);
+          return [...new Set(tinted.map((part) => Number(part.dataset.testid.slice(6))))];
+        }),
 
     expectChapter: (label) => expect(control(`${label}, choose a chapter`)).toBeVisible(),
 
     /** The verse begins within the page's first three lines of text, or just under its heading. */
     async expectAtTop(number) {
       const linesDown = () =>
-        verseParts(number).evaluateAll((parts) => {
-          // The list recycles its rows, so a verse's first line need not be its first element.
-          const [element] = parts.sort(
-            (a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top,
-          );
+        verse(number).evaluate((element) => {
           const pageTop = element.closest('[data-testid=page]').getBoundingClientRect().top;
           const { lineHeight } = getComputedStyle(element.querySelector('[dir]') ?? element);
           return Math.floor(

@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { control, pressAndroidBack, renderApp, settle, tap, tapVerse } from '../../test/render-app';
+import {
+  changeAppState,
+  control,
+  pressAndroidBack,
+  renderApp,
+  settle,
+  tap,
+  tapVerse,
+} from '../../test/render-app';
 
 function openLink(url) {
   const [, listener] = Linking.addEventListener.mock.lastCall;
@@ -47,6 +55,13 @@ test('Android’s Back closes a sheet before anything else', async () => {
   expect(control('John 3, choose a chapter')).toBeOnTheScreen();
 });
 
+test('a link closes the sheet of the chapter that it leaves', async () => {
+  await renderApp();
+  await tapVerse(2);
+  await openLink('lampleaf://read/WEB/JHN/3');
+  expect(screen.queryByText('Add note')).toBeNull();
+});
+
 test('highlighting a verse redraws only its paragraph', async () => {
   await renderApp();
   const redrawn = await versesRedrawnBy(async () => {
@@ -77,4 +92,28 @@ test('choosing a default translation switches Read to it', async () => {
   await tap(/^Bible in Basic English/, 'radio');
   await tap('Back');
   expect(screen.getByText(/At the first God made/)).toBeOnTheScreen();
+});
+
+describe('while the app is in the background', () => {
+  const isSpoken = (verse) => screen.getAllByTestId(`verse-${verse}`)[0].props['aria-selected'];
+
+  async function listenInPocket() {
+    const { speaker } = await renderApp();
+    await tap('Read aloud');
+    await changeAppState('background');
+    return versesRedrawnBy(async () => {
+      for (const step of ['start', 'finish', 'start', 'finish', 'start'])
+        await settle(speaker[step]);
+    });
+  }
+
+  test('the voice redraws nothing on the page', async () => {
+    expect(await listenInPocket()).toEqual([]);
+  });
+
+  test('the page catches up on its return', async () => {
+    await listenInPocket();
+    await changeAppState('active');
+    expect(isSpoken(2)).toBe(true);
+  });
 });

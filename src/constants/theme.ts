@@ -101,8 +101,6 @@ export const SIZES = {
   toolbar: 56,
   touch: 44,
   column: 680,
-  /** The foot of the page that the button going back after a jump may cover. */
-  wayBack: 64,
 };
 
 /** Text in toolbars, tabs and grids grows this far with the system's size; all else grows freely. */

@@ -10,8 +10,10 @@ export type Piece = Span & {
   closesVerse: boolean;
 };
 
-/** One row of the page's list: a paragraph, a line of poetry or a heading. */
-export type PageRow = { kind: BreakKind | Heading['kind']; pieces: Piece[] };
+type HeadingKind = Heading['kind'] | 'speaker';
+
+/** One row of the page: a paragraph, a line of poetry or a heading. */
+export type PageRow = { kind: BreakKind | HeadingKind; pieces: Piece[] };
 
 /** Android styles a Text reliably up to 255 spans, and spends about six on each run. */
 const MOST_RUNS_IN_A_ROW = 40;
@@ -29,10 +31,19 @@ function pieceOf({ verse, text, layout }: Verse, start: number, end: number): Pi
   };
 }
 
+function headingRow(kind: HeadingKind, verse: number, text: string): PageRow {
+  const whole = pieceOf({ verse, text, layout: {} }, 0, text.length);
+  return { kind, pieces: [{ ...whole, opensVerse: false, closesVerse: false }] };
+}
+
 function headingRows({ verse, layout: { heading } }: Verse): PageRow[] {
-  if (!heading) return [];
-  const whole = pieceOf({ verse, text: heading.text, layout: {} }, 0, heading.text.length);
-  return [{ kind: heading.kind, pieces: [{ ...whole, opensVerse: false, closesVerse: false }] }];
+  return heading ? [headingRow(heading.kind, verse, heading.text)] : [];
+}
+
+function speakerRows({ verse, layout: { speakers = [] } }: Verse, start: number): PageRow[] {
+  return speakers
+    .filter(([offset]) => offset === start)
+    .map(([, name]) => headingRow('speaker', verse, name));
 }
 
 /** A verse is its number and its text, and each styled word cuts the text twice more. */
@@ -58,6 +69,7 @@ export function paragraphRows(verses: Verse[]): PageRow[] {
     rows.push(...headingRows(verse));
     if (endOf(0) > 0) continueLastRow(rows, pieceOf(verse, 0, endOf(0)));
     breaks.forEach(([start, kind], index) => {
+      rows.push(...speakerRows(verse, start));
       const opensPoem = kind === 'line' && !isPoetryRow(rows.at(-1));
       rows.push({
         kind: opensPoem ? 'stanza' : kind,
@@ -68,16 +80,20 @@ export function paragraphRows(verses: Verse[]): PageRow[] {
   return rows;
 }
 
-/** A chapter with a row for each verse, for Strong's tags and for screen readers. */
+/** A row for each verse, or each speaker's part of one, for Strong's tags and screen readers. */
 export function verseRows(verses: Verse[]): PageRow[] {
-  return verses.flatMap((verse): PageRow[] => [
-    ...headingRows(verse),
-    { kind: 'prose', pieces: [pieceOf(verse, 0, verse.text.length)] },
-  ]);
+  return verses.flatMap((verse) => {
+    const starts = [...new Set([0, ...(verse.layout.speakers ?? []).map(([offset]) => offset)])];
+    const parts = starts.flatMap((start, index): PageRow[] => [
+      ...speakerRows(verse, start),
+      { kind: 'prose', pieces: [pieceOf(verse, start, starts[index + 1] ?? verse.text.length)] },
+    ]);
+    return [...headingRows(verse), ...parts];
+  });
 }
 
 export function isHeadingRow({ kind }: PageRow): boolean {
-  return kind === 'title' || kind === 'letter';
+  return kind === 'title' || kind === 'letter' || kind === 'speaker';
 }
 
 export function isPoetryRow(row: PageRow | undefined): boolean {

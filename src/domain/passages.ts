@@ -1,7 +1,7 @@
-import type { Passage, Verse, VerseRef } from '@/types/bible';
+import type { ChapterRef, Passage, TranslationId, Verse, VerseRef } from '@/types/bible';
 
 import { isSameChapter } from './chapters';
-import { nearestVerse } from './verse-numbering';
+import { versesIn } from './verse-numbering';
 
 export function firstVerseOf({ book, chapter, verseStart }: Passage): VerseRef {
   return { book, chapter, verse: verseStart };
@@ -16,11 +16,6 @@ export function versesOf({ book, chapter, verseStart, verseEnd }: Passage): Vers
   return Array.from({ length }, (_, index) => ({ book, chapter, verse: verseStart + index }));
 }
 
-/** Whether a verse is in a passage, or is the nearest to one that the translation lacks. */
-export function standsFor(verses: Verse[], verse: number, passage: Passage): boolean {
-  return coversVerse(passage, verse) || nearestVerse(verses, passage.verseEnd).verse === verse;
-}
-
 export function coversVerse({ verseStart, verseEnd }: Passage, verse: number): boolean {
   return verse >= verseStart && verse <= verseEnd;
 }
@@ -32,4 +27,20 @@ export function overlaps(a: Passage, b: Passage): boolean {
 /** Those of a passage's verses that the translation has, which may be none. */
 export function versesInPassage(verses: Verse[], passage: Passage): Verse[] {
   return verses.filter(({ verse }) => coversVerse(passage, verse));
+}
+
+export function verseOf({ book, chapter }: ChapterRef, verse: number): VerseRef {
+  return { book, chapter, verse };
+}
+
+export function holdsVerse(passage: Passage | null, ref: VerseRef): boolean {
+  return passage !== null && isSameChapter(passage, ref) && coversVerse(passage, ref.verse);
+}
+
+/** A passage as a translation numbers it, as far as one chapter goes. Nothing if all is omitted. */
+export function passageIn(translationId: TranslationId, passage: Passage): Passage | null {
+  const [first, ...others] = versesIn(translationId, passage);
+  if (!first) return null;
+  const last = others.findLast((ref) => isSameChapter(ref, first)) ?? first;
+  return { ...passageOf(first), verseEnd: last.verse };
 }

@@ -12,6 +12,14 @@ export function chapterLabel({ book, chapter }: ChapterRef): string {
   return `${citedBookName(book)} ${chapter}`;
 }
 
+/** For where a chapter's label will not fit: "1 Chron. 5", then "1 Chr 5". */
+export function shorterChapterLabels({ book, chapter }: ChapterRef): string[] {
+  const { name, shortName, osis } = bookOf(book);
+  const shortest = osis.replace(/^\d/, '$& ');
+  const names = shortName === name ? [shortest] : [shortName, shortest];
+  return names.map((shorter) => `${shorter} ${chapter}`);
+}
+
 export function verseLabel(ref: VerseRef): string {
   return `${chapterLabel(ref)}:${ref.verse}`;
 }

@@ -1,37 +1,40 @@
-import { useStore } from 'zustand';
-
 import type { Tone } from '@/constants/theme';
-import { useFeatures } from '@/contexts/features-context';
-import { isSameChapter } from '@/domain/chapters';
-import { standsFor } from '@/domain/passages';
-import type { Chapter } from '@/types/bible';
+import { holdsVerse } from '@/domain/passages';
+import { isSameVerse } from '@/domain/verse-numbering';
+import type { Chapter, Passage, VerseRef } from '@/types/bible';
 
 import { useChapterMarks } from './use-chapter-marks';
 
-export type VerseMark = { tint: Tone | undefined; isSpoken: boolean; hasNote: boolean };
+/** The marks that come and go, wherever in the Bible they are. */
+export type PassingMarks = {
+  selection: Passage | null;
+  sought: Passage | null;
+  spoken: VerseRef | null;
+};
 
-/** How each verse of a page is marked: by the reader, by read-aloud, or as the one in hand. */
+export type VerseMark = {
+  tint: Tone | undefined;
+  isSpoken: boolean;
+  isSelected: boolean;
+  hasNote: boolean;
+};
+
+/** How each verse of a page is marked. */
 export function useVerseMarks(
   chapter: Chapter,
-  selectedVerse: number | undefined,
+  { selection, sought, spoken }: PassingMarks,
 ): (verse: number) => VerseMark {
-  const { reading, speech } = useFeatures();
   const { colourOf, notesOn } = useChapterMarks(chapter);
-  const sought = useStore(reading.store, (state) =>
-    state.sought && isSameChapter(state.sought, chapter) ? state.sought : null,
-  );
-  const spokenVerse = useStore(speech.store, ({ position }) =>
-    position && isSameChapter(position, chapter) ? position.verse : null,
-  );
 
   return (verse) => {
-    const isSpoken = verse === spokenVerse;
-    const isInHand =
-      verse === selectedVerse || (sought !== null && standsFor(chapter.verses, verse, sought));
-    const restingTint = colourOf(verse) ?? (isInHand ? 'accentTint' : undefined);
+    const ref = { book: chapter.book, chapter: chapter.chapter, verse };
+    const isSpoken = spoken !== null && isSameVerse(spoken, ref);
+    const isSelected = holdsVerse(selection, ref);
+    const restingTint = colourOf(verse) ?? (holdsVerse(sought, ref) ? 'accentTint' : undefined);
     return {
-      tint: isSpoken ? 'accentTint' : restingTint,
+      tint: isSpoken || isSelected ? 'accentTint' : restingTint,
       isSpoken,
+      isSelected,
       hasNote: notesOn(verse).length > 0,
     };
   };

@@ -1,102 +1,159 @@
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type RefObject, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import type { NativeScrollEvent, ScrollView, ScrollViewProps } from 'react-native';
 
-import type { PageRow } from '@/domain/page-rows';
-import { nearestVerse } from '@/domain/verse-numbering';
-import { type VerseStart, findVerseStarts } from '@/domain/verse-offsets';
+import {
+  type Target,
+  type VerseBand,
+  locateVerses,
+  offsetOfVerse,
+  offsetShowing,
+  versesInView,
+} from '@/domain/page-geometry';
+import type { Passage, VerseRef } from '@/types/bible';
 
-import { verseRuler } from './verse-ruler';
-
-type List = FlashListRef<PageRow>;
+import type { DrawnRows } from './use-row-batches';
 
 type Options = {
-  rows: PageRow[];
+  drawn: DrawnRows;
   lineHeight: number;
-  /** The verse at the top when the list first appears. */
-  firstVerse: number;
-  /** A verse to keep in view. */
-  followedVerse: number | undefined;
-  /** Reports the top verse, but only when the reader scrolled to it. */
-  onReaderScroll: (verse: number) => void;
+  /** The verse at the top when the page first appears. */
+  landing: VerseRef;
+  isInFront: boolean;
+  /** The page has come in front, with these verses in view. */
+  onShow: (inView: Passage) => void;
+  /** The reader has scrolled to these verses. */
+  onScroll: (inView: Passage) => void;
 };
 
 type VerseScroll = {
-  /** While this is so, the list is not yet at its first verse and should not be seen. */
-  isLanding: boolean;
-  hasLanded: boolean;
-  /** The row that holds the first verse. */
-  firstRow: number;
-  listProps: Pick<FlashListProps<PageRow>, 'onLoad' | 'onScroll' | 'onScrollBeginDrag'>;
+  /** Glides, if need be, so that the target lies in the page's top `room` points. */
+  reveal: (target: Target, room?: number) => void;
+  scrollProps: ScrollViewProps;
 };
 
-const FRAME_MS = 16;
-/** Long enough for a glide to end, or for the rows around a jump to be measured. */
-const STEERING_FRAMES = 25;
+type Text = { height: number; verses: VerseBand[] };
+type Measures = Text & { viewHeight: number; landingOffset: number; lastOffset: number };
+
+/** Offsets and heights are rounded to pixels, each in its own way. */
+const ROUNDING = 2;
+/** Holds the text still while rows are drawn above it. The chapter's opening is not a row. */
+const HOLD_ROWS_STILL = { minIndexForVisible: 1 };
 
 /**
- * Ties a chapter's list to verse numbers: lands on one, follows one, and reports the top one.
- * The list's `initialScrollIndex` leaves later rows overlapping, and its `scrollToIndex` draws
- * several screens on the way, so this scrolls by offset.
+ * Ties a chapter's scroll view to its verses. The view's children are the chapter's opening, then
+ * the drawn rows.
  */
-export function useVerseScroll(listRef: RefObject<List | null>, options: Options): VerseScroll {
-  const { rows, lineHeight, firstVerse, followedVerse, onReaderScroll } = options;
-  const starts = findVerseStarts(rows);
-  const firstStart = nearestVerse(starts, firstVerse);
-  const [isLoaded, setIsLoaded] = useState(false);
-  const [isLanding, setIsLanding] = useState(firstStart !== starts[0]);
-  const hasLanded = isLoaded && !isLanding;
-  const steeringTo = useRef<VerseStart | null>(null);
-  // A chapter's last verses cannot reach the top, so the top verse counts only once it changes.
-  const restingVerse = useRef(firstVerse);
+export function useVerseScroll(
+  scroller: RefObject<ScrollView | null>,
+  options: Options,
+): VerseScroll {
+  const { drawn, lineHeight, landing, isInFront, onShow, onScroll } = options;
+  // A scroll view calls its newest handlers even before their batch is on the page.
+  const rowsOnPage = useRef(drawn.rows);
+  const text = useRef<Text>(null);
+  const hasLanded = useRef(false);
+  const isHeld = useRef(false);
+  // Both count from the landing, since rows drawn above it change every offset.
+  const scrolledTo = useRef(0);
+  const sentTo = useRef(0);
 
-  async function steerTo(list: List, start: VerseStart): Promise<void> {
-    const ruler = verseRuler(list, starts, lineHeight);
-    const glides = hasLanded && !steeringTo.current && ruler.isDrawn(start);
-    steeringTo.current = start;
-    for (let frame = 0; frame < STEERING_FRAMES; frame += 1) {
-      // Rows have estimated heights until they are drawn, so a jump is corrected on every frame.
-      if (frame === 0 || !glides)
-        list.scrollToOffset({ offset: ruler.offsetOf(start), animated: glides });
-      await new Promise((resolve) => setTimeout(resolve, FRAME_MS));
-      if (steeringTo.current !== start) return;
-      if (ruler.hasReached(start)) setIsLanding(false);
+  /** Nothing while the page is hidden. */
+  function measure(): Measures | undefined {
+    const view = scroller.current?.getNativeScrollRef();
+    const content = view?.firstElementChild;
+    if (!content || view.clientHeight === 0) return undefined;
+    const { top, height } = content.getBoundingClientRect();
+    if (text.current?.height !== height) {
+      const [, ...boxes] = Array.from(content.children, (child) => child.getBoundingClientRect());
+      const bands = boxes.map((box) => ({ top: box.top - top, bottom: box.bottom - top }));
+      text.current = { height, verses: locateVerses(rowsOnPage.current, bands, lineHeight) };
     }
-    setIsLanding(false);
-    restingVerse.current = ruler.topVerse();
-    steeringTo.current = null;
+    return {
+      ...text.current,
+      viewHeight: view.clientHeight,
+      landingOffset: offsetOfVerse(text.current.verses, landing.verse),
+      lastOffset: Math.max(0, height - view.clientHeight),
+    };
   }
 
-  function reportTopVerse(evenIfSame: boolean): void {
-    if (!isLoaded || !listRef.current || steeringTo.current) return;
-    const verse = verseRuler(listRef.current, starts, lineHeight).topVerse();
-    if (evenIfSame || verse !== restingVerse.current) onReaderScroll(verse);
-    restingVerse.current = verse;
+  function inView({ verses, landingOffset, viewHeight }: Measures): Passage {
+    const top = landingOffset + scrolledTo.current;
+    const { book, chapter } = landing;
+    return {
+      book,
+      chapter,
+      ...versesInView(verses, { top, bottom: top + viewHeight }, lineHeight),
+    };
   }
 
-  const reveal = useEffectEvent((verse: number) => {
-    const list = listRef.current;
-    const start = nearestVerse(starts, verse);
-    if (list && !verseRuler(list, starts, lineHeight).isInView(start)) void steerTo(list, start);
+  /** An offset as far as the page can go towards it, counted from the landing. */
+  function reachable(offset: number, { landingOffset, lastOffset }: Measures): number {
+    return Math.min(Math.max(offset, 0), lastOffset) - landingOffset;
+  }
+
+  const land = useEffectEvent(() => {
+    const page = hasLanded.current ? undefined : measure();
+    if (!page) return;
+    const isShortBelow = drawn.rowsBelow > 0 && page.lastOffset <= page.landingOffset;
+    const isShortAbove = drawn.rowsAbove > 0 && page.lastOffset === 0;
+    if (isShortBelow || isShortAbove) return drawn.drawMore();
+
+    hasLanded.current = true;
+    sentTo.current = scrolledTo.current = reachable(page.landingOffset, page);
+    scroller.current?.scrollTo({ y: page.landingOffset + sentTo.current, animated: false });
+    if (isInFront) onShow(inView(page));
   });
 
-  useEffect(() => {
-    if (hasLanded && followedVerse !== undefined) reveal(followedVerse);
-  }, [hasLanded, followedVerse]);
+  const show = useEffectEvent(() => {
+    const page = hasLanded.current ? measure() : undefined;
+    if (page) onShow(inView(page));
+  });
+
+  useLayoutEffect(() => {
+    rowsOnPage.current = drawn.rows;
+  }, [drawn.rows]);
+  useLayoutEffect(() => {
+    if (isInFront) show();
+  }, [isInFront]);
+  useLayoutEffect(() => land(), [drawn.rows.length, isInFront]);
+
+  function noticeScroll({ contentOffset, contentSize }: NativeScrollEvent): void {
+    const page = measure();
+    // A phone can report an offset from before the latest rows were drawn.
+    if (!page || Math.abs(contentSize.height - page.height) > ROUNDING) return;
+
+    const before = scrolledTo.current;
+    const now = reachable(contentOffset.y, page);
+    const goal = reachable(page.landingOffset + sentTo.current, page);
+    // The page's own moves only ever bring it nearer to where it was sent.
+    const isByReader = Math.abs(goal - now) > Math.max(Math.abs(goal - before), ROUNDING);
+    scrolledTo.current = now;
+    sentTo.current = isByReader ? now : goal;
+    if (isByReader && isInFront) onScroll(inView(page));
+  }
+
+  function reveal(target: Target, room = Infinity): void {
+    const page = measure();
+    if (!page || isHeld.current) return;
+    const top = page.landingOffset + sentTo.current;
+    const view = { top, bottom: top + Math.min(room, page.viewHeight) };
+    sentTo.current = reachable(offsetShowing(page.verses, target, view, lineHeight), page);
+    if (Math.abs(sentTo.current - scrolledTo.current) > ROUNDING)
+      scroller.current?.scrollTo({ y: page.landingOffset + sentTo.current });
+  }
 
   return {
-    isLanding,
-    hasLanded,
-    firstRow: firstStart.row,
-    listProps: {
-      onLoad() {
-        setIsLoaded(true);
-        if (isLanding && listRef.current) void steerTo(listRef.current, firstStart);
-      },
-      onScroll: () => reportTopVerse(false),
+    reveal,
+    scrollProps: {
+      maintainVisibleContentPosition: HOLD_ROWS_STILL,
+      scrollEventThrottle: 16,
+      onScroll: ({ nativeEvent }) => noticeScroll(nativeEvent),
       onScrollBeginDrag() {
-        steeringTo.current = null;
-        setIsLanding(false);
-        reportTopVerse(true);
+        isHeld.current = true;
+        sentTo.current = scrolledTo.current;
+      },
+      onScrollEndDrag() {
+        isHeld.current = false;
       },
     },
   };

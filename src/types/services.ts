@@ -13,6 +13,8 @@ export type Services = {
   openUserDatabase: () => Promise<UserConnection>;
   preferences: Preferences;
   files: NoteFiles;
+  /** Opens the system's share sheet. */
+  shareText: (text: string) => Promise<unknown>;
   newId: () => string;
   camera: Camera;
   speaker: Speaker;

@@ -13,4 +13,5 @@ export type Settings = {
   speechRate: SpeechRate;
   analyticsEnabled: boolean;
   showStrongs: boolean;
+  hasSeenTapHint: boolean;
 };

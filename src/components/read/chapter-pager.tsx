@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -13,16 +13,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { CHAPTERS, chapterIndex } from '@/domain/chapters';
 import { turnOfDrag } from '@/domain/page-turn';
 import { openingVerse } from '@/domain/verse-numbering';
-import type { ChapterRef, ReadingPosition, VerseRef } from '@/types/bible';
+import type { VerseRef } from '@/types/bible';
 
-import type { PageProps } from './chapter-list';
-import { ChapterPage } from './chapter-page';
+import { ChapterPage, type PageProps } from './chapter-page';
 
-type Props = Omit<PageProps, 'firstVerse' | 'drawsAhead' | 'onShown'> & {
-  position: ReadingPosition;
-  turnedFrom: VerseRef | null;
-  onTurn: (to: ChapterRef) => void;
-};
+type Props = PageProps & { turnedFrom: VerseRef | null };
 
 type LeafProps = {
   index: number;
@@ -48,23 +43,23 @@ function Leaf({ index, shown, width, isCurrent, children }: LeafProps): ReactEle
   );
 }
 
-/** The open chapter, with the chapters on either side drawn ready for a swipe. */
-export function ChapterPager({
-  position,
-  turnedFrom,
-  onTurn,
-  selectedVerse,
-  isInFront,
-  ...page
-}: Props): ReactElement {
+function Leaves({ position, turnedFrom, isInFront, ...page }: Props): ReactElement {
   const current = chapterIndex(position);
   // The index of the chapter in view, which is fractional during a swipe.
   const shown = useSharedValue(current);
   const width = useSharedValue(useWindowDimensions().width);
-  const [isCurrentDrawn, setIsCurrentDrawn] = useState(false);
-  const indices = isCurrentDrawn ? [current - 1, current, current + 1] : [current];
+  const [isPainted, setIsPainted] = useState(false);
+  const indices = isPainted ? [current - 1, current, current + 1] : [current];
 
-  const turnTo = (index: number): void => onTurn(CHAPTERS[index]);
+  // The chapters on either side wait, so that drawing them does not hold up the open one.
+  useEffect(() => {
+    if (!isInFront) return;
+    const frame = requestAnimationFrame(() => startTransition(() => setIsPainted(true)));
+    return () => cancelAnimationFrame(frame);
+  }, [isInFront]);
+
+  const { actions } = page;
+  const turnTo = (index: number): void => actions.turnTo(CHAPTERS[index]);
   const swipe = Gesture.Pan()
     .activeOffsetX([-16, 16])
     .failOffsetY([-12, 12])
@@ -89,16 +84,13 @@ export function ChapterPager({
           .filter((index) => index in CHAPTERS)
           .map((index) => {
             const isCurrent = index === current;
+            const chapter = CHAPTERS[index];
+            const verse = openingVerse(chapter, isCurrent ? position : turnedFrom);
             return (
               <Leaf key={index} index={index} shown={shown} width={width} isCurrent={isCurrent}>
                 <ChapterPage
-                  translationId={position.translationId}
-                  chapterRef={CHAPTERS[index]}
-                  firstVerse={openingVerse(CHAPTERS[index], isCurrent ? position : turnedFrom)}
-                  selectedVerse={isCurrent ? selectedVerse : undefined}
+                  position={{ translationId: position.translationId, ...chapter, verse }}
                   isInFront={isCurrent && isInFront}
-                  drawsAhead={isCurrentDrawn}
-                  onShown={() => setIsCurrentDrawn(true)}
                   {...page}
                 />
               </Leaf>
@@ -107,6 +99,11 @@ export function ChapterPager({
       </View>
     </GestureDetector>
   );
+}
+
+/** The open chapter, with those on either side ready for a swipe. Each arrival sets them afresh. */
+export function ChapterPager({ arrivals, ...props }: Props & { arrivals: number }): ReactElement {
+  return <Leaves key={arrivals} {...props} />;
 }
 
 const styles = StyleSheet.create({

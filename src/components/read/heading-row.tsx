@@ -6,12 +6,13 @@ import { usePalette } from '@/contexts/theme-context';
 
 import type { RowProps } from './row-props';
 
+/** A psalm's title, a letter of Psalm 119, or a speaker in the Song of Solomon. */
 export function HeadingRow({ row, type }: RowProps): ReactElement {
   const { quiet } = usePalette();
   const face =
     row.kind === 'title'
       ? [styles.title, { fontSize: type.fontSize * 0.9 }]
-      : [styles.letter, { fontSize: type.fontSize * 0.72 }];
+      : [styles.label, { fontSize: type.fontSize * 0.68, marginBottom: -type.fontSize / 2 }];
   return (
     <Text role="heading" style={[type, face, { color: quiet }]}>
       {row.pieces[0].text}
@@ -21,5 +22,5 @@ export function HeadingRow({ row, type }: RowProps): ReactElement {
 
 const styles = StyleSheet.create({
   title: { fontFamily: FONTS.bookItalic },
-  letter: { fontFamily: FONTS.controlStrong, letterSpacing: 1.5 },
+  label: { fontFamily: FONTS.controlStrong, letterSpacing: 1.5, textTransform: 'uppercase' },
 });

@@ -7,14 +7,15 @@ import { Sheet } from '@/components/ui/sheet';
 import { UnlockGate } from '@/components/unlock-gate';
 import { WordSheet } from '@/components/words/word-sheet';
 import { useFeatures } from '@/contexts/features-context';
-import { firstVerseOf } from '@/domain/passages';
 import { useTranslationId } from '@/hooks/use-translation-id';
 import { t } from '@/locales';
 
 import { TranslationChoices } from './translation-choices';
 import { VerseSheet } from './verse-sheet';
 
-export function ReadSheets(): ReactElement | null {
+type Props = { onCover: (height: number) => void };
+
+export function ReadSheets({ onCover }: Props): ReactElement | null {
   const { reading, listening } = useFeatures();
   const translationId = useTranslationId();
   const sheet = useStore(reading.store, (state) => state.sheet);
@@ -23,15 +24,9 @@ export function ReadSheets(): ReactElement | null {
 
   switch (sheet.kind) {
     case 'verse':
-      return (
-        <VerseSheet
-          position={{ ...firstVerseOf(sheet.passage), translationId }}
-          onCommentary={() => reading.showSheet({ ...sheet, kind: 'study', tab: 'commentary' })}
-          onClose={close}
-        />
-      );
+      return <VerseSheet passage={sheet.passage} onCover={onCover} />;
     case 'study':
-      return <StudySheet sheet={sheet} />;
+      return <StudySheet sheet={sheet} onCover={onCover} />;
     case 'word':
       return (
         <WordSheet

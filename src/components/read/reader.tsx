@@ -1,13 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { TRANSLATIONS } from '@/constants/translations';
 import { useFeatures } from '@/contexts/features-context';
+import { passageOf } from '@/domain/passages';
+import { selectionOf } from '@/domain/selection';
 import { useBookTypeAt } from '@/hooks/use-book-type';
-import { useChapter } from '@/hooks/use-chapter';
+import { useIsSeen } from '@/hooks/use-is-seen';
 import { useLatestWhile } from '@/hooks/use-latest-while';
+import { usePageText } from '@/hooks/use-page-text';
 import { useIsScreenReaderOn } from '@/hooks/use-screen-reader';
 import { useSetting } from '@/hooks/use-setting';
 import type { TranslationId } from '@/types/bible';
@@ -24,24 +25,39 @@ function usePageMode(translationId: TranslationId): PageMode {
   return isScreenReaderOn ? 'screenReader' : 'print';
 }
 
-type Props = { actions: PageActions; selectedVerse: number | undefined };
+function usePageActions(): PageActions {
+  const { reading, speech, listening } = useFeatures();
+  return {
+    pressVerse: (ref) =>
+      speech.store.getState().status === 'playing' ? listening.start(ref) : reading.select(ref),
+    openNotes: (ref) => reading.showSheet({ kind: 'verse', passage: passageOf(ref) }),
+    openWord: (strongsIds) => reading.showSheet({ kind: 'word', strongsIds }),
+    openChapter: (chapter) => reading.open({ ...chapter, verse: 1 }),
+    turnTo: reading.turnTo,
+    show: listening.show,
+    scrollTo: listening.scrollTo,
+  };
+}
 
-/** Keeps the reader's place: whatever changes the layout sets the page afresh at the top verse. */
-export function Reader({ actions, selectedVerse }: Props): ReactElement {
-  const { reading } = useFeatures();
-  const isFocused = useIsFocused();
-  const { width, fontScale } = useWindowDimensions();
+/** Joins the page to what is being read and spoken. */
+export function Reader({ cover }: { cover: number }): ReactElement {
+  const { reading, speech } = useFeatures();
+  const isSeen = useIsSeen();
   const latest = useStore(reading.store);
-  const { isPending } = useChapter(latest.position.translationId, latest.position);
+  const { translationId } = latest.position;
+  const latestMode = usePageMode(translationId);
+  const { isPending } = usePageText(translationId, latest.position, latestMode === 'strongs');
 
-  // A hidden list cannot be scrolled into place, and the old page stays until the new text is read.
-  const { position, arrivals, sought, turnedFrom } = useLatestWhile(
+  // The page holds still while nobody sees it, and until the text that replaces it has been read.
+  const isLive = isSeen && !isPending;
+  const { position, arrivals, turnedFrom, sought, sheet, isFollowingSpeech } = useLatestWhile(
     latest,
-    isFocused && !isPending,
+    isLive,
   );
-  const fontSize = useLatestWhile(useSetting('fontSize'), isFocused);
-  const type = useBookTypeAt(fontSize);
-  const mode = usePageMode(position.translationId);
+  const voice = useLatestWhile(useStore(speech.store), isLive);
+  const mode = useLatestWhile(latestMode, isLive);
+  const type = useBookTypeAt(useLatestWhile(useSetting('fontSize'), isLive));
+  const actions = usePageActions();
 
   useEffect(() => {
     if (!sought) return;
@@ -51,15 +67,20 @@ export function Reader({ actions, selectedVerse }: Props): ReactElement {
 
   return (
     <ChapterPager
-      key={[arrivals, mode, fontSize, fontScale, width].join()}
       position={position}
+      arrivals={arrivals}
       turnedFrom={turnedFrom}
       mode={mode}
       type={type}
       actions={actions}
-      selectedVerse={selectedVerse}
-      isInFront={isFocused}
-      onTurn={reading.turnTo}
+      isInFront={isLive}
+      sought={sought}
+      selection={selectionOf(sheet)}
+      selectionAlign={sheet?.kind === 'verse' ? 'nearest' : 'top'}
+      cover={cover}
+      spoken={voice.position}
+      spokenWords={voice.words}
+      isFollowingSpeech={isFollowingSpeech}
     />
   );
 }

@@ -6,17 +6,19 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { FONTS } from '@/constants/theme';
 import { usePalette } from '@/contexts/theme-context';
+import { verseOf } from '@/domain/passages';
 import { taggedPhrases } from '@/domain/tagged-phrases';
 import { t } from '@/locales';
 import type { WordTag } from '@/types/words';
 
 import { NoteMarker } from './note-marker';
+import { verseBlockStyle } from './page-styles';
 import type { RowProps } from './row-props';
-import { verseBlockStyle } from './verse-block';
 import { StyledWords } from './verse-parts';
 
 /** A verse with Strong's numbers under its words. Its number opens what a tap on the verse would. */
 export function TaggedRow({
+  chapter,
   row,
   marks,
   type,
@@ -46,7 +48,7 @@ export function TaggedRow({
         <Chip
           text={String(verse)}
           label={t('read.verseWithText', { verse, text })}
-          onPress={() => actions.pressVerse(verse)}
+          onPress={() => actions.pressVerse(verseOf(chapter, verse))}
           style={styles.number}
         />
       )}
@@ -71,7 +73,7 @@ export function TaggedRow({
           </Touchable>
         );
       })}
-      {hasNote && <NoteMarker piece={piece} type={type} actions={actions} />}
+      {hasNote && <NoteMarker chapter={chapter} piece={piece} type={type} actions={actions} />}
     </View>
   );
 }

@@ -26,6 +26,8 @@ export type SheetProps = {
   title: string;
   /** Steps back within the sheet. */
   onBack?: () => void;
+  /** A button before Close. */
+  action?: ReactNode;
   onClose: () => void;
 };
 
@@ -35,8 +37,6 @@ type Props = SheetProps & {
   dimsApp?: boolean;
   /** Keeps screen readers within the sheet. */
   coversApp: boolean;
-  /** A button before Close. */
-  action?: ReactNode;
   /** The sheet has come to rest at one of its heights. */
   onSnap?: (index: number) => void;
   children: (header: ReactElement) => ReactNode;

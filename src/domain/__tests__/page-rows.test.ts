@@ -56,6 +56,21 @@ test('a row for each verse keeps the title first', () => {
   ]);
 });
 
+test.each([paragraphRows, verseRows])('%p names a speaker where their words begin', (rowsOf) => {
+  const layout = {
+    breaks: [
+      [0, 'line'],
+      [6, 'line'],
+    ],
+    speakers: [[6, 'Friends']],
+  };
+  expect(rowsOf([verse(1, 'Come. We will.', layout)]).map(wordsOf)).toEqual([
+    'Come.',
+    'Friends',
+    'We will.',
+  ]);
+});
+
 test.each(TRANSLATION_IDS)('every word of the %s is set once, in order', async (translationId) => {
   const bible = createBible(openNodeContent);
   for (const chapter of CHAPTERS) {

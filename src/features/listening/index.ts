@@ -1,34 +1,69 @@
-import { firstVerseOf } from '@/domain/passages';
+import { isSameChapter } from '@/domain/chapters';
+import { firstVerseOf, holdsVerse } from '@/domain/passages';
 import { selectionOf } from '@/domain/selection';
 import type { Reading } from '@/features/reading';
 import type { Speech } from '@/features/speech';
 import type { Unlock } from '@/features/unlock';
-import type { VerseRef } from '@/types/bible';
+import type { Passage, ReadingPosition, VerseRef } from '@/types/bible';
 
 export type Listening = {
   /** Reads aloud from a verse, or else from the selection or the top verse, and follows along. */
   start(from?: VerseRef): void;
   /** Brings the page back to the spoken verse. */
   rejoin(): void;
+  /** The page has come in front with these verses in view. */
+  show(inView: Passage): void;
+  /** The reader has scrolled to these verses. */
+  scrollTo(inView: Passage): void;
 };
 
-/** Joins read-aloud to the page. */
+/** Joins read-aloud to the page, which follows the voice whenever the spoken verse is in view. */
 export function createListening(reading: Reading, speech: Speech, unlock: Unlock): Listening {
-  function rejoin(): void {
-    const { position } = speech.store.getState();
-    if (position) reading.follow(position);
+  let lastInView: Passage | null = null;
+
+  function show(inView: Passage): void {
+    lastInView = inView;
+    const spoken = speech.store.getState().position;
+    if (spoken && holdsVerse(inView, spoken)) reading.follow(spoken);
+  }
+
+  function hear(spoken: ReadingPosition, previous: VerseRef | null): void {
+    const { position, sheet, isFollowingSpeech } = reading.store.getState();
+    // Turning the page would close the sheet that the reader is using.
+    const isHeldBySheet = sheet !== null && !isSameChapter(spoken, position);
+    if (isFollowingSpeech && !isHeldBySheet) return reading.follow(spoken);
+    reading.keepHeard(spoken, previous);
+    if (holdsVerse(lastInView, spoken)) reading.follow(spoken);
   }
 
   speech.store.subscribe(({ position }, before) => {
-    if (position !== before.position && reading.store.getState().isFollowingSpeech) rejoin();
+    if (position === before.position) return;
+    if (position) hear(position, before.position);
+    else reading.stopFollowing();
   });
 
-  reading.store.subscribe(({ position }, before) => {
+  reading.store.subscribe(({ position, isFollowingSpeech }, before) => {
     if (position.translationId !== before.position.translationId) speech.stop();
+    // While the voice reads on, a restart returns to it, wherever the reader has taken the page.
+    const voice = speech.store.getState();
+    const hasMovedAway = position !== before.position && !isFollowingSpeech;
+    if (hasMovedAway && voice.status === 'playing' && voice.position)
+      reading.keepHeard(voice.position, null);
   });
 
   return {
-    rejoin,
+    show,
+    scrollTo(inView) {
+      const spoken = speech.store.getState().position;
+      if (!spoken || !holdsVerse(inView, spoken)) reading.scrollTo(firstVerseOf(inView));
+      show(inView);
+    },
+    rejoin() {
+      const spoken = speech.store.getState().position;
+      if (!spoken || reading.store.getState().isFollowingSpeech) return;
+      reading.open(spoken);
+      reading.follow(spoken);
+    },
     start(from) {
       if (unlock.store.getState().status !== 'unlocked')
         return reading.showSheet({ kind: 'lockedListening' });

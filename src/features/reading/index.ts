@@ -2,10 +2,10 @@ import { type StoreApi, createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { SavedValue } from '@/db/saved-value';
-import { chapterIndex } from '@/domain/chapters';
-import { firstVerseOf, passageOf } from '@/domain/passages';
+import { chapterIndex, isSameChapter } from '@/domain/chapters';
+import { firstVerseOf, passageIn, passageOf } from '@/domain/passages';
 import { selectionAfterTap } from '@/domain/selection';
-import { openingVerse } from '@/domain/verse-numbering';
+import { isSameVerse, openingVerse, verseIn } from '@/domain/verse-numbering';
 import type { Analytics } from '@/types/analytics';
 import type { ChapterRef, Passage, ReadingPosition, TranslationId, VerseRef } from '@/types/bible';
 import type { JumpOptions, ReadSheet } from '@/types/reading';
@@ -13,6 +13,8 @@ import type { Settings } from '@/types/settings';
 
 import { loadPlaces, placesAt, savePlaces } from './places';
 import { type Jump, trailAfterJump, trailAfterMove } from './trail';
+
+export type { Jump };
 
 export type ReadingState = {
   /** The verse at the top of the page, or the one being spoken while the page follows. */
@@ -44,6 +46,9 @@ export type Reading = {
   scrollTo(ref: VerseRef): void;
   /** Moves with read-aloud, until the reader makes any move of their own. */
   follow(spoken: VerseRef): void;
+  stopFollowing(): void;
+  /** The voice has moved on without the page. Its verse becomes the place that a restart opens. */
+  keepHeard(spoken: ReadingPosition, previous: VerseRef | null): void;
   /** The reader's own choice, which becomes their default. */
   switchTranslation(translationId: TranslationId): void;
   /** A tap on a verse: it starts or changes the selection, or turns the study sheet to the verse. */
@@ -70,16 +75,18 @@ export async function loadReading({ saved, settings, analytics }: Dependencies):
     if (!shallow(state.position, before.position)) savePlaces(saved, state);
   });
 
+  /** Where the translation has the words of a reference. */
   function positionOf(at: VerseRef | ReadingPosition): ReadingPosition {
-    const { translationId, book, chapter, verse } = { ...store.getState().position, ...at };
-    return { translationId, book, chapter, verse };
+    const { translationId } = 'translationId' in at ? at : store.getState().position;
+    return { translationId, ...verseIn(translationId, at) };
   }
 
-  /** Reading on: the place moves, and none is added. */
+  /** Reading on: the place moves, and none is added unless the reader leaves the voice behind. */
   function move(to: VerseRef, changes: Partial<ReadingState> = {}): void {
-    const { recent, trail } = store.getState();
+    const { position, recent, trail, isFollowingSpeech } = store.getState();
+    const leavesVoice = isFollowingSpeech && !changes.isFollowingSpeech;
     store.setState({
-      ...placesAt(positionOf(to), recent),
+      ...placesAt(positionOf(to), leavesVoice ? [position, ...recent] : recent),
       trail: trailAfterMove(trail, to),
       isFollowingSpeech: false,
       ...changes,
@@ -87,10 +94,14 @@ export async function loadReading({ saved, settings, analytics }: Dependencies):
   }
 
   /** Opens a page afresh, and keeps the places that it leaves. */
-  function arrive(at: VerseRef, left: ReadingPosition[], changes: Partial<ReadingState>): void {
+  function arrive(
+    at: ReadingPosition,
+    left: ReadingPosition[],
+    changes: Partial<ReadingState> = {},
+  ): void {
     const { recent, arrivals } = store.getState();
     store.setState({
-      ...placesAt(positionOf(at), [...left, ...recent]),
+      ...placesAt(at, [...left, ...recent]),
       arrivals: arrivals + 1,
       sought: null,
       sheet: null,
@@ -102,19 +113,26 @@ export async function loadReading({ saved, settings, analytics }: Dependencies):
 
   return {
     store,
-    open(at, sought = at.verse > 1 ? passageOf(at) : undefined) {
+    open(ref, sought = ref.verse > 1 ? passageOf(ref) : undefined) {
       const { position } = store.getState();
-      const isReadingOn = chapterIndex(at) === chapterIndex(position) + 1;
-      arrive(at, isReadingOn ? [] : [position], { sought: sought ?? null, trail: [] });
+      const at = positionOf(ref);
+      const isPageTurn = !sought && Math.abs(chapterIndex(at) - chapterIndex(position)) === 1;
+      arrive(at, isPageTurn ? [] : [position], {
+        sought: sought ? passageIn(at.translationId, sought) : null,
+        trail: [],
+      });
     },
-    jump(passage, { translationId, studyTab, origin, isToStay } = {}) {
+    jump(passage, options = {}) {
       const { position: from, trail: before } = store.getState();
-      const at = { ...firstVerseOf(passage), translationId: translationId ?? from.translationId };
-      const trail = trailAfterJump(before, { from, to: passage, origin, isToStay });
+      const { translationId = from.translationId, studyTab, origin, isToStay } = options;
+      const at = positionOf({ ...firstVerseOf(passage), translationId });
+      const sought = passageIn(translationId, passage);
+      const to = sought ?? passage;
+      const trail = trailAfterJump(before, { from, to, origin, isToStay });
       // Where they were reading leads the recent places, so that no run of jumps pushes it out.
       arrive(at, [trail[0].from, from], {
-        sought: passage,
-        sheet: studyTab ? { kind: 'study', passage, tab: studyTab } : null,
+        sought,
+        sheet: studyTab ? { kind: 'study', passage: to, tab: studyTab } : null,
         trail: trail.filter((jump) => jump.origin || !shallow(jump.from, at)),
       });
     },
@@ -134,29 +152,43 @@ export async function loadReading({ saved, settings, analytics }: Dependencies):
       const verse = openingVerse(chapter, turnedFrom);
       move({ ...chapter, verse }, { turnedFrom: position, sheet: null });
     },
-    scrollTo: (ref) => move(ref),
+    scrollTo(ref) {
+      if (!isSameVerse(ref, store.getState().position)) move(ref);
+    },
     follow(spoken) {
-      const { position, trail } = store.getState();
-      if (chapterIndex(spoken) === chapterIndex(position))
-        move(spoken, { isFollowingSpeech: true });
-      else arrive(spoken, [], { isFollowingSpeech: true, trail: trailAfterMove(trail, spoken) });
+      const { position, trail, isFollowingSpeech } = store.getState();
+      if (isFollowingSpeech && isSameVerse(spoken, position)) return;
+      if (isSameChapter(spoken, position)) move(spoken, { isFollowingSpeech: true });
+      else
+        arrive(positionOf(spoken), [], {
+          isFollowingSpeech: true,
+          trail: trailAfterMove(trail, spoken),
+        });
+    },
+    stopFollowing: () => store.setState({ isFollowingSpeech: false }),
+    keepHeard(spoken, previous) {
+      const { position, recent } = store.getState();
+      const others = recent.filter((place) => !previous || !isSameVerse(place, previous));
+      store.setState({ ...placesAt(position, [spoken, ...others]), isFollowingSpeech: false });
+      savePlaces(saved, placesAt(spoken, [position, ...others]));
     },
     switchTranslation(translationId) {
       settings.setState({ defaultTranslation: translationId });
       const { position } = store.getState();
       if (translationId === position.translationId) return;
-      arrive(positionOf({ ...position, translationId }), [], {});
+      arrive(positionOf({ ...position, translationId }), []);
       analytics.track({ name: 'translation_switched' });
     },
     select(ref) {
-      const { sheet } = store.getState();
+      const { sheet, position } = store.getState();
       if (sheet?.kind === 'study')
         return store.setState({
           sheet: { kind: 'study', tab: sheet.tab, passage: passageOf(ref) },
         });
-      const passage =
+      const tapped =
         sheet?.kind === 'verse' ? selectionAfterTap(sheet.passage, ref.verse) : passageOf(ref);
-      store.setState({ sheet: passage && { kind: 'verse', passage } });
+      const passage = tapped && passageIn(position.translationId, tapped);
+      store.setState({ sheet: passage && { kind: 'verse', passage }, sought: null });
     },
     showSheet: (sheet) => store.setState({ sheet }),
     closeSheet: () => store.setState({ sheet: null }),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { TRANSLATION_IDS } from '@/constants/translations';
 import type { SavedValue } from '@/db/saved-value';
 import { isSameChapter } from '@/domain/chapters';
-import { verseExists } from '@/domain/verse-numbering';
+import { isSameVerse, verseExists } from '@/domain/verse-numbering';
 import type { ReadingPosition } from '@/types/bible';
 
 /** Where the reader is, and the other places where they have been, the latest first. */
@@ -24,11 +24,11 @@ const POSITION = z
 
 const RECENT = z.object({ recent: z.array(POSITION.nullable().catch(null)).catch([]) });
 
-/** A chapter holds one place: of two in the same chapter, the later is kept. */
+/** Of two earlier places in one chapter, the later is kept. One that the reader is back at goes. */
 export function placesAt(position: ReadingPosition, earlier: ReadingPosition[]): Places {
-  const [, ...recent] = [position, ...earlier].filter(
-    (place, index, all) => all.findIndex((other) => isSameChapter(place, other)) === index,
-  );
+  const recent = earlier
+    .filter((place, index) => earlier.findIndex((other) => isSameChapter(place, other)) === index)
+    .filter((place) => !isSameVerse(place, position));
   return { position, recent: recent.slice(0, MOST_RECENT_PLACES) };
 }
 

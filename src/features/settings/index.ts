@@ -15,6 +15,7 @@ const SETTINGS = z.object({
   speechRate: z.literal(SPEECH_RATES).catch(1),
   analyticsEnabled: z.boolean().catch(true),
   showStrongs: z.boolean().catch(false),
+  hasSeenTapHint: z.boolean().catch(false),
 });
 
 /** The saved settings, in a store that saves each change. */

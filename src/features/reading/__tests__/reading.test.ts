@@ -180,6 +180,30 @@ describe('the selection', () => {
   });
 });
 
+describe('a verse that translations number differently', () => {
+  const ROMANS_16 = { book: 45, chapter: 16 };
+  const acts8 = (verse) => ({ book: 44, chapter: 8, verse });
+
+  test('is sought where the translation has its words', async () => {
+    const reading = await launchWith();
+    reading.jump({ ...ROMANS_16, verseStart: 25, verseEnd: 27 });
+    expect(reading.state().sought).toEqual({ book: 45, chapter: 14, verseStart: 24, verseEnd: 26 });
+  });
+
+  test('is the same verse after switching there and back', async () => {
+    const reading = await launchAt({ ...ROMANS_16, verse: 26, translationId: 'KJV' });
+    reading.switchTranslation('WEB');
+    reading.switchTranslation('KJV');
+    expect(verseLabel(reading.state().position)).toBe('Romans 16:26');
+  });
+
+  test('never ends a selection where it is omitted', async () => {
+    const reading = await launchAt(acts8(36));
+    for (const verse of [36, 38, 38]) reading.select(acts8(verse));
+    expect(reading.state().sheet.passage).toEqual(passageOf(acts8(36)));
+  });
+});
+
 describe('the default translation', () => {
   test('is the one that the reader last chose', async () => {
     const reading = await launchWith();
