@@ -7,6 +7,33 @@ test('acceptance 10: the commentary opens on the current chapter', async ({ app 
   await expect(app.sheet).toContainText('tsaraat');
 });
 
+async function readOnFromObadiah(app) {
+  await app.open();
+  await app.tab('Study');
+  await app.tap(/^Commentary,/);
+  await app.tap('Obadiah');
+  for (const next of ['Obadiah 1', 'Jonah 1']) await app.tap(`Next: ${next}`);
+}
+
+test('in the commentary by book, Next opens the chapter that it names', async ({ app }) => {
+  await readOnFromObadiah(app);
+  await expect(app.control('Commentary on Jonah 1', 'heading')).toBeVisible();
+});
+
+test('after reading on, the list of books is two Backs away', async ({ app }) => {
+  await readOnFromObadiah(app);
+  await app.tap('Next: Jonah 2');
+  await app.tap('Back');
+  await app.tap('Back');
+  await expect(app.control('Revelation')).toBeVisible();
+});
+
+test('a chapter of the commentary leads to its own book’s introduction', async ({ app }) => {
+  await readOnFromObadiah(app);
+  await app.tap('About Jonah');
+  await expect(app.control('Commentary on Jonah', 'heading')).toBeVisible();
+});
+
 test('acceptance 11: seventeen maps are listed, and each opens and zooms', async ({
   app,
   page,

@@ -50,6 +50,7 @@ export function DevotionalCard({ date }: { date: Date }): ReactElement {
             <Prose
               body={body}
               type={type}
+              translationId={translationId}
               onPassage={(cited) =>
                 jumpToRead(cited, {
                   translationId,

@@ -1,5 +1,5 @@
-import { citedPassage, findCitations, proseRuns } from '../prose';
-import { passageLabel } from '../reference-labels';
+import { citedPassage, citedVerses, findCitations, prosePieces, proseRuns } from '../prose';
+import { passageLabel, verseLabel } from '../reference-labels';
 
 test.each([
   ['(Joshua 1:3)', 'Joshua 1:3'],
@@ -20,4 +20,33 @@ test('asterisks set italics', () => {
     { text: 'hesed', isItalic: true },
     { text: ' recurs.', isItalic: false },
   ]);
+});
+
+test('a reference that crosses chapters names the verses of both', () => {
+  const [citation] = findCitations('John 7:53-8:2');
+  expect(citedVerses(citation).map(verseLabel)).toEqual(['John 7:53', 'John 8:1', 'John 8:2']);
+});
+
+function cut(paragraph, references) {
+  return prosePieces(paragraph, references).flatMap(({ runs, cited }) => [
+    runs.map(({ text }) => text).join(''),
+    ...cited.map(({ reference }) => `[${reference}]`),
+  ]);
+}
+
+test('a reference’s verses go after its sentence', () => {
+  expect(cut('He sailed. As Acts 16:8 says, it was “at Troas.” He wrote.', ['Acts 16:8'])).toEqual([
+    'He sailed. As Acts 16:8 says, it was “at Troas.” ',
+    '[Acts 16:8]',
+    'He wrote.',
+  ]);
+});
+
+test('a question quoted within a sentence does not end it', () => {
+  const sentence = 'Acts 16:30 asks “What must I do?” and is answered.';
+  expect(cut(sentence, ['Acts 16:30'])).toEqual([sentence, '[Acts 16:30]']);
+});
+
+test('a reference that a paragraph gives twice is shown once', () => {
+  expect(cut('See Jude 3. Again, Jude 3.', ['Jude 3'])).toEqual(['See Jude 3. ', '[Jude 3]', 'Again, Jude 3.']);
 });

@@ -1,0 +1,184 @@
+import { expect, test } from './support/app';
+
+async function study(app, path, tab = 'Commentary') {
+  await app.open(`/read/${path}`);
+  await app.tap('Commentary');
+  await app.tab(tab);
+}
+
+/** Where an element is on the screen, once it has stopped moving. */
+async function topOf(element) {
+  let top;
+  await expect(async () => {
+    const before = top;
+    top = Math.round((await element.boundingBox()).y);
+    expect(top).toBe(before);
+  }).toPass({ intervals: [300] });
+  return top;
+}
+
+/** Follows a control to Read, and expects "Back to" to put it back where it was. */
+async function expectWayBack(app, control, label) {
+  await control.hover();
+  const top = await topOf(control);
+  await control.click();
+  await app.tap(`Back to ${label}`);
+  await expect.poll(() => topOf(control)).toBeCloseTo(top, -1);
+}
+
+async function showLastReference(app) {
+  await app.control(/ \d+:\d+/, 'link').last().click();
+  return app.control(/^Open /);
+}
+
+test('the toolbar opens the commentary at the top verse’s section', async ({ app }) => {
+  await study(app, 'WEB/PSA/119/150');
+  await expect(app.control(/^Read Psalm 119:145/)).toBeInViewport();
+});
+
+test('a verse low on the page is brought above the sheet', async ({ app }) => {
+  await app.open('/read/WEB/ROM/8/28');
+  await app.verse(32).click();
+  await app.tap('Related');
+  const sheetTop = await topOf(app.control('Related', 'tab'));
+  await expect.poll(() => topOf(app.verse(32))).toBeLessThan(sheetTop - 150);
+});
+
+test('a verse tapped above the sheet becomes its subject', async ({ app }) => {
+  await study(app, 'WEB/PSA/23', 'Compare');
+  await app.verse(1).click();
+  await app.verse(2).click();
+  await expect(app.sheet).toContainText('He maketh me to lie down');
+});
+
+test('the sheet drags to full height by its title', async ({ app, page }) => {
+  await study(app, 'WEB/ACT/16/9');
+  await page.mouse.move(150, (await topOf(app.sheet)) + 10);
+  await page.mouse.down();
+  await page.mouse.move(150, 100, { steps: 12 });
+  await page.mouse.up();
+  await expect(app.control('Half height')).toBeVisible();
+  expect(await topOf(app.sheet)).toBeLessThan(100);
+});
+
+test('at half height a tab scrolls to its end', async ({ app, page }) => {
+  await study(app, 'WEB/ROM/8/28', 'Related');
+  await page.getByTestId('related').hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(app.control(/^Show \d+ more/)).toBeInViewport({ ratio: 1 });
+});
+
+test('a sheet closed before it has begun to rise is not left behind', async ({ app, page }) => {
+  await app.open();
+  await app.control('Commentary').evaluate(
+    (button) =>
+      new Promise((done) => {
+        new MutationObserver((_, observer) => {
+          const close = document.querySelector('[role=dialog] [aria-label=Close]');
+          if (!close) return;
+          observer.disconnect();
+          close.click();
+          done();
+        }).observe(document, { childList: true, subtree: true });
+        button.click();
+      }),
+  );
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a range in the commentary scrolls Read to it, and the sheet stays', async ({ app }) => {
+  await study(app, 'WEB/PSA/119');
+  await app.tap(/^Read Psalm 119:145/);
+  await expect(app.verse(145)).toBeInViewport();
+  await expect(app.control(/^Psalm 119:145/, 'heading')).toBeVisible();
+});
+
+test('a range that the WEB prints in another chapter leads there', async ({ app }) => {
+  await study(app, 'WEB/ROM/16');
+  await app.tap(/^Read Romans 16:25/);
+  await app.expectChapter('Romans 14');
+});
+
+test('Compare says where a translation omits the verse', async ({ app }) => {
+  await study(app, 'KJV/ACT/8/37', 'Compare');
+  await expect(app.sheet).toContainText('The WEB omits this verse.');
+});
+
+test('Related shows five passages, and then the rest', async ({ app }) => {
+  await study(app, 'WEB/ROM/8/28', 'Related');
+  const passages = app.sheet.getByRole('link');
+  await expect(passages).toHaveCount(5);
+  const [rest] = (await app.control(/^Show \d+ more/).innerText()).match(/\d+/);
+  await app.tap(/^Show \d+ more/);
+  await expect(async () => {
+    await passages.last().scrollIntoViewIfNeeded();
+    expect(await passages.count()).toBe(5 + Number(rest));
+  }).toPass();
+});
+
+test('Back to reopens the commentary with its reference still shown', async ({ app }) => {
+  await study(app, 'WEB/ACT/16/9');
+  await expectWayBack(app, await showLastReference(app), 'Acts 16:9');
+});
+
+test('Back to reopens Related at its height and scroll', async ({ app }) => {
+  await study(app, 'WEB/ROM/8/28', 'Related');
+  await app.tap('Full height');
+  await app.tap(/^Show \d+ more/);
+  await expectWayBack(app, app.sheet.getByRole('link').nth(12), 'Romans 8:28');
+});
+
+test('Back to reopens a word’s verses with their filter', async ({ app }) => {
+  await study(app, 'WEB/ROM/8/35', 'Words');
+  await app.tap(/^the love:/, 'link');
+  await app.tap(/^charity/, 'radio');
+  await expectWayBack(app, app.control(/^1 Corinthians 13:1,/, 'link'), 'Word Study G26');
+});
+
+test('Back to reopens a word that was found in the dictionary', async ({ app }) => {
+  await app.open();
+  await app.tab('Study');
+  await app.tap(/^Dictionary,/);
+  await app.type('G26');
+  await app.tap(/^G26 /, 'link');
+  await app.tap(/^charity/, 'radio');
+  await expectWayBack(app, app.control(/^1 Corinthians 13:1,/, 'link'), 'Word Study G26');
+});
+
+test('Back to reopens a chapter’s map, and its Back the sheet', async ({ app }) => {
+  await study(app, 'WEB/ACT/16/9');
+  await app.tap(/^Map: Paul’s first/);
+  await expect(app.sheet).toBeHidden();
+  await expectWayBack(app, await showLastReference(app), 'Paul’s first and second journeys');
+  await app.tap('Back');
+  await expect(app.control(/^Read Acts 16:6/)).toBeInViewport();
+});
+
+test('Back to reopens a chapter of the commentary by book', async ({ app }) => {
+  await app.open();
+  await app.tab('Study');
+  await app.tap(/^Commentary,/);
+  await app.tap('Ruth');
+  await app.tap('Next: Ruth 1');
+  await expectWayBack(app, await showLastReference(app), 'Commentary on Ruth 1');
+});
+
+test('Back to returns to a devotional', async ({ app, page }) => {
+  await page.clock.setSystemTime(new Date(2027, 0, 8, 12));
+  await app.open();
+  await app.tab('Today');
+  const title = await page.getByTestId('devotional').getByRole('heading').first().innerText();
+  await expectWayBack(app, await showLastReference(app), title);
+});
+
+for (const [tab, shown] of [
+  ['Commentary', 'Unlock all of Lampleaf'],
+  ['Compare', 'Bible in Basic English'],
+  ['Related', '2 Timothy 1:9'],
+  ['Words', 'Unlock all of Lampleaf'],
+]) {
+  test(`while locked, ${tab} shows "${shown}"`, async ({ app }) => {
+    await study(app, 'WEB/ROM/8/28?purchase=locked', tab);
+    await expect(app.sheet).toContainText(shown);
+  });
+}
