@@ -27,7 +27,10 @@ async function expectWayBack(app, control, label) {
 }
 
 async function showLastReference(app) {
-  await app.control(/ \d+:\d+/, 'link').last().click();
+  await app
+    .control(/ \d+:\d+/, 'link')
+    .last()
+    .click();
   return app.control(/^Open /);
 }
 

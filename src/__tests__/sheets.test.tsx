@@ -6,7 +6,8 @@ const openSheets = () => screen.queryAllByRole('button', { name: 'Close' });
 const steps =
   (...all) =>
   async () => {
-    for (const step of all) await (typeof step === 'number' ? tapVerse(step) : tap(...[step].flat()));
+    for (const step of all)
+      await (typeof step === 'number' ? tapVerse(step) : tap(...[step].flat()));
   };
 
 const READ = 'Genesis 1, choose a chapter';
@@ -20,8 +21,8 @@ test.each([
   ['sleep timer', steps('Read aloud', /^Sleep timer/), READ],
   ['voice', steps('Settings', /^Voice/), /^Voice/],
   ['calendar', steps(['Today', 'tab'], /choose a day/i), /choose a day/i],
-  ['note range', steps(1, 'Add note', /^Genesis 1:1/), 'Save'],
-  ['mark options', steps(1, /yellow/i, ['Notes', 'tab'], /^Options/), /^Options/],
+  ['note range', steps(1, 'Add note', 'Change verses'), 'Save'],
+  ['mark options', steps(1, [/yellow/i, 'radio'], ['Notes', 'tab'], /^Change or delete/), /^Change or delete/],
 ])('Android’s Back closes the %s sheet and stays on its screen', async (_, open, staying) => {
   await renderApp();
   await open();

@@ -13,6 +13,8 @@ export function createQueryClient(notes: Notes): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+  // "Back to" can restore a scroll offset only if all that was above it is at hand at once.
+  for (const key of ['cited', 'word-verses']) client.setQueryDefaults([key], { gcTime: Infinity });
   notes.store.subscribe(() => client.invalidateQueries({ queryKey: ['notes'] }));
   return client;
 }

@@ -47,8 +47,6 @@ export function CitedVerses(props: Props): ReactElement {
     queryKey: ['cited', translationId, reference, count],
     queryFn: () => bible.loadVerses(translationId, refs.slice(0, count)),
     placeholderData: keepPreviousData,
-    // A remembered scroll offset holds only if the card comes back at its full height.
-    gcTime: Infinity,
   });
 
   function revealOnce(): void {

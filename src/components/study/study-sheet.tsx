@@ -88,6 +88,7 @@ export function StudySheet({ sheet, onCover }: Props): ReactElement {
           showsIntroduction ? t('commentary.about', { book: bookOf(passage.book).name }) : label
         }
         isFull={isFull}
+        isCovered={word !== undefined}
         tabs={
           <TabStrip
             tabs={TABS}

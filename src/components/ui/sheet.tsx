@@ -10,6 +10,7 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES } from '@/constants/theme';
+import { usePalette } from '@/contexts/theme-context';
 import { t } from '@/locales';
 
 import { CrashGuard } from './crash-guard';
@@ -59,8 +60,10 @@ function FittedContent({
 function FillingContent({
   header,
   heights: [lower, upper],
+  isCovered,
   children,
-}: ContentProps & { heights: [number, number] }): ReactElement {
+}: ContentProps & { heights: [number, number]; isCovered?: boolean }): ReactElement {
+  const { card } = usePalette();
   const { bottom } = useSafeAreaInsets();
   const { animatedIndex } = useBottomSheet();
   const { handlePanGestureHandler: grip } = useBottomSheetGestureHandlers();
@@ -74,8 +77,11 @@ function FillingContent({
     .onEnd(grip.handleOnEnd)
     .onFinalize(grip.handleOnFinalize);
 
+  // On Android, a swipe would pass through a clear view and turn the page beneath.
   return (
-    <Animated.View style={[{ paddingBottom: bottom }, visiblePart]}>
+    <Animated.View
+      aria-hidden={isCovered}
+      style={[{ paddingBottom: bottom, backgroundColor: card }, visiblePart]}>
       <GestureDetector gesture={drag}>
         <View collapsable={false}>{header}</View>
       </GestureDetector>
@@ -127,6 +133,8 @@ export function ShortSheet({ onCover, children, ...frame }: Props & OverPage): R
 type HalfProps = Props &
   OverPage & {
     isFull: boolean;
+    /** Another sheet lies over it, so screen readers pass it by. */
+    isCovered: boolean;
     onResize: (isFull: boolean) => void;
     /** Stays under the title, and drags the sheet as the title does. */
     tabs?: ReactNode;
@@ -134,7 +142,7 @@ type HalfProps = Props &
 
 /** Leaves the page above it in use, and drags to full height. Its content does its own scrolling. */
 export function HalfSheet(props: HalfProps): ReactElement {
-  const { isFull, onResize, onCover, tabs, children, ...frame } = props;
+  const { isFull, isCovered, onResize, onCover, tabs, children, ...frame } = props;
   const { half, full } = useSheetHeights();
   // At full height no page shows, so it stays as it was for the half.
   useReportedCover(half, onCover);
@@ -156,6 +164,7 @@ export function HalfSheet(props: HalfProps): ReactElement {
       {(header) => (
         <FillingContent
           heights={[half, full]}
+          isCovered={isCovered}
           header={
             <>
               {header}

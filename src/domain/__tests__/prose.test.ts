@@ -48,5 +48,9 @@ test('a question quoted within a sentence does not end it', () => {
 });
 
 test('a reference that a paragraph gives twice is shown once', () => {
-  expect(cut('See Jude 3. Again, Jude 3.', ['Jude 3'])).toEqual(['See Jude 3. ', '[Jude 3]', 'Again, Jude 3.']);
+  expect(cut('See Jude 3. Again, Jude 3.', ['Jude 3'])).toEqual([
+    'See Jude 3. ',
+    '[Jude 3]',
+    'Again, Jude 3.',
+  ]);
 });

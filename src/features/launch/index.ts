@@ -61,7 +61,7 @@ export async function launch(services: Services, onSaveFailed: () => void): Prom
     speech,
     listening: createListening(reading, speech, unlock),
     notes,
-    study: createStudy(openContent),
+    study: createStudy(openContent, bible),
     words: createWords({ openContent, bible }),
     unlock,
   };

@@ -13,7 +13,7 @@ import { isSameChapter } from '@/domain/chapters';
 import { coversVerse, versesOf } from '@/domain/passages';
 import { mergeRelated, passageIn } from '@/domain/related';
 import { isSameVerse, verseIn, versesIn } from '@/domain/verse-numbering';
-import { createBible } from '@/features/bible';
+import type { Bible } from '@/features/bible';
 import type { ChapterRef, Passage, TranslationId } from '@/types/bible';
 import type { OpenContent } from '@/types/database';
 import type {
@@ -40,8 +40,7 @@ export type Study = {
   loadMaps(): Promise<MapItem[]>;
 };
 
-export function createStudy(openContent: OpenContent): Study {
-  const bible = createBible(openContent);
+export function createStudy(openContent: OpenContent, bible: Bible): Study {
   return {
     loadIntroduction: async (book) => selectIntroduction(await openContent('study'), book),
     async loadCommentary(chapter) {

@@ -31,7 +31,11 @@ describe('related passages', () => {
   });
 
   test('the parallels of the five thousand are not those of the four thousand', async () => {
-    expect((await related('Mark 6:38', 3)).sort()).toEqual(['John 6:9', 'Luke 9:13', 'Matthew 14:17']);
+    expect((await related('Mark 6:38', 3)).sort()).toEqual([
+      'John 6:9',
+      'Luke 9:13',
+      'Matthew 14:17',
+    ]);
   });
 
   test('a range’s parallel account is one passage', async () => {
@@ -73,7 +77,12 @@ describe('comparing', () => {
   });
 
   test.each(['Romans 14:24', 'Romans 16:25'])('%s follows its words', async (reference) => {
-    expect(await printedAt(reference)).toEqual(['Romans 14:24', 'Romans 16:25', 'Romans 16:25', 'Romans 16:25']);
+    expect(await printedAt(reference)).toEqual([
+      'Romans 14:24',
+      'Romans 16:25',
+      'Romans 16:25',
+      'Romans 16:25',
+    ]);
   });
 });
 
@@ -84,7 +93,12 @@ describe('the words of a passage', () => {
   }
 
   test('each has its phrase, without the article that rides on it', async () => {
-    expect((await tagged('John 3:16')).slice(0, 4)).toEqual(['For G1063', 'God G2316', 'so G3779', 'loved G25']);
+    expect((await tagged('John 3:16')).slice(0, 4)).toEqual([
+      'For G1063',
+      'God G2316',
+      'so G3779',
+      'loved G25',
+    ]);
   });
 
   test('the WEB’s Romans 14:24 has the words of the KJV’s 16:25', async () => {
