@@ -41,17 +41,17 @@ test('the toolbar opens the commentary at the top verse’s section', async ({ a
 
 test('a verse low on the page is brought above the sheet', async ({ app }) => {
   await app.open('/read/WEB/ROM/8/28');
-  await app.verse(32).click();
+  await app.expectAtTop(28);
+  await app.tapVerse(32);
   await app.tap('Related');
   const sheetTop = await topOf(app.control('Related', 'tab'));
   await expect.poll(() => topOf(app.verse(32))).toBeLessThan(sheetTop - 150);
 });
 
 test('a verse tapped above the sheet becomes its subject', async ({ app }) => {
-  await study(app, 'WEB/PSA/23', 'Compare');
-  await app.verse(1).click();
-  await app.verse(2).click();
-  await expect(app.sheet).toContainText('He maketh me to lie down');
+  await study(app, 'WEB/PSA/23/2', 'Compare');
+  await app.tapVerse(3);
+  await expect(app.sheet).toContainText('He restoreth my soul');
 });
 
 test('the sheet drags to full height by its title', async ({ app, page }) => {

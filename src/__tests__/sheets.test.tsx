@@ -22,7 +22,11 @@ test.each([
   ['voice', steps('Settings', /^Voice/), /^Voice/],
   ['calendar', steps(['Today', 'tab'], /choose a day/i), /choose a day/i],
   ['note range', steps(1, 'Add note', 'Change verses'), 'Save'],
-  ['mark options', steps(1, [/yellow/i, 'radio'], ['Notes', 'tab'], /^Change or delete/), /^Change or delete/],
+  [
+    'mark options',
+    steps(1, [/yellow/i, 'radio'], ['Notes', 'tab'], /^Change or delete/),
+    /^Change or delete/,
+  ],
 ])('Android’s Back closes the %s sheet and stays on its screen', async (_, open, staying) => {
   await renderApp();
   await open();

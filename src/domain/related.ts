@@ -1,9 +1,8 @@
-import type { Passage, TranslationId, VerseRef } from '@/types/bible';
+import type { VerseRef } from '@/types/bible';
 import { RELATIONS, type RelatedPassage, type Relation } from '@/types/study';
 
 import { chapterIndex, isSameChapter } from './chapters';
-import { coversVerse, overlaps, passageOf } from './passages';
-import { versesIn } from './verse-numbering';
+import { holdsVerse, overlaps } from './passages';
 
 type Scored = { passage: RelatedPassage; score: number };
 
@@ -48,16 +47,8 @@ export function mergeRelated(lists: RelatedPassage[][], studied: VerseRef[]): Re
     .map(({ passage }) => passage);
   const close = ranked.filter(({ relation }) => relation !== 'other');
   const isStudied = (passage: RelatedPassage): boolean =>
-    studied.some((ref) => isSameChapter(ref, passage) && coversVerse(passage, ref.verse));
+    studied.some((ref) => holdsVerse(passage, ref));
   const isListedAbove = (passage: RelatedPassage, rank: number): boolean =>
     close.slice(0, rank).some((above) => overlaps(above, passage));
   return ranked.filter((passage, rank) => !isStudied(passage) && !isListedAbove(passage, rank));
-}
-
-/** A passage as a translation numbers it, as far as one chapter goes. Nothing if all is omitted. */
-export function passageIn(translationId: TranslationId, passage: Passage): Passage | null {
-  const [first, ...others] = versesIn(translationId, passage);
-  if (!first) return null;
-  const last = others.findLast((ref) => isSameChapter(ref, first)) ?? first;
-  return { ...passageOf(first), verseEnd: last.verse };
 }

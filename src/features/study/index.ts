@@ -9,9 +9,8 @@ import {
   selectMaps,
   selectSections,
 } from '@/db/study';
-import { isSameChapter } from '@/domain/chapters';
-import { coversVerse, versesOf } from '@/domain/passages';
-import { mergeRelated, passageIn } from '@/domain/related';
+import { holdsVerse, passageIn, versesOf } from '@/domain/passages';
+import { mergeRelated } from '@/domain/related';
 import { isSameVerse, verseIn, versesIn } from '@/domain/verse-numbering';
 import type { Bible } from '@/features/bible';
 import type { ChapterRef, Passage, TranslationId } from '@/types/bible';
@@ -78,9 +77,7 @@ export function createStudy(openContent: OpenContent, bible: Bible): Study {
         best: best.map(({ passage, relation }) => ({
           passage,
           relation,
-          verses: texts.filter(
-            (text) => isSameChapter(text, passage) && coversVerse(passage, text.verse),
-          ),
+          verses: texts.filter((text) => holdsVerse(passage, text)),
         })),
       };
     },
