@@ -1,5 +1,6 @@
 import type { Passage, Span } from '@/types/bible';
-import type { Excerpt, MarkSearch, Note, SearchableNote } from '@/types/notes';
+import type { MarkSearch, Note, SearchableNote } from '@/types/notes';
+import type { MarkedText } from '@/types/search';
 
 import { bookOf } from './chapters';
 import { findReference } from './citations';
@@ -80,7 +81,7 @@ function excerptStart(text: string, match: number): number {
 }
 
 /** The part of a text that holds the longest match, or its start if nothing in it matched. */
-export function excerptOf(text: string, search: MarkSearch): Excerpt {
+export function excerptOf(text: string, search: MarkSearch): MarkedText {
   const spans =
     search.kind === 'words' ? findTerms(text, search.terms) : findReference(text, search);
   spans.sort((one, other) => one.start - other.start);
@@ -94,7 +95,7 @@ export function excerptOf(text: string, search: MarkSearch): Excerpt {
   const shift = opening.length - start;
   return {
     text: opening + text.slice(start, end) + (end < text.length ? '…' : ''),
-    matches: spans
+    marks: spans
       .filter((span) => span.start >= start && span.end <= end)
       .map((span) => ({ start: span.start + shift, end: span.end + shift })),
   };

@@ -40,7 +40,7 @@ export function NoteEditorScreen({ route, navigation }: Props): ReactElement {
 
   const onLeft = useEffectEvent(() => {
     note.close();
-    if (isChanged && !isEmpty && !isGivenUp) showToast(t('notes.saved'));
+    if (isChanged && !isEmpty && !failure && !isGivenUp) showToast(t('notes.saved'));
   });
   useEffect(() => () => onLeft(), []);
 

@@ -36,9 +36,6 @@ export type Mark = (Note & { kind: 'note' }) | (HighlightRun & { kind: 'highligh
 
 export type Quote = TranslatedPassage & { verses: VerseText[] };
 
-/** The part of a text that a card shows, and what a search found in that part. */
-export type Excerpt = { text: string; matches: Span[] };
-
 /** Finds the marks that hold every term, and those in any of the books. */
 export type WordSearch = { kind: 'words'; terms: string[]; books: number[] };
 

@@ -6,23 +6,23 @@ import { Row } from '@/components/ui/row';
 import { Touchable } from '@/components/ui/touchable';
 import { HIGHLIGHT_COLOURS } from '@/constants/notes';
 import { PALETTES, SWATCHES } from '@/constants/theme';
+import { t } from '@/locales';
 import type { HighlightColour } from '@/types/notes';
 
 type Props = {
   size: number;
   chosen: HighlightColour | undefined;
-  labelOf: (colour: HighlightColour) => string;
   onChoose: (colour: HighlightColour) => void;
 };
 
-export function ColourChoices({ size, chosen, labelOf, onChoose }: Props): ReactElement {
+export function ColourChoices({ size, chosen, onChoose }: Props): ReactElement {
   return (
     <Row role="radiogroup" gap={0}>
       {HIGHLIGHT_COLOURS.map((colour) => (
         <Touchable
           key={colour}
           role="radio"
-          label={labelOf(colour)}
+          label={t('notes.highlightIn', { colour: t(`notes.colours.${colour}`) })}
           aria-checked={colour === chosen}
           onPress={() => onChoose(colour)}
           style={styles.choice}>

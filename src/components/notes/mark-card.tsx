@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactElement } from 'react';
-import { Text as NestedText, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -11,16 +11,15 @@ import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { markedParts } from '@/components/ui/verse-result';
 import { FONTS, SIZES, SWATCHES } from '@/constants/theme';
 import { usePalette } from '@/contexts/theme-context';
 import { passageLabel } from '@/domain/reference-labels';
-import { cutAtSpans } from '@/domain/spans';
 import { type ListedMark, wordsOf } from '@/features/notes';
 import { useExcerptType } from '@/hooks/use-book-type';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
 import { useTranslationId } from '@/hooks/use-translation-id';
 import { t } from '@/locales';
-import type { Excerpt } from '@/types/notes';
 
 type Props = { mark: ListedMark; today: Date; onMore: (mark: ListedMark) => void };
 
@@ -34,27 +33,11 @@ function dayLabel(date: Date, today: Date): string {
   return format(date, isSameYear(date, today) ? 'd MMM' : 'd MMM y');
 }
 
-function Matches({
-  excerpt,
-  fontFamily,
-}: {
-  excerpt: Excerpt;
-  fontFamily: string;
-}): ReactElement[] {
-  const { text, matches } = excerpt;
-  const style = { fontFamily, backgroundColor: usePalette().accentTint };
-  return cutAtSpans({ start: 0, end: text.length }, matches).map(({ start, end, marked }) => (
-    <NestedText key={start} style={marked && style}>
-      {text.slice(start, end)}
-    </NestedText>
-  ));
-}
-
 export function MarkCard({ mark, today, onMore }: Props): ReactElement {
   const jumpToRead = useJumpToRead();
   const readingIn = useTranslationId();
   const { fontSize, lineHeight } = useExcerptType();
-  const { line } = usePalette();
+  const { line, accentTint } = usePalette();
   const { quote, excerpt } = mark;
   const { translationId } = quote;
   const passage = passageLabel(quote);
@@ -64,6 +47,8 @@ export function MarkCard({ mark, today, onMore }: Props): ReactElement {
   const label = isNote
     ? `${t('notes.noteOn', { passage })}: ${mark.text}`
     : `${t('notes.highlightOn', { passage, colour: t(`notes.colours.${mark.colour}`), translationId })}: ${verseText}`;
+  const withMatchesIn = (fontFamily: string): ReactElement[] =>
+    markedParts(excerpt, { fontFamily, backgroundColor: accentTint });
 
   return (
     <View style={styles.item}>
@@ -79,21 +64,13 @@ export function MarkCard({ mark, today, onMore }: Props): ReactElement {
               {passage}
             </Text>
           </Row>
-          {isNote && (
-            <Text numberOfLines={6}>
-              <Matches excerpt={excerpt} fontFamily={FONTS.controlStrong} />
-            </Text>
-          )}
+          {isNote && <Text numberOfLines={6}>{withMatchesIn(FONTS.controlStrong)}</Text>}
           <Text
             variant="excerpt"
             tone={isNote ? 'quiet' : 'text'}
             numberOfLines={isNote ? 2 : 5}
             style={[{ fontSize, lineHeight }, isNote && [styles.quoted, { borderColor: line }]]}>
-            {isNote ? (
-              verseText.slice(0, QUOTED_CHARACTERS)
-            ) : (
-              <Matches excerpt={excerpt} fontFamily={FONTS.bookStrong} />
-            )}
+            {isNote ? verseText.slice(0, QUOTED_CHARACTERS) : withMatchesIn(FONTS.bookStrong)}
           </Text>
           <Text variant="detail" tone="quiet">
             {isNote && translationId === readingIn ? day : `${day} · ${translationId}`}

@@ -1,26 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow } from '@/components/ui/list-row';
+import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { useFeatures } from '@/contexts/features-context';
 import { passageLabel } from '@/domain/reference-labels';
 import type { ListedMark } from '@/features/notes';
 import { t } from '@/locales';
-import type { Note } from '@/types/notes';
+import type { HighlightColour, HighlightRun, Note } from '@/types/notes';
 
-import { HighlightChoices } from './highlight-choices';
+import { ColourChoices } from './colour-choices';
 import { reportUnsavedChange } from './notes-failure';
 
+type Props = { mark: ListedMark; onClose: () => void };
+
 /** Edits a note or highlight, or deletes it after asking. */
-export function MarkOptions({
-  mark,
-  onClose,
-}: {
-  mark: ListedMark;
-  onClose: () => void;
-}): ReactElement {
+export function MarkOptions({ mark, onClose }: Props): ReactElement {
   const { notes } = useFeatures();
   const navigation = useNavigation();
   const [asksToDelete, setAsksToDelete] = useState(false);
@@ -29,6 +28,11 @@ export function MarkOptions({
   function edit(note: Note): void {
     onClose();
     navigation.navigate('NoteEditor', note);
+  }
+
+  function recolour(run: HighlightRun, colour: HighlightColour): void {
+    onClose();
+    notes.setHighlight(run, colour).catch(reportUnsavedChange);
   }
 
   function remove(): void {
@@ -54,7 +58,14 @@ export function MarkOptions({
       {mark.kind === 'note' ? (
         <ListRow isFirst icon="create-outline" label={t('notes.edit')} onPress={() => edit(mark)} />
       ) : (
-        <HighlightChoices passage={mark} colour={mark.colour} onDone={onClose} />
+        <Row wraps spreads style={styles.colours}>
+          <Text>{t('notes.highlight')}</Text>
+          <ColourChoices
+            size={40}
+            chosen={mark.colour}
+            onChoose={(colour) => recolour(mark, colour)}
+          />
+        </Row>
       )}
       <ListRow
         icon="trash-outline"
@@ -64,3 +75,7 @@ export function MarkOptions({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  colours: { paddingBottom: 8 },
+});

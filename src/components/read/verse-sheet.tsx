@@ -16,6 +16,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { CONTROL_TEXT_SCALE } from '@/constants/theme';
 import { useFeatures } from '@/contexts/features-context';
 import { usePalette } from '@/contexts/theme-context';
+import { printedPassage } from '@/domain/mark-verses';
 import { passageText } from '@/domain/passage-text';
 import { versesInPassage } from '@/domain/passages';
 import { passageLabel } from '@/domain/reference-labels';
@@ -129,7 +130,6 @@ function PassageActions({ chapter, passage, onCover }: Props & { chapter: Chapte
         <ColourChoices
           size={34}
           chosen={colours.length === 1 ? colours[0] : undefined}
-          labelOf={(colour) => t('notes.highlightIn', { colour: t(`notes.colours.${colour}`) })}
           onChoose={(colour) => closeAndSave(notes.setHighlight(marked, colour))}
         />
         <Row gap={0} style={styles.sending}>
@@ -145,7 +145,9 @@ function PassageActions({ chapter, passage, onCover }: Props & { chapter: Chapte
           leadsOn
           icon="document-text"
           label={note.text}
-          detail={t('notes.noteOn', { passage: passageLabel(note) })}
+          detail={t('notes.noteOn', {
+            passage: passageLabel(printedPassage(chapter.translationId, note)),
+          })}
           onPress={() => write(note)}
         />
       ))}

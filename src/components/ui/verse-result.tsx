@@ -18,7 +18,10 @@ type Props = MarkedText & {
   onPress: () => void;
 };
 
-function markedParts({ text, marks }: MarkedText, style: StyleProp<TextStyle>): ReactElement[] {
+export function markedParts(
+  { text, marks }: MarkedText,
+  style: StyleProp<TextStyle>,
+): ReactElement[] {
   return cutAtSpans({ start: 0, end: text.length }, marks).map(({ start, end, marked }) => (
     <NestedText key={start} style={marked && style}>
       {text.slice(start, end)}

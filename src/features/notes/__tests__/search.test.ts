@@ -98,7 +98,7 @@ test.each([
   ['caesar cafe', 'Ｗe\u0301 😀 Cæsar’s café', ['Cæsar', 'café']],
 ])('%j in the note %j marks %j', async (text, noteText, marked) => {
   const excerpt = await excerptFor(text, noteText);
-  expect(excerpt?.matches.map(({ start, end }) => excerpt.text.slice(start, end))).toEqual(
+  expect(excerpt?.marks.map(({ start, end }) => excerpt.text.slice(start, end))).toEqual(
     marked.length > 0 ? marked : undefined,
   );
 });
