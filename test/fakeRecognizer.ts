@@ -9,28 +9,19 @@ export type FakeRecognizer = TextRecognizer<void> & {
   fail(): void;
 };
 
-/**
- * Behaves like the phone's recogniser: its first reading is empty, and with nothing new to say it
- * repeats its last finished result, from one visit to the next.
- */
+/** Like the phone's recogniser, it gives each result once. After its script it sees no text. */
 export function createFakeRecognizer(): FakeRecognizer {
-  let finished: string[] = [];
-  const script: (() => FrameReading)[] = [() => finished];
-
-  function finish(lines: string[]): string[] {
-    finished = lines;
-    return lines;
-  }
+  const script: (() => FrameReading)[] = [];
 
   return {
-    recognize: () => script.shift()?.() ?? finished,
+    recognize: () => script.shift()?.() ?? [],
     show(...results) {
-      script.push(...results.map((lines) => () => finish(lines)));
+      script.push(...results.map((lines) => () => lines));
     },
     showSlowly(lines) {
       let arrive = () => {};
       const reading = new Promise<string[]>((resolve) => {
-        arrive = () => resolve(finish(lines));
+        arrive = () => resolve(lines);
       });
       script.push(() => reading);
       return arrive;

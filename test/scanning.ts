@@ -6,14 +6,14 @@ import { openNodeContent } from '../scripts/node-sqlite';
 import { createFakeRecognizer } from './fakeRecognizer';
 
 /** A scan that has started, with a scripted recogniser. It needs Jest's fake timers. */
-export async function startScanning(openContent = openNodeContent) {
+export function startScanning(openContent = openNodeContent) {
   const events: AnalyticsEvent[] = [];
   const recognizer = createFakeRecognizer();
   const scan = createScan({ openContent, analytics: { track: (event) => events.push(event) } });
 
   async function takeFrames(count = 1) {
     for (let frame = 0; frame < count; frame += 1) {
-      scan.read(recognizer.recognize());
+      void scan.read(recognizer.recognize());
       await jest.advanceTimersByTimeAsync(0);
     }
   }
@@ -24,11 +24,10 @@ export async function startScanning(openContent = openNodeContent) {
   }
 
   function offered() {
-    const { offer } = scan.store.getState();
-    return offer && chapterLabel(offer);
+    const { card } = scan.store.getState();
+    return card && chapterLabel(card);
   }
 
   scan.start();
-  await takeFrames();
   return { scan, state: scan.store.getState, recognizer, events, takeFrames, show, offered };
 }

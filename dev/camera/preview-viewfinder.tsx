@@ -39,8 +39,6 @@ async function readFrames(
   signal: AbortSignal,
   onReading: (reading: FrameReading) => void,
 ): Promise<void> {
-  // Like the phone's recogniser, it has nothing to say at first.
-  onReading([]);
   while (!signal.aborted) {
     const reading = tesseractRecognizer.recognize(canvas);
     onReading(reading);
@@ -50,12 +48,16 @@ async function readFrames(
 }
 
 /** Really reads whatever it shows: the webcam, or a sample page. */
-export function PreviewViewfinder({ torchOn, onReading, onError }: ViewfinderProps): ReactElement {
+export function PreviewViewfinder({
+  torchOn,
+  onReading,
+  onProblem,
+}: ViewfinderProps): ReactElement {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const [sources, setSources] = useState<string[]>([]);
   const [chosen, setChosen] = useState<string>();
   const source = chosen ?? sources.at(0);
-  const fail = useEffectEvent(onError);
+  const fail = useEffectEvent(() => onProblem('failed'));
 
   useEffect(() => {
     const samples = SAMPLE_PAGES.map(({ name }) => name);

@@ -18,6 +18,11 @@ export const SAMPLE_PAGES: SamplePage[] = [
     header: 'GENESIS 20',
     from: { translationId: 'WEB', book: 1, chapter: 20, verse: 17 },
   },
+  {
+    name: 'A prophet',
+    header: 'ISAIAH 53',
+    from: { translationId: 'ASV', book: 23, chapter: 53, verse: 1 },
+  },
   { name: 'A psalm, no header', from: { translationId: 'BBE', book: 19, chapter: 18, verse: 20 } },
   { name: 'A blank page' },
 ];

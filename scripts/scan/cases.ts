@@ -8,15 +8,25 @@ const shownChapter = z.object({
   words: z.number().nullish(),
 });
 
-const scanCase = z.object({
+const labels = z.object({
   id: z.union([z.string(), z.number()]),
-  lines: z.array(z.string()),
   group: z.string().default('ungrouped'),
-  /** Every chapter showing. It is empty for a negative, and absent from an unlabelled case. */
+  /** Every chapter on the last page. It is empty for a negative, and absent when unlabelled. */
   chapters: z.array(shownChapter).optional(),
 });
 
-export type ScanCase = z.infer<typeof scanCase>;
+const lines = z.array(z.string());
+const frameCase = labels.extend({ lines });
+const visitCase = labels.extend({ frames: z.array(lines), motion: z.string().default('any') });
+
+export type ShownChapter = z.infer<typeof shownChapter>;
+export type VisitCase = z.infer<typeof visitCase>;
+export type ScanCase = z.infer<typeof frameCase> | VisitCase;
+
+function parseCase(line: string): ScanCase {
+  const json = JSON.parse(line);
+  return (json?.frames ? visitCase : frameCase).parse(json);
+}
 
 function describe(error: unknown): string {
   if (!(error instanceof z.ZodError)) return 'not valid JSON';
@@ -30,7 +40,7 @@ export function readCases(file: string): ScanCase[] {
     .split('\n')
     .flatMap((line, index) => {
       try {
-        return line.trim() ? [scanCase.parse(JSON.parse(line))] : [];
+        return line.trim() ? [parseCase(line)] : [];
       } catch (error) {
         throw new Error(`${file}, line ${index + 1}: ${describe(error)}`, { cause: error });
       }

@@ -1,19 +1,22 @@
 import { isSameChapter } from '@/domain/chapters';
 import type { PageOffer } from '@/types/scan';
 
-import type { ScanCase } from './cases';
+import type { ShownChapter } from './cases';
+import type { PlayedVisit } from './play-visit';
 
-type Label = NonNullable<ScanCase['chapters']>;
-export type Outcome = { group: string; chapters: Label; offer: PageOffer | null };
+export type Outcome = { group: string; chapters: ShownChapter[]; offer: PageOffer | null };
+export type VisitOutcome = Outcome & PlayedVisit & { motion: string };
 
 const MAIN_CHAPTER_SHARE = 0.7;
 const VERSE_TOLERANCE = 2;
+/** These begin on a page that the labels leave out, so only their last card can be judged. */
+const TWO_PAGE_MOTIONS = ['turned', 'leafed'];
 
-function offeredChapter({ chapters, offer }: Outcome): Label[number] | undefined {
+function offeredChapter({ chapters, offer }: Outcome): ShownChapter | undefined {
   return chapters.find((chapter) => offer && isSameChapter(chapter, offer));
 }
 
-function mainChapter({ chapters }: Outcome): Label[number] | undefined {
+function mainChapter({ chapters }: Outcome): ShownChapter | undefined {
   const total = chapters.reduce((sum, { words }) => sum + (words ?? 0), 0);
   return chapters.find(({ words }) => words && words >= total * MAIN_CHAPTER_SHARE);
 }
@@ -33,39 +36,84 @@ function share<Item>(items: Item[], test: (item: Item) => unknown): string {
   return `${count} of ${items.length} (${((100 * count) / items.length).toFixed(1)}%)`;
 }
 
-function groupRow(group: string, outcomes: Outcome[]): string[] {
-  const bible = outcomes.filter(({ chapters }) => chapters.length > 0);
-  const wrong = outcomes.filter(isWrong);
-  return [
-    group,
-    bible.length > 0 ? share(bible, offeredChapter) : '-',
-    `${wrong.length}`,
-    `${wrong.filter(({ offer }) => offer?.confidence === 'high').length}`,
-    `${outcomes.filter(({ offer }) => !offer).length}`,
-  ];
+const isBible = ({ chapters }: Outcome): boolean => chapters.length > 0;
+const isNegative = (outcome: Outcome): boolean => !isBible(outcome);
+
+function mainChapterShare(outcomes: Outcome[]): string {
+  const withMain = outcomes.filter(offeredChapter).filter(mainChapter);
+  return share(withMain, (outcome) => offeredChapter(outcome) === mainChapter(outcome));
 }
 
-export function formatReport(outcomes: Outcome[]): string {
-  const rows = [...new Set(outcomes.map(({ group }) => group))].map((name) =>
-    groupRow(
-      name,
-      outcomes.filter(({ group }) => group === name),
-    ),
+/** A row for each name that the items go by. */
+function table<Item>(
+  headings: string[],
+  items: Item[],
+  nameOf: (item: Item) => string,
+  cellsOf: (named: Item[]) => (string | number)[],
+): string {
+  const names = [...new Set(items.map(nameOf))].sort();
+  const rows = names.map((name) => [
+    name,
+    ...cellsOf(items.filter((item) => nameOf(item) === name)).map(String),
+  ]);
+  const widths = headings.map((heading, at) =>
+    Math.max(heading.length, ...rows.map((row) => row[at].length)),
   );
-  const table = [['Group', 'Right', 'Wrong', 'Wrong, High', 'No offer'], ...rows].map(
-    ([group, right, ...counts]) =>
-      group.padEnd(18) + right.padEnd(22) + counts.map((count) => count.padStart(13)).join(''),
-  );
-  const bible = outcomes.filter(({ chapters }) => chapters.length > 0);
-  const negatives = outcomes.filter(({ chapters }) => chapters.length === 0);
-  const withMain = bible.filter(offeredChapter).filter(mainChapter);
-  const isMain = (outcome: Outcome): boolean => offeredChapter(outcome) === mainChapter(outcome);
+  return [headings, ...rows]
+    .map((row) =>
+      row
+        .map((cell, at) => cell.padEnd(widths[at]))
+        .join('   ')
+        .trimEnd(),
+    )
+    .join('\n');
+}
+
+export function reportFrames(outcomes: Outcome[]): string {
+  const bible = outcomes.filter(isBible);
   return [
-    ...table,
+    table(
+      ['Group', 'Right', 'Wrong', 'Wrong, High', 'No offer'],
+      outcomes,
+      ({ group }) => group,
+      (group) => [
+        share(group.filter(isBible), offeredChapter),
+        group.filter(isWrong).length,
+        group.filter(isWrong).filter(({ offer }) => offer?.confidence === 'high').length,
+        group.filter(({ offer }) => !offer).length,
+      ],
+    ),
     '',
     `Wrong offers on Bible frames: ${share(bible, isWrong)}`,
-    `Offers on negatives: ${share(negatives, isWrong)}`,
-    `Chapter with 70% of the words offered: ${share(withMain, isMain)}`,
+    `Offers on negatives: ${share(outcomes.filter(isNegative), isWrong)}`,
+    `Chapter with 70% of the words offered: ${mainChapterShare(bible)}`,
     `Verse within two of the first showing: ${share(bible.flatMap(verseError), (error) => error <= VERSE_TOLERANCE)}`,
+  ].join('\n');
+}
+
+function wrongCards(visit: VisitOutcome): PageOffer[] {
+  return visit.cards.filter((offer) => isWrong({ ...visit, offer }));
+}
+
+export function reportVisits(visits: VisitOutcome[]): string {
+  const bible = visits.filter(isBible);
+  const ofOnePage = bible.filter(({ motion }) => !TWO_PAGE_MOTIONS.includes(motion));
+  const flickers = ({ cards }: VisitOutcome): boolean => cards.length >= 3;
+  return [
+    table(
+      ['Visits', 'Last card right', 'Is the 70% chapter', 'Three cards or more'],
+      bible,
+      ({ group, motion }) => `${group === 'other-language' ? 'Other' : 'English'}, ${motion}`,
+      (named) => [
+        share(named, offeredChapter),
+        mainChapterShare(named),
+        named.filter(flickers).length,
+      ],
+    ),
+    '',
+    `A wrong card at any time, over one page: ${share(ofOnePage, (visit) => wrongCards(visit).length)}`,
+    `Wrong cards that were High: ${ofOnePage.flatMap(wrongCards).filter(({ confidence }) => confidence === 'high').length}`,
+    `Three cards or more: ${share(bible, flickers)}`,
+    `Any card over something else: ${share(visits.filter(isNegative), ({ cards }) => cards.length)}`,
   ].join('\n');
 }

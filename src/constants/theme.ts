@@ -62,6 +62,15 @@ export const PALETTES: Record<ThemeName, Palette> = {
 /** The highlighter pens themselves, which look the same in every theme. */
 export const SWATCHES = { yellow: '#f9db5c', green: '#9ddcae', blue: '#9ac6f7', pink: '#f6b0cd' };
 
+/** The things in Scan's picture that are the same colour in every theme. */
+export const PICTURE = {
+  paper: '#fffaec',
+  shadedPaper: '#faf2dc',
+  print: '#cdbf98',
+  ribbon: '#d9a521',
+  phone: '#39414c',
+};
+
 /** For what is drawn over the camera's picture, or behind a dialog or sheet. */
 export const OVERLAY = {
   ground: '#16130f',

@@ -16,7 +16,7 @@ import type { TabRoutes } from '@/types/navigation';
 
 const ICONS = {
   Read: 'book',
-  Scan: 'scan',
+  Scan: 'camera',
   Study: 'library',
   Today: 'sunny',
   Notes: 'bookmark',

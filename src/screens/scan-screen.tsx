@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { FirstUse } from '@/components/scan/first-use';
 import { Scanner } from '@/components/scan/scanner';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -9,9 +10,9 @@ import { useFeatures } from '@/contexts/features-context';
 import { useCameraPermission } from '@/hooks/use-camera-permission';
 import { useIsForeground } from '@/hooks/use-is-foreground';
 import { t } from '@/locales';
+import type { CameraProblem } from '@/types/camera';
 
 const OBSTACLE_ICONS = {
-  askable: 'scan',
   denied: 'videocam-off-outline',
   cameraFailed: 'alert-circle-outline',
 } as const;
@@ -35,11 +36,12 @@ function Obstacle({
   );
 }
 
-/** One visit to the camera. A failure is forgotten on leaving. */
+/** The camera, or why it failed. A problem is forgotten on leaving. */
 function Visit(): ReactElement {
-  const [hasFailed, setHasFailed] = useState(false);
-  if (hasFailed) return <Obstacle kind="cameraFailed" onPress={() => setHasFailed(false)} />;
-  return <Scanner onCameraError={() => setHasFailed(true)} />;
+  const [problem, setProblem] = useState<CameraProblem | null>(null);
+  if (problem === 'failed')
+    return <Obstacle kind="cameraFailed" onPress={() => setProblem(null)} />;
+  return <Scanner isCameraBusy={problem === 'busy'} onCameraProblem={setProblem} />;
 }
 
 export function ScanScreen(): ReactElement | null {
@@ -48,7 +50,7 @@ export function ScanScreen(): ReactElement | null {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
 
-  if (permission === 'askable') return <Obstacle kind="askable" onPress={request} />;
+  if (permission === 'askable') return <FirstUse onContinue={request} />;
   if (permission === 'denied')
     return <Obstacle kind="denied" onPress={() => camera.openSettings()} />;
   return permission === 'granted' && isFocused && isForeground ? <Visit /> : null;

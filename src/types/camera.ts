@@ -4,15 +4,21 @@ import type { ComponentType } from 'react';
 export type FrameReading = string[] | Promise<string[]>;
 
 /** Reads a frame on the device. What a frame is depends on the camera that it is paired with. */
-export type TextRecognizer<Frame> = { recognize: (frame: Frame) => FrameReading };
+export type TextRecognizer<Frame, Reading = FrameReading> = {
+  recognize: (frame: Frame) => Reading;
+};
 
 export type CameraPermission = 'askable' | 'granted' | 'denied';
 
+/** A busy camera comes back by itself if it can. A failed one must be mounted again. */
+export type CameraProblem = 'busy' | 'failed';
+
 export type ViewfinderProps = {
   torchOn: boolean;
-  /** Called for each frame, in the order that the frames were taken. */
+  /** Called once for each frame that is read, in the order that the frames were taken. */
   onReading: (reading: FrameReading) => void;
-  onError: () => void;
+  /** Called with `null` when the problem has passed. */
+  onProblem: (problem: CameraProblem | null) => void;
 };
 
 export type Camera = {

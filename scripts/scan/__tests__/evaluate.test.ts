@@ -42,6 +42,30 @@ test('the table tells right offers from wrong ones and from offers on negatives'
   expect(stdout).toContain('Verse within two of the first showing: 0 of 1');
 });
 
+test('--json prints a visit’s card each time that its chapter changes', () => {
+  const luke = recordedLines('two-chapters');
+  const { stdout } = evaluate(
+    [
+      { id: 'a', frames: [[], lines, lines, luke, luke] },
+      { id: 'b', frames: [] },
+    ],
+    '--json',
+  );
+  expect(stdout).toBe(
+    '{"id":"a","cards":[{"frame":1,"book":43,"chapter":3,"verse":1,"confidence":"High"},' +
+      '{"frame":4,"book":42,"chapter":16,"verse":1,"confidence":"High"}]}\n{"id":"b","cards":[]}\n',
+  );
+});
+
+test('the table of visits counts a wrong card that was later put right', () => {
+  const frames = [recordedLines('two-chapters'), lines, lines];
+  const { stdout } = evaluate([
+    { id: 'a', motion: 'still', frames, chapters: [{ book: 43, chapter: 3 }] },
+  ]);
+  expect(stdout).toMatch(/English, still +1 of 1/);
+  expect(stdout).toContain('A wrong card at any time, over one page: 1 of 1');
+});
+
 test('a bad file gets a one-line error that names the line', () => {
   const { status, stdout, stderr } = evaluate([{ id: 'a', lines }, { id: 'b' }], '--json');
   expect({ status, stdout }).toEqual({ status: 1, stdout: '' });

@@ -1,5 +1,5 @@
 import type { ChapterRef } from '@/types/bible';
-import type { Postings } from '@/types/scan';
+import type { Postings, Stretch } from '@/types/scan';
 
 import { MIN_LEAD, type Match } from './offer';
 import { type Page, headedChapters, maxVerseGap } from './page';
@@ -53,6 +53,15 @@ function findRuns(hits: Uint16Array[]): ScoredStretch[] {
   return runs;
 }
 
+/** Drops verses at either end that only repeat words of another, as John 3:15 does of 3:16. */
+function withoutEchoes(passage: Stretch, hits: Uint16Array[]): Stretch {
+  const certain = hits
+    .map((ordinals) => ordinals.filter((one) => one >= passage.first && one <= passage.last))
+    .filter((ordinals) => ordinals.length === 1)
+    .map(([ordinal]) => ordinal);
+  return certain.length > 0 ? { first: Math.min(...certain), last: Math.max(...certain) } : passage;
+}
+
 /** Matches a page by the runs of four words that it shares with our translations. */
 export function matchByShingles(page: Page, shingles: Postings): Match | null {
   const hits = [...shingles.values()];
@@ -71,5 +80,6 @@ export function matchByShingles(page: Page, shingles: Postings): Match | null {
     else rivalScore = Math.max(rivalScore, points);
   }
   if (score < MIN_SCORE || score < rivalScore * MIN_LEAD) return null;
-  return { passage, chapterScores, confidence: score >= HIGH_SCORE ? 'high' : 'likely' };
+  const sure = showing.filter((chapter) => (chapterScores.get(chapter) ?? 0) >= HIGH_SCORE);
+  return { passage: withoutEchoes(passage, ownHits), chapterScores, sure };
 }

@@ -1,18 +1,17 @@
 import type { ChapterRef } from '@/types/bible';
-import type { Postings } from '@/types/scan';
+import type { Postings, Stretch } from '@/types/scan';
 
 import { MIN_LEAD, type Match } from './offer';
-import { type Page, isHeaded, maxVerseGap } from './page';
+import { type Page, isBookNamed, isHeaded, maxVerseGap, shingleHits } from './page';
 import {
   type ScoredStretch,
-  type Stretch,
   chaptersIn,
   joinNeighbours,
   overlap,
+  sizeOf,
   stretchOf,
   touches,
 } from './stretches';
-import { SHINGLE, termsOf } from './terms';
 
 /** Few chains can be true ones, so the one ranked here shows what this page scores by chance. */
 const CHANCE_RANK = 12;
@@ -43,7 +42,7 @@ function scoreChapters(chains: ScoredStretch[]): Map<ChapterRef, number> {
   const scores = new Map<ChapterRef, number>();
   for (const chain of chains) {
     for (const chapter of chaptersIn(chain)) {
-      const share = overlap(chain, stretchOf(chapter)) / (chain.last - chain.first + 1);
+      const share = overlap(chain, stretchOf(chapter)) / sizeOf(chain);
       scores.set(chapter, (scores.get(chapter) ?? 0) + chain.score * share);
     }
   }
@@ -52,9 +51,7 @@ function scoreChapters(chains: ScoredStretch[]): Map<ChapterRef, number> {
 
 /** Shingles from elsewhere. A book that only echoes the Bible has many; study notes have few. */
 function countStrays(page: Page, postings: Postings, passage: Stretch): number {
-  return [...new Set(termsOf(page.words, SHINGLE))]
-    .map((shingle) => postings.get(shingle))
-    .filter((ordinals) => ordinals && !touches(ordinals, passage)).length;
+  return shingleHits(page, postings).filter((ordinals) => !touches(ordinals, passage)).length;
 }
 
 function isParallel(passage: Stretch, rival: Stretch, postings: Postings): boolean {
@@ -74,13 +71,17 @@ export function matchByWording(
   const [best] = passages;
   if (!best || best.score < countStrays(page, postings, best)) return null;
 
-  const contenders = passages.filter(({ score }) => score * MIN_LEAD > best.score);
-  const headed = contenders.find((contender) => isHeaded(page, contender));
+  const contenders = passages.filter(
+    ({ score }) => score * MIN_LEAD > best.score || score + TIE_MARGIN > best.score,
+  );
+  const headed = contenders.find(
+    (contender) => isHeaded(page, contender) || isBookNamed(page, contender),
+  );
   const passage = headed ?? best;
   const parallels = contenders.filter((contender) => contender !== passage);
   if (!parallels.every((rival) => isParallel(passage, rival, postings))) return null;
 
   const isTied = parallels.some(({ score }) => score + TIE_MARGIN > passage.score);
   if (isTied && !headed && passage.score < MIN_TIED_SURPLUS) return null;
-  return { passage, parallels, chapterScores: scoreChapters(runs), confidence: 'likely' };
+  return { passage, parallels, chapterScores: scoreChapters(runs) };
 }

@@ -1,7 +1,8 @@
 import type { Book } from '@/types/bible';
+import type { Stretch } from '@/types/scan';
 
 import { lastVerseOf } from '../verse-numbering';
-import { type Stretch, chaptersIn, stretchOf } from './stretches';
+import { chaptersIn, stretchOf } from './stretches';
 import { ordinalOf } from './verse-ordinals';
 
 const ROMAN_DIGITS: Record<string, number> = { i: 1, v: 5, x: 10, l: 50, c: 100 };

@@ -1,23 +1,27 @@
 import type { Book } from '@/types/bible';
+import type { Stretch } from '@/types/scan';
 
-import { foldText } from '../fold-text';
 import { bookNamed } from './book-names';
-import { readHeaderNumbers } from './header-numbers';
-import type { Stretch } from './stretches';
+import { MAX_CHAPTERS_ON_PAGE, readHeaderNumbers } from './header-numbers';
 
 /** A running header, on line `line`. It has no stretch if it names only the book. */
 export type Header = { line: number; book: number; stretch: Stretch | null };
 
 const MAX_HEADER_LENGTH = 48;
+/** Facing pages can hold 2 John, 3 John and Jude. More names than that are a table of contents. */
+const MAX_BOOKS_IN_VIEW = 3;
 
 const PAGE = String.raw`\d{1,4}`;
-const NAME = String.raw`(?:[1-5]\.? ?)?[a-z][a-z.' ]*?[a-z]`;
-const CHAPTER_WORD = String.raw`(?:ch|chap|chapter|chapitre|cap|capitulo|kap|kapitel)\.? `;
-const NUMERAL = String.raw`(?:\d{1,3}|\b[ivxlc]+)`;
+const NAME = String.raw`(?:[1-5][.,]? ?)?\p{L}[\p{L}\p{M}.'’ -]*?[\p{L}\p{M}]`;
+const CHAPTER_WORD = String.raw`(?:ch|(?:ch|c|k)ap\p{L}*)\.? `;
+const NUMERAL = String.raw`(?:\d{1,3}|(?<!\p{L})[ivxlc]+)`;
 const NUMBERS = String.raw`(?:${CHAPTER_WORD})?(${NUMERAL}(?: ?[-:.,] ?${NUMERAL}){0,3})\.?`;
 
-const HEADER_LINE = new RegExp(`^(?:${PAGE} )??(${NAME})[.,]{0,2} ?(?:${NUMBERS})?(?: ${PAGE})?$`);
-const NUMBERS_LINE = new RegExp(`^${NUMBERS}$`);
+const HEADER_LINE = new RegExp(
+  `^(?:${PAGE} )??(${NAME})[.,]{0,2} ?(?:${NUMBERS})?(?: ${PAGE})?$`,
+  'u',
+);
+const NUMBERS_LINE = new RegExp(`^${NUMBERS}$`, 'u');
 /** A footnote's reference ends its sentence, and a line of text can end on a name. */
 const SENTENCE_END = /(:[\d–-]+|\p{Ll}{3})[.,]$/u;
 /** Beyond "Song of Songs" and "Gospel according to", small initials mean running text. */
@@ -26,15 +30,16 @@ const RUNNING_TEXT = /^\P{L}*\p{Ll}|( \p{Ll}.*){3}/u;
 const CITATION = /^\d?\D*\p{Ll} ?\d+[:.]\d+([-–]\d+)?$/u;
 const REFERENCE = /\p{L}\.? ?\d+[:.,] ?\d/u;
 const SHORT_LINE = 24;
+/** Even over the last of four columns, a header comes before this share of the lines. */
+const FOOT_OF_PAGE = 0.85;
 
 /** The line as the patterns expect it, or nothing if it cannot be part of a header. */
 function tidy(line: string): string {
-  if (line.length > MAX_HEADER_LENGTH || SENTENCE_END.test(line)) return '';
   if (RUNNING_TEXT.test(line)) return '';
-  return foldText(line)
-    .replace(/[–—]/g, '-')
-    .replace(/[\s|•·]+/g, ' ')
-    .trim();
+  // A table of contents leads from name to number with dots.
+  const spaced = line.replace(/([\s|•·…]|\.( ?\.){2,})+/g, ' ').trim();
+  if (spaced.length > MAX_HEADER_LENGTH || SENTENCE_END.test(line)) return '';
+  return spaced.normalize('NFKC').toLowerCase().replace(/[–—]/g, '-');
 }
 
 /** For a name on a line of its own, the chapter from whichever other line is surely one. */
@@ -44,8 +49,10 @@ function numbersElsewhere(book: Book, lines: string[], nameLine: number): Stretc
     const stretch = numbers && readHeaderNumbers(book, numbers);
     return stretch ? [{ text, line, stretch }] : [];
   });
+  // A bare number may be a page's or a verse's, and among many others even "3:16" is in a table.
+  const spelt = found.filter(({ text }) => /[-:, ]/.test(text));
   const surest =
-    found.find(({ text }) => /[-:, ]/.test(text)) ??
+    (spelt.length <= MAX_CHAPTERS_ON_PAGE ? spelt[0] : undefined) ??
     found.find(({ line }) => line === nameLine + 1 || found.length === 1);
   return surest?.stretch ?? null;
 }
@@ -62,7 +69,10 @@ function isInReferenceList(lines: string[], { line }: Header): boolean {
 function withoutCitations(headers: Header[], lines: string[]): Header[] {
   const sure = headers.filter(({ line }) => !CITATION.test(lines[line]));
   if (sure.some(({ stretch }) => stretch)) return sure;
-  return headers.filter((header) => sure.includes(header) || !isInReferenceList(lines, header));
+  const isFootnote = ({ line }: Header): boolean => line > lines.length * FOOT_OF_PAGE;
+  return headers.filter(
+    (header) => sure.includes(header) || !(isFootnote(header) || isInReferenceList(lines, header)),
+  );
 }
 
 /** The lines that are a book's name with nothing but chapter, verse and page numbers. */
@@ -75,5 +85,6 @@ export function findHeaders(printedLines: string[]): Header[] {
     const stretch = readHeaderNumbers(book, numbers) ?? numbersElsewhere(book, lines, line);
     return [{ line, book: book.number, stretch }];
   });
-  return withoutCitations(headers, printedLines);
+  const running = withoutCitations(headers, printedLines);
+  return new Set(running.map(({ book }) => book)).size > MAX_BOOKS_IN_VIEW ? [] : running;
 }

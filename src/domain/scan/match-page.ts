@@ -4,22 +4,27 @@ import { matchByHeader } from './by-header';
 import { matchByShingles } from './by-shingles';
 import { matchByWording } from './by-wording';
 import { findChains } from './chains';
-import { toOffer } from './offer';
-import { readPage } from './page';
+import { isConcordance } from './concordance';
+import { type Match, toOffer } from './offer';
+import { type Page, readPage } from './page';
 import { PAIR, SHINGLE, WORD, termsOf } from './terms';
 
 export type LookUp = (hashes: number[]) => Promise<Postings>;
 
-/** The chapter that these recognised lines show, if we are sure enough. Looks up at most twice. */
-export async function matchPage(lines: string[], lookUp: LookUp): Promise<PageOffer | null> {
-  const page = readPage(lines);
+async function findMatch(page: Page, lookUp: LookUp): Promise<Match | null> {
   const shingles = await lookUp(termsOf(page.words, SHINGLE));
   const exact = matchByShingles(page, shingles);
-  if (exact) return toOffer(exact);
+  if (exact) return exact;
 
   const wording = await lookUp([...termsOf(page.words, WORD), ...termsOf(page.words, PAIR)]);
   const postings = new Map([...shingles, ...wording]);
   const chains = findChains(page.words, postings);
-  const loose = matchByWording(page, postings, chains) ?? matchByHeader(page, postings, chains);
-  return loose && toOffer(loose);
+  return matchByWording(page, postings, chains) ?? matchByHeader(page, postings, chains);
+}
+
+/** The chapter that these recognised lines show, if we are sure enough. Looks up at most twice. */
+export async function matchPage(lines: string[], lookUp: LookUp): Promise<PageOffer | null> {
+  const page = readPage(lines);
+  const match = await findMatch(page, lookUp);
+  return match && !isConcordance(lines, match.passage) ? toOffer(page, match) : null;
 }

@@ -1,7 +1,8 @@
-import type { ChapterRef, VerseRef } from '@/types/bible';
-import type { OfferAlternative, PageOffer } from '@/types/scan';
+import type { ChapterRef } from '@/types/bible';
+import type { OfferAlternative, OfferedChapter, PageOffer, PageView, Stretch } from '@/types/scan';
 
-import { type Stretch, bestFirst, chaptersIn, overlap, stretchOf } from './stretches';
+import { type Page, isHeaded } from './page';
+import { bestFirst, chaptersIn, overlap, stretchOf } from './stretches';
 import { verseAt } from './verse-ordinals';
 
 /** How far a passage must be ahead of every other to be offered alone. */
@@ -9,26 +10,49 @@ export const MIN_LEAD = 1.5;
 
 export type Match = {
   passage: Stretch;
-  confidence: PageOffer['confidence'];
+  /** The chapters that are "High". Any other is "Likely". */
+  sure?: ChapterRef[];
   /** Passages elsewhere that the frame could equally show. */
   parallels?: Stretch[];
   /** Without scores, the chapter with the most verses in the passage leads. */
   chapterScores?: Map<ChapterRef, number>;
 };
 
-/** The first verse showing of each chapter in a passage, the leading chapter first. */
-function openingVerses(passage: Stretch, scores: Match['chapterScores']): VerseRef[] {
-  return bestFirst(chaptersIn(passage), (chapter) =>
-    scores ? (scores.get(chapter) ?? 0) : overlap(passage, stretchOf(chapter)),
-  ).map((chapter) => verseAt(Math.max(passage.first, stretchOf(chapter).first)));
+/** The chapters of a passage, the leading one first. */
+function rankChapters(passage: Stretch, { chapterScores: scores, sure }: Match): OfferedChapter[] {
+  const scoreOf = (chapter: ChapterRef): number =>
+    scores ? (scores.get(chapter) ?? 0) : overlap(passage, stretchOf(chapter));
+  const chapters = bestFirst(chaptersIn(passage), scoreOf);
+  const total = chapters.reduce((sum, chapter) => sum + scoreOf(chapter), 0);
+  return chapters.map((chapter) => ({
+    ...verseAt(Math.max(passage.first, stretchOf(chapter).first)),
+    confidence: sure?.includes(chapter) ? 'high' : 'likely',
+    share: total > 0 ? scoreOf(chapter) / total : 1 / chapters.length,
+  }));
 }
 
-export function toOffer({ passage, confidence, parallels = [], chapterScores }: Match): PageOffer {
-  const [leader, ...others] = openingVerses(passage, chapterScores);
-  const elsewhere = parallels.map((parallel) => openingVerses(parallel, chapterScores)[0]);
-  const alternatives = [
-    ...others.map((ref): OfferAlternative => ({ ...ref, reason: 'samePage' })),
-    ...elsewhere.map((ref): OfferAlternative => ({ ...ref, reason: 'parallel' })),
+/** An offer's leader and its alternatives, as one list. */
+export function chaptersOf(offer: PageOffer): OfferAlternative[] {
+  const { book, chapter, verse, confidence, share, alternatives } = offer;
+  return [{ book, chapter, verse, confidence, share, reason: 'samePage' }, ...alternatives];
+}
+
+/** The offer that the first of these chapters leads. */
+export function offerOf(chapters: OfferAlternative[], view: PageView): PageOffer {
+  const [{ book, chapter, verse, confidence, share }, ...alternatives] = chapters;
+  return { book, chapter, verse, confidence, share, alternatives, view };
+}
+
+export function toOffer(page: Page, match: Match): PageOffer {
+  const { passage, parallels = [] } = match;
+  const elsewhere = parallels.map((parallel) => rankChapters(parallel, match)[0]);
+  const chapters = [
+    ...rankChapters(passage, match).map((one): OfferAlternative => ({
+      ...one,
+      reason: 'samePage',
+    })),
+    ...elsewhere.map((one): OfferAlternative => ({ ...one, share: 0, reason: 'parallel' })),
   ];
-  return { ...leader, confidence, alternatives };
+  const showing = { first: passage.first, last: passage.last };
+  return offerOf(chapters, { showing, isHeaded: isHeaded(page, passage) });
 }

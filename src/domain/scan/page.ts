@@ -1,13 +1,21 @@
 import type { ChapterRef } from '@/types/bible';
+import type { Postings, Stretch } from '@/types/scan';
 
 import { type Header, findHeaders } from './headers';
-import { type Stretch, chaptersIn, overlap } from './stretches';
-import { hashWords } from './terms';
+import { chaptersIn, overlap } from './stretches';
+import { SHINGLE, WORD, hashWords, termsOf } from './terms';
 import { chapterAt } from './verse-ordinals';
+import { toWords } from './words';
 
 const VERSES_ON_PAGE = 30;
 /** A frame of this size may span the page's width. */
 const WORDS_IN_WIDE_VIEW = 300;
+/** "The" and "and" are about a tenth of English prose, and survive much misreading. */
+const MIN_COMMONEST_SHARE = 0.02;
+/** Shorter words of any language are often English words too. */
+const MIN_TELLING_LETTERS = 4;
+/** The index has about two thirds of an English page's longer words, and a fifth of a French one's. */
+const MIN_KNOWN_SHARE = 1 / 3;
 
 /** What was read from a frame: its headers, and the rest as text and as hashed words. */
 export type Page = { headers: Header[]; text: string; words: number[] };
@@ -18,15 +26,35 @@ export function readPage(lines: string[]): Page {
   return { headers, text, words: hashWords(text) };
 }
 
+export function isEnglish({ text, words }: Page, postings: Postings): boolean {
+  const spelt = toWords(text);
+  const commonest = spelt.filter((word) => word === 'the' || word === 'and');
+  if (commonest.length > spelt.length * MIN_COMMONEST_SHARE) return true;
+
+  // A list may have neither.
+  const telling = termsOf(words, WORD).filter((_, at) => spelt[at].length >= MIN_TELLING_LETTERS);
+  return telling.filter((term) => postings.has(term)).length > telling.length * MIN_KNOWN_SHARE;
+}
+
+/** For each distinct shingle of the page that the index has, its verses. */
+export function shingleHits({ words }: Page, postings: Postings): Uint16Array[] {
+  return [...new Set(termsOf(words, SHINGLE))]
+    .map((shingle) => postings.get(shingle))
+    .filter((ordinals) => ordinals !== undefined);
+}
+
 export function headedChapters({ headers }: Page): ChapterRef[] {
   return [...new Set(headers.flatMap(({ stretch }) => (stretch ? chaptersIn(stretch) : [])))];
 }
 
-/** Whether a header points to within a page of the passage or, naming no chapter, to its book. */
+/** Whether a header points to within a page of the passage. */
 export function isHeaded({ headers }: Page, passage: Stretch): boolean {
-  return headers.some(({ book, stretch }) =>
-    stretch ? -overlap(stretch, passage) <= VERSES_ON_PAGE : book === chapterAt(passage.last).book,
-  );
+  return headers.some(({ stretch }) => stretch && -overlap(stretch, passage) <= VERSES_ON_PAGE);
+}
+
+/** Whether a header that gives no chapter names the passage's book. */
+export function isBookNamed({ headers }: Page, passage: Stretch): boolean {
+  return headers.some(({ book, stretch }) => !stretch && book === chapterAt(passage.last).book);
 }
 
 /** How many unseen verses may lie between two parts of the frame, as between its columns. */

@@ -1,11 +1,10 @@
 import type { ChapterRef } from '@/types/bible';
+import type { Stretch } from '@/types/scan';
 
 import { CHAPTERS, chapterIndex } from '../chapters';
 import { lastVerseOf } from '../verse-numbering';
 import { chapterAt, ordinalOf } from './verse-ordinals';
 
-/** The verses from one ordinal to another, both included. */
-export type Stretch = { first: number; last: number };
 export type ScoredStretch = Stretch & { score: number };
 
 /** A run much weaker than its neighbour is an echo of it, and not itself in view. */
@@ -13,6 +12,10 @@ const MIN_NEIGHBOUR_SHARE = 0.15;
 
 export function stretchOf(chapter: ChapterRef): Stretch {
   return { first: ordinalOf(chapter, 1), last: ordinalOf(chapter, lastVerseOf(chapter)) };
+}
+
+export function sizeOf({ first, last }: Stretch): number {
+  return last - first + 1;
 }
 
 export function chaptersIn({ first, last }: Stretch): ChapterRef[] {

@@ -1,18 +1,23 @@
 import type { ChapterRef } from '@/types/bible';
+import type { Stretch } from '@/types/scan';
 
 import { CHAPTERS, chapterIndex } from '../chapters';
 import { lastVerseOf } from '../verse-numbering';
-import { type Stretch, stretchOf } from './stretches';
+import { stretchOf } from './stretches';
 import { ordinalOf } from './verse-ordinals';
 
 /** Small raised figures are often missed, so a count may skip a few. */
 const MAX_STEP = 3;
 const MIN_NUMBERS = 3;
+/** With fewer words than this to each number, they number a list or a table. */
+const MIN_WORDS_IN_VERSE = 3;
 /** Other traditions number a psalm's title, or move a verse to the next chapter. */
 const NUMBERING_SLACK = 2;
 
 function numbersIn(text: string): number[] {
-  return (text.match(/(?:^|\s)[1-9]\d{0,2}(?![\d:,])/g) ?? []).map(Number);
+  const numbers = (text.match(/(?:^|\s)[1-9]\d{0,2}(?![\d:,])/g) ?? []).map(Number);
+  const words = text.match(/\p{L}{2,}/gu) ?? [];
+  return words.length >= numbers.length * MIN_WORDS_IN_VERSE ? numbers : [];
 }
 
 /** Whether the text numbers three verses in a row that the chapter has. */

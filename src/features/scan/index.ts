@@ -1,26 +1,17 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
 
-import type { FrameReading } from '@/types/camera';
+import { LOOKING, type ScanDependencies, type ScanState, type Visit, beginVisit } from './visit';
 
-import { type ScanDependencies, type ScanState, type Visit, beginVisit } from './visit';
-
-export type { ScanState };
-
-export type Scan = {
+export type Scan = Omit<Visit, 'end'> & {
   store: StoreApi<ScanState>;
-  /** Call when the viewfinder appears, and again to retry after `failed`. */
+  /** Call when the viewfinder appears, and again to retry after an error. */
   start(): void;
-  /** Forgets the offer and every word that was read. */
+  /** Forgets the card and every word that was read. */
   stop(): void;
-  read(reading: FrameReading): void;
-  /** "Not this": resumes looking, and does not offer that chapter again for this page. */
-  reject(): void;
 };
 
-const IDLE: ScanState = { status: 'idle', offer: null, showTips: false, error: null };
-
 export function createScan(dependencies: ScanDependencies): Scan {
-  const store = createStore<ScanState>(() => IDLE);
+  const store = createStore<ScanState>(() => LOOKING);
   let visit: Visit | undefined;
 
   return {
@@ -32,9 +23,11 @@ export function createScan(dependencies: ScanDependencies): Scan {
     stop() {
       visit?.end();
       visit = undefined;
-      store.setState(IDLE);
+      store.setState(LOOKING);
     },
-    read: (reading) => visit?.read(reading),
-    reject: () => visit?.reject(),
+    read: async (reading) => visit?.read(reading),
+    setTouched: (isTouched) => visit?.setTouched(isTouched),
+    refuse: () => visit?.refuse(),
+    offerAgain: () => visit?.offerAgain(),
   };
 }

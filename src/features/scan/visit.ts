@@ -1,83 +1,128 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { selectPostings } from '@/db/scan-index';
+import {
+  type CardState,
+  NO_CARD,
+  afterFrame,
+  afterRefusal,
+  afterSecondThoughts,
+} from '@/domain/scan/card';
+import { matchPage } from '@/domain/scan/match-page';
 import type { Analytics } from '@/types/analytics';
 import type { FrameReading } from '@/types/camera';
 import type { OpenContent } from '@/types/database';
-import type { PageOffer } from '@/types/scan';
 
-import { freshReadings } from './fresh-readings';
-import { newestOnly } from './newest-only';
-import { createPageFollower } from './page-follower';
-
-export type ScanState = {
-  status: 'idle' | 'looking' | 'reading' | 'matched' | 'failed';
-  offer: PageOffer | null;
+export type ScanState = Pick<CardState, 'card' | 'refusedInView'> & {
+  /** Whether the last frame had any text. */
+  seesText: boolean;
   showTips: boolean;
-  /** Why the index would not open, when the status is `failed`. */
+  /** Why the index could not be read. The visit is then over. */
   error: unknown;
 };
 
+export const LOOKING: ScanState = {
+  card: null,
+  refusedInView: null,
+  seesText: false,
+  showTips: false,
+  error: null,
+};
+
+export type Visit = {
+  /** Resolves when the frame has been matched, or left to wait for a match under way. */
+  read(reading: FrameReading): Promise<void>;
+  /** While a finger is on the card, no frame changes it. */
+  setTouched(isTouched: boolean): void;
+  /** "Not this": resumes looking, and does not offer that chapter again for this page. */
+  refuse(): void;
+  /** Puts the refused page that is in view back on the card. */
+  offerAgain(): void;
+  end(): void;
+};
+
 export type ScanDependencies = { openContent: OpenContent; analytics: Analytics };
-export type Visit = { read(reading: FrameReading): void; reject(): void; end(): void };
 
 const TIPS_AFTER_MS = 15_000;
 
-/** One stay on the Scan screen. All recognised text lives in it, and goes when it is dropped. */
+/** One stay on the Scan screen. It keeps a frame's text only until that frame is matched. */
 export function beginVisit(
   store: StoreApi<ScanState>,
   { openContent, analytics }: ScanDependencies,
 ): Visit {
   const index = openContent('scan');
-  const follower = createPageFollower(async (hashes) => selectPostings(await index, hashes));
-  let tipsTimer: ReturnType<typeof setTimeout> | undefined;
+  let cardState = NO_CARD;
+  let framesTaken = 0;
+  let newestFrameRead = 0;
+  /** Of the frames that arrive during a match, only the newest goes next. */
+  let waiting: string[] | null = null;
+  let isMatching = false;
+  let isTouched = false;
   let hasEnded = false;
-  /** The page may be turned while an offer waits, and that frame will not be passed on again. */
-  let frameDuringOffer: string[] = [];
+  let tipsTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const isSearching = (): boolean => !hasEnded && store.getState().offer === null;
-
-  function search(): void {
-    store.setState({ status: 'looking', offer: null, showTips: false, error: null });
+  function waitForTips(): void {
     tipsTimer = setTimeout(() => {
       store.setState({ showTips: true });
       analytics.track({ name: 'scan_matched', matched: false });
     }, TIPS_AFTER_MS);
   }
 
+  function show(next: CardState): void {
+    if (next.card && !cardState.card) {
+      clearTimeout(tipsTimer);
+      store.setState({ showTips: false });
+      analytics.track({ name: 'scan_matched', matched: true });
+    }
+    if (!next.card && cardState.card) waitForTips();
+    cardState = next;
+    store.setState({ card: next.card, refusedInView: next.refusedInView });
+  }
+
   function end(): void {
     hasEnded = true;
+    waiting = null;
     clearTimeout(tipsTimer);
   }
 
-  const see = newestOnly(async (lines: string[]) => {
-    frameDuringOffer = store.getState().offer ? lines : [];
-    if (!isSearching()) return;
-    const status = lines.some((line) => line.trim()) ? 'reading' : 'looking';
-    if (status !== store.getState().status) store.setState({ status });
-    if (status === 'looking') return;
-
-    // A failed lookup costs only this frame: the next one tries again.
-    const offer = await follower.see(lines).catch(() => null);
-    if (!offer || !isSearching()) return;
-    clearTimeout(tipsTimer);
-    store.setState({ status: 'matched', offer, showTips: false });
-    analytics.track({ name: 'scan_matched', matched: true });
-  });
-
-  function reject(): void {
-    const { offer } = store.getState();
-    if (!offer) return;
-    follower.refuse(offer);
-    search();
-    see(frameDuringOffer);
-  }
-
-  index.catch((error: unknown) => {
-    if (hasEnded) return;
+  function fail(error: unknown): void {
+    if (!hasEnded) store.setState({ ...LOOKING, error });
     end();
-    store.setState({ status: 'failed', showTips: false, error });
-  });
-  search();
-  return { read: freshReadings(see), reject, end };
+  }
+
+  async function matchWaitingFrames(): Promise<void> {
+    isMatching = true;
+    while (waiting) {
+      const lines = waiting;
+      waiting = null;
+      const offer = await matchPage(lines, async (hashes) => selectPostings(await index, hashes));
+      if (!hasEnded && !isTouched) show(afterFrame(cardState, { offer, lineCount: lines.length }));
+    }
+    isMatching = false;
+  }
+
+  async function read(reading: FrameReading): Promise<void> {
+    framesTaken += 1;
+    const frame = framesTaken;
+    // A frame that cannot be read has no text, and a slow reading loses to a newer one.
+    const lines = await Promise.resolve(reading).catch(() => []);
+    if (hasEnded || frame < newestFrameRead) return;
+    newestFrameRead = frame;
+    store.setState({ seesText: lines.some((line) => line.trim()) });
+    waiting = lines;
+    if (!isMatching) await matchWaitingFrames().catch(fail);
+  }
+
+  store.setState(LOOKING);
+  waitForTips();
+  index.catch(fail);
+  return {
+    read,
+    setTouched(touched) {
+      isTouched = touched;
+    },
+    refuse: () => show(afterRefusal(cardState)),
+    offerAgain: () => show(afterSecondThoughts(cardState)),
+    end,
+  };
 }

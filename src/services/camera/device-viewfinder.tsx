@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useReducer } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import {
   Camera,
@@ -9,8 +9,10 @@ import {
 } from 'react-native-vision-camera';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { logError } from '@/log';
 import type { ViewfinderProps } from '@/types/camera';
 
+import { STARTING, problemOf, statusAfter } from './camera-status';
 import { useDeviceRecognizer } from './use-device-recognizer';
 
 /** Many lenses cannot focus closer than 20 cm, and at this zoom a page fills the frame from there. */
@@ -22,32 +24,31 @@ function ignoreDroppedFrame(): void {}
 export function DeviceViewfinder({
   torchOn,
   onReading,
-  onError,
+  onProblem,
 }: ViewfinderProps): ReactElement | null {
   const device = useCameraDevice('back');
   const { recognize } = useDeviceRecognizer();
-  const [isRunning, setIsRunning] = useState(false);
-  const [hasErred, setHasErred] = useState(false);
+  const [status, report] = useReducer(statusAfter, STARTING);
+  const isRunning = status.session === 'running';
+  const problem = problemOf(status);
+  useEffect(() => onProblem(problem), [problem, onProblem]);
 
-  // A refused zoom or torch is reported as an error too, but leaves the camera running.
-  useEffect(() => {
-    if (hasErred && !isRunning) onError();
-  }, [hasErred, isRunning, onError]);
-
+  // The camera logs whatever this throws, and goes on to the next frame.
   const onFrame = (frame: Frame): void => {
     'worklet';
     try {
-      scheduleOnRN(onReading, recognize(frame));
-    } catch {
-      scheduleOnRN(onReading, []);
+      const lines = recognize(frame);
+      if (lines) scheduleOnRN(onReading, lines);
+    } finally {
+      frame.dispose();
     }
-    frame.dispose();
   };
 
   const frameOutput = useFrameOutput({
     // The plugin's Android copy assumes four bytes a pixel.
     pixelFormat: Platform.OS === 'android' ? 'rgb' : 'yuv',
-    targetResolution: CommonResolutions.FHD_4_3,
+    // A whole page gets about 12 pixels a character. ML Kit advises 16.
+    targetResolution: CommonResolutions.QHD_4_3,
     onFrame,
     onFrameDropped: ignoreDroppedFrame,
   });
@@ -65,9 +66,14 @@ export function DeviceViewfinder({
       // Android rejects both of these until the camera has started.
       zoom={isRunning ? Math.min(ZOOM, device.maxZoom) : undefined}
       torchMode={isRunning && device.hasTorch ? torchMode : undefined}
-      onStarted={() => setIsRunning(true)}
-      onStopped={() => setIsRunning(false)}
-      onError={() => setHasErred(true)}
+      onStarted={() => report('started')}
+      onStopped={() => report('stopped')}
+      onInterruptionStarted={() => report('interrupted')}
+      onInterruptionEnded={() => report('resumed')}
+      onError={(error) => {
+        logError(error);
+        report('erred');
+      }}
     />
   );
 }

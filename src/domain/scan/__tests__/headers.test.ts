@@ -40,6 +40,39 @@ test.each([
 });
 
 test.each([
+  ['Cebuano', 'MGA BUHAT 2', 'Acts'],
+  ['Croatian', 'IVAN 2', 'John'],
+  ['Czech', 'MATOUŠ 2', 'Matthew'],
+  ['Danish', 'PRÆDIKEREN 2', 'Ecclesiastes'],
+  ['Dutch', 'HANDELINGEN 2', 'Acts'],
+  ['Finnish', 'SANANLASKUT 2', 'Proverbs'],
+  ['Haitian Creole', 'JENÈZ 2', 'Genesis'],
+  ['Hungarian', 'JÁNOS 2', 'John'],
+  ['Icelandic', 'ORÐSKVIÐIRNIR 2', 'Proverbs'],
+  ['Indonesian', '1 RAJA-RAJA 2', '1 Kings'],
+  ['Italian', '1 Re 2', '1 Kings'],
+  ['Javanese', 'PANGENTASAN 2', 'Exodus'],
+  ['Latin', 'APOCALYPSIS II', 'Revelation'],
+  ['Norwegian', 'HØYSANGEN 2', 'Song of Solomon'],
+  ['Polish', 'Ewangelia Łukasza 2', 'Luke'],
+  ['Portuguese', 'SÃO JOÃO 2', 'John'],
+  ['Portuguese', 'JÓ 2', 'Job'],
+  ['Romanian', 'IOAN 2', 'John'],
+  ['Slovak', 'ZJAVENIE 2', 'Revelation'],
+  ['Somali', 'BILOWGII 2', 'Genesis'],
+  ['Albanian', 'ZANAFILLA 2', 'Genesis'],
+  ['Swahili', 'MWANZO 2', 'Genesis'],
+  ['Swedish', 'PSALTAREN 2', 'Psalms'],
+  ['Tagalog', 'MGA GAWA 2', 'Acts'],
+  ['Turkish', 'YARATILIŞ 2', 'Genesis'],
+  ['Vietnamese', 'MA-THI-Ơ 2', 'Matthew'],
+  ['Welsh', 'DATGUDDIAD 2', 'Revelation'],
+])('the %s header "%s" names %s 2', (_, line, name) => {
+  const [{ book, stretch }] = findHeaders([line]);
+  expect([bookOf(book).name, verseAt(stretch.first).chapter]).toEqual([name, 2]);
+});
+
+test.each([
   'Gen. 3:15',
   'Isa 53:4',
   '(Mark 1:9-11)',
@@ -52,6 +85,7 @@ test.each([
   'ECCLESIASTICUS 3',
   'Eclesiástico 3',
   'KINGS 4',
+  'RE 4',
 ])('"%s" is not a header', (line) => {
   expect(headersOf(line)).toEqual([]);
 });
@@ -70,6 +104,15 @@ test('verse numbers in a margin are not taken for the chapter', () => {
 
 test('a cross-reference yields to a running header', () => {
   expect(headersOf('MATTHEW 3', TEXT, 'Isaiah 40:3')).toEqual(['Matthew 3:1-3:17']);
+});
+
+test('a reference at the foot of the page is a note, even when the header was not read', () => {
+  expect(headersOf(...Array(20).fill(TEXT), 'Matthew 3:5')).toEqual([]);
+});
+
+test('a table of readings does not give its book a chapter', () => {
+  const readings = ['1-17', '18-28', '2-11', '12-22', '13-21', '4-42', '5-18', '19-29'];
+  expect(headersOf('JOHN', TEXT, ...readings)).toEqual(['John']);
 });
 
 test('a full name among margin references is not a header', () => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { BOOKS } from '@/constants/books';
+import { TRANSLATION_IDS } from '@/constants/translations';
 import { selectPostings } from '@/db/scan-index';
 
 import { openNodeContent } from '../../../../scripts/node-sqlite';
@@ -8,7 +9,10 @@ import { printedLines } from '../../../../test/printed-pages';
 import { recordedLines } from '../../../../test/recorded-pages';
 import { chapterLabel, verseLabel } from '../../reference-labels';
 import { verseExists } from '../../verse-numbering';
+import { matchByShingles } from '../by-shingles';
 import { matchPage } from '../match-page';
+import { readPage } from '../page';
+import { ordinalOf } from '../verse-ordinals';
 
 const lookUp = async (hashes) => selectPostings(await openNodeContent('scan'), hashes);
 const match = (lines) => matchPage(lines, lookUp);
@@ -64,6 +68,20 @@ describe('scores', () => {
     expect(await offerFor(['came to Jesus by night'])).toBeNull();
   });
 
+  test('shingles alone match at a score of 6, and not at 5', () => {
+    // Ten hits in all, so that only the best chapter's score can fall short.
+    const lastOfJohn3 = ordinalOf({ book: 43, chapter: 3 }, 36);
+    const scoring = (score) => {
+      const hits = Array.from({ length: 10 }, (_, hash) => [
+        hash,
+        Uint16Array.of(hash < score ? lastOfJohn3 : lastOfJohn3 + 1),
+      ]);
+      return matchByShingles(readPage([]), new Map(hits));
+    };
+    expect(scoring(5)).toBeNull();
+    expect(scoring(6)).not.toBeNull();
+  });
+
   test('a score of 14 is likely and 15 is high', async () => {
     expect(await offerFor([shingles(14)])).toBe('John 3:1, likely');
     expect(await offerFor([shingles(15)])).toBe('John 3:1, high');
@@ -117,9 +135,76 @@ describe('headers', () => {
     expect(await offerFor(lines)).toBe('Psalm 51:1, high');
   });
 
-  test('a table of contents is no match', async () => {
-    expect(await offerFor(['Genesis 1', 'Exodus 38', 'Psalms 140', 'Moses and David'])).toBeNull();
+  test('names from the next chapter do not contradict a header', async () => {
+    const names =
+      'Kiriath Jearim, Baalah, Abinadab, Uzza, Ahio, Chidon, Perez Uzza, Obed-Edom'.split(', ');
+    const lines = names.map((name, at) => `${at + 1} allora salirono tutti quanti verso ${name}`);
+    expect(await match(['1 CRONACHE 12', ...lines])).toMatchObject({ book: 13, chapter: 13 });
   });
+});
+
+describe('pages that are not scripture', () => {
+  test.each([' ', ' . . . . . ', '\n'])(
+    'a table of contents spaced with %j gets no offer',
+    async (gap) => {
+      const entries = BOOKS.slice(39).map(({ name }, at) => `${name}${gap}${1 + 30 * at}`);
+      expect(await offerFor(['CONTENTS', ...entries.join('\n').split('\n')])).toBeNull();
+    },
+  );
+
+  test('a concordance gets no offer, though its lines come from one chapter', async () => {
+    const lines = [
+      'CHARITY',
+      '1 Cor. 8:1 Knowledge puffeth up, but charity edifieth',
+      '13:1 tongues of men and of angels, and have not charity',
+      '13:2 so that I could remove mountains, and have not charity',
+      '13:4 Charity suffereth long, and is kind',
+      '13:4 charity vaunteth not itself, is not puffed up',
+      '13:8 Charity never faileth: but whether there be',
+      '13:13 but the greatest of these is charity',
+      '16:14 Let all your things be done with charity',
+    ];
+    expect(await offerFor(lines)).toBeNull();
+  });
+
+  test('a margin read across into the text does not make a concordance', async () => {
+    const lines = await printedLines('KJV', 43, 3);
+    const withMargin = lines.map((line, at) => (at % 2 ? `${line} Ps. ${at + 4}. 7` : line));
+    expect(await offerFor(withMargin)).toBe('John 3:1, high');
+  });
+
+  test.each([
+    ['a shopping list', ['Mark 4', '1 milk', '2 eggs', '3 bread']],
+    ['a German one', ['Markus 4', '1 Milch', '2 Eier', '3 Brot']],
+    [
+      'a work order',
+      [
+        'JOB 3',
+        '1 Turn off the water before starting work',
+        '2 Remove the old boiler and take it away',
+        '3 Light the pilot and test for leaks',
+        '4 Leave the keys with the owner',
+      ],
+    ],
+  ])('%s gets no offer', async (_, lines) => {
+    expect(await offerFor(lines)).toBeNull();
+  });
+});
+
+describe('the first verse', () => {
+  test.each(TRANSLATION_IDS)('John 3:16 alone in the %s is not taken for verse 15', async (id) => {
+    expect(verseLabel(await match(await printedLines(id, 43, 3, 16, 16)))).toBe('John 3:16');
+  });
+
+  test.each([
+    ['KJV', 16, 25],
+    ['WEB', 14, 24],
+  ])(
+    'the doxology of Romans in the %s is found under the KJV’s numbers',
+    async (id, chapter, verse) => {
+      expect(await offerFor(await printedLines(id, 45, chapter, verse))).toBe('Romans 16:25, high');
+    },
+  );
 });
 
 describe('alternatives', () => {
