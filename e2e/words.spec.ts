@@ -43,6 +43,23 @@ test('tapping a bar narrows the verses to that rendering', async ({ app }) => {
   await app.expectChapter('Genesis 3');
 });
 
+test('the narrowed verses are in view, even from far down the chart', async ({ app }) => {
+  await openElohim(app);
+  await app.tap('More wordings');
+  await app.tap('angels, 1 verse', 'radio');
+  await expect(app.control(/^Psalm 8:5,/, 'link')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a word that is mostly untagged is given no count', async ({ app }) => {
+  await app.open();
+  await app.tab('Study');
+  await app.tap(/^Dictionary,/);
+  await app.type('H3808');
+  await app.tap(/^H3808 /, 'link');
+  await expect(app.sheet).toContainText('only some of its uses');
+  await expect(app.sheet).not.toContainText(/\d verses?/);
+});
+
 test('with tags on, the verse number opens the verse sheet', async ({ app }) => {
   await app.open('/read/KJV/GEN/1');
   await app.tap('Strong’s numbers', 'switch');

@@ -4,25 +4,20 @@ import { toEntryKey } from '@/db/entry-key';
 import { packUses } from '@/db/packed-uses';
 import { verseIndexToken } from '@/db/word-uses';
 import type { SqlValue } from '@/types/database';
-import type { Rendering, WordUse } from '@/types/words';
+import type { WordUse } from '@/types/words';
 
 import { insertRows } from './insert-rows';
 import { type Concordance, buildConcordance, usesByVerse } from './words/concordance';
-import { type Dictionary, readDictionary, readableProse } from './words/dictionary';
+import {
+  type Dictionary,
+  readDictionary,
+  readPartlyTagged,
+  readableProse,
+} from './words/dictionary';
+import { glossOf } from './words/gloss';
 import { type TaggedText, readTaggedTexts } from './words/phrases';
 import { findJargon, searchTerms } from './words/search-terms';
-import { type SourceEntry } from './words/strongs-xml';
 import { writeDatabase } from './write-database';
-
-/** The chief renderings or, for an entry that no tag uses, the first of Strong's own. */
-function glossOf({ kjvUsage, definition }: SourceEntry, renderings: Rendering[]): string {
-  if (renderings.length === 0) {
-    const prose = kjvUsage || definition.split('; ').at(-1)!;
-    return prose.replace(/(\bX|\+|\[\w+\]) ?/g, '').split(/[.,](?![^(]*\))/)[0];
-  }
-  const chief = renderings.slice(0, 3).filter(({ count }) => count * 50 >= renderings[0].count);
-  return chief.map(({ label }) => label).join(', ');
-}
 
 function fillEntries(db: Database, dictionary: Dictionary, concordance: Concordance): void {
   db.exec(`CREATE TABLE entries (
@@ -34,17 +29,18 @@ function fillEntries(db: Database, dictionary: Dictionary, concordance: Concorda
     gloss TEXT NOT NULL,
     definition TEXT NOT NULL,
     kjv_usage TEXT NOT NULL,
-    verse_count INTEGER NOT NULL,
+    verse_count INTEGER,
     renderings TEXT NOT NULL
   )`);
+  const partlyTagged = readPartlyTagged();
   const rows = Array.from(dictionary.values(), (entry): SqlValue[] => {
     const { id, language, lemma, transliteration, pronunciation } = entry;
     const { definition, kjvUsage } = readableProse(entry, dictionary);
     const { renderings, verseCount } = concordance.get(id)!;
     const headword = [toEntryKey(id), language, lemma, transliteration, pronunciation];
-    const counts = JSON.stringify(
-      renderings.map((each) => [each.label, each.count, each.verseCount]),
-    );
+    const givenGloss = partlyTagged.get(id);
+    if (givenGloss) return [...headword, givenGloss, definition, kjvUsage, null, '[]'];
+    const counts = JSON.stringify(renderings.map((each) => [each.label, each.verseCount]));
     return [...headword, glossOf(entry, renderings), definition, kjvUsage, verseCount, counts];
   });
   insertRows(db, 'INSERT INTO entries VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)', rows);
@@ -59,7 +55,7 @@ function fillTerms(db: Database, dictionary: Dictionary, concordance: Concordanc
   ) WITHOUT ROWID`);
   const jargon = findJargon(dictionary);
   const rows = [...dictionary.values()].flatMap((entry) => {
-    const terms = searchTerms(entry, concordance.get(entry.id)!.occurrences, jargon);
+    const terms = searchTerms(entry, concordance.get(entry.id)!, jargon);
     return Array.from(terms, ([term, score]) => [term, toEntryKey(entry.id), score]);
   });
   insertRows(db, 'INSERT INTO terms VALUES (?, ?, ?)', rows);

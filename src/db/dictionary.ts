@@ -1,5 +1,5 @@
 import type { Database } from '@/types/database';
-import type { StrongsId, TermRange, WordEntry, WordSummary, WordVersesQuery } from '@/types/words';
+import type { StrongsId, TermRange, WordEntry, WordSummary } from '@/types/words';
 
 import { fromEntryKey, toEntryKey } from './entry-key';
 
@@ -10,10 +10,10 @@ type SummaryRow = Omit<StoredSummary, 'id' | 'isUnused'> & { key: number };
 type EntryRow = SummaryRow & {
   pronunciation: string;
   kjvUsage: string;
-  verseCount: number;
+  verseCount: number | null;
   renderings: string;
 };
-type StoredRendering = [label: string, count: number, verseCount: number];
+type StoredRendering = [label: string, verseCount: number];
 
 const SUMMARY_COLUMNS = 'key, language, lemma, transliteration, gloss, definition';
 
@@ -23,35 +23,20 @@ function toSummary({ key, ...row }: SummaryRow): StoredSummary {
 
 export async function selectEntry(db: Database, id: StrongsId): Promise<StoredEntry | undefined> {
   const [row] = await db.query<EntryRow>(
-    `SELECT ${SUMMARY_COLUMNS}, pronunciation, definition, kjv_usage AS kjvUsage,
+    `SELECT ${SUMMARY_COLUMNS}, pronunciation, kjv_usage AS kjvUsage,
             verse_count AS verseCount, renderings
      FROM entries WHERE key = ?`,
     [toEntryKey(id)],
   );
   if (!row) return undefined;
-  const { pronunciation, kjvUsage } = row;
+  const { pronunciation, kjvUsage, verseCount } = row;
   const stored: StoredRendering[] = JSON.parse(row.renderings);
-  const renderings = stored.map(([label, count, verseCount], index) => ({
+  const renderings = stored.map(([label, count], index) => ({
     id: index,
     label,
-    count,
-    verseCount,
+    verseCount: count,
   }));
-  return {
-    ...toSummary(row),
-    pronunciation,
-    kjvUsage,
-    verseCount: row.verseCount,
-    renderings,
-  };
-}
-
-export async function selectVerseCount(
-  db: Database,
-  { id, renderingId }: WordVersesQuery,
-): Promise<number> {
-  const entry = await selectEntry(db, id);
-  return (renderingId === undefined ? entry : entry?.renderings[renderingId])?.verseCount ?? 0;
+  return { ...toSummary(row), pronunciation, kjvUsage, verseCount, renderings };
 }
 
 export async function selectSummaries(db: Database, ids: StrongsId[]): Promise<StoredSummary[]> {

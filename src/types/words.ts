@@ -16,8 +16,8 @@ export type WordUse = { id: StrongsId; phrase: Span; mark: Span; renderingId?: n
 /** A stretch of a definition. A link's text is the id that it opens. */
 export type TextPart = { kind: 'plain' | 'hebrew' | 'link'; text: string };
 
-/** One way that the KJV translates an entry. `count` is of phrases, and a verse may hold several. */
-export type Rendering = { id: number; label: string; count: number; verseCount: number };
+/** One way that the KJV translates an entry. A verse with two renderings counts for both. */
+export type Rendering = { id: number; label: string; verseCount: number };
 
 export type WordLanguage = 'hebrew' | 'aramaic' | 'greek';
 
@@ -45,9 +45,10 @@ export type WordView = {
 
 export type WordEntry = WordSummary & {
   pronunciation: string;
-  /** Strong's own list of the KJV's renderings. A few entries have none. */
+  /** Strong's own list of the KJV's renderings. */
   kjvUsage: TextPart[];
-  verseCount: number;
+  /** Null for a small word whose uses mostly have no tag. It has no renderings either. */
+  verseCount: number | null;
   /** Counted from the tagged text, commonest first. */
   renderings: Rendering[];
 };

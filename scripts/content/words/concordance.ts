@@ -1,59 +1,51 @@
 import { RIDERS } from '@/domain/words/tags';
-import type { Rendering, StrongsId, WordUse } from '@/types/words';
+import type { Span } from '@/types/bible';
+import type { StrongsId, WordUse } from '@/types/words';
 
+import { groupBy } from './collections';
 import type { Dictionary } from './dictionary';
-import { groupBy } from './group-by';
-import { type Place, findOccurrences } from './occurrences';
-import type { TaggedText } from './phrases';
-import { type Occurrence, countVerses, groupRenderings, toRendering } from './renderings';
+import { type Occurrence, findOccurrences } from './occurrences';
+import { type TaggedText, type Tagging, countVerses, taggingsOf } from './phrases';
+import { type CountedRendering, countRenderings } from './renderings';
+import { readUsage } from './usage-list';
 
 /** `share` is how usual this rendering is for the entry, from 0 to 1. */
 type RankedUse = WordUse & { verseKey: number; share: number };
 
 /** How the KJV uses one entry. */
-type EntryUsage = {
-  occurrences: Occurrence[];
-  renderings: Rendering[];
-  verseCount: number;
-  uses: RankedUse[];
-};
+export type EntryUsage = { renderings: CountedRendering[]; verseCount: number; uses: RankedUse[] };
 
 export type Concordance = Map<StrongsId, EntryUsage>;
 
-function studyEntry(places: Place[], kjvUsage: string): EntryUsage {
-  const occurrences = findOccurrences(places, kjvUsage);
-  const groups = groupRenderings(occurrences);
-  const renderings = groups.map(toRendering);
-  const renderingOf = new Map(
-    groups.flatMap((group, id) => group.map((item) => [item, renderings[id]])),
+/** The part of the tagged phrase that the rendering takes up. */
+function markOf({ tagging, words }: Occurrence): Span {
+  const inside = tagging.words.filter(({ index }) => words.some((word) => word.index === index));
+  return { start: inside[0].start, end: inside[inside.length - 1].end };
+}
+
+function studyEntry(taggings: Tagging[], kjvUsage: string): EntryUsage {
+  const renderings = countRenderings(findOccurrences(taggings, readUsage(kjvUsage)));
+  const rendered = new Map(
+    renderings.flatMap(({ occurrences }, renderingId) =>
+      occurrences.map((occurrence) => [
+        occurrence.tagging,
+        { renderingId, mark: markOf(occurrence), share: occurrences.length / taggings.length },
+      ]),
+    ),
   );
-  const uses = places.map((place, index): RankedUse => {
-    const { id, verseKey, tag: phrase } = place;
-    const { words } = occurrences[index];
-    const rendering = renderingOf.get(occurrences[index]);
-    if (!rendering) return { id, verseKey, phrase, mark: phrase, share: 0 };
-    const mark = { start: words[0].start, end: words[words.length - 1].end };
-    return {
-      id,
-      verseKey,
-      phrase,
-      mark,
-      share: rendering.count / places.length,
-      renderingId: rendering.id,
-    };
+  const uses = taggings.map((tagging): RankedUse => {
+    const { id, verseKey, phrase } = tagging;
+    return { id, verseKey, phrase, mark: phrase, share: 0, ...rendered.get(tagging) };
   });
-  return { occurrences, renderings, verseCount: countVerses(occurrences), uses };
+  return { renderings, verseCount: countVerses(taggings), uses };
 }
 
 export function buildConcordance(texts: TaggedText[], dictionary: Dictionary): Concordance {
-  const places = texts.flatMap(({ key, text, tags }) =>
-    tags.flatMap((tag) => tag.strongsIds.map((id) => ({ id, verseKey: key, text, tag }))),
-  );
-  const placesById = groupBy(places, ({ id }) => id);
+  const taggings = groupBy(texts.flatMap(taggingsOf), ({ id }) => id);
   return new Map(
     Array.from(dictionary, ([id, { kjvUsage }]) => [
       id,
-      studyEntry(placesById.get(id) ?? [], kjvUsage),
+      studyEntry(taggings.get(id) ?? [], kjvUsage),
     ]),
   );
 }

@@ -2,10 +2,24 @@ import type { StrongsId } from '@/types/words';
 
 import { readInput } from '../inputs';
 import { type SourceEntry, readStrongsXml } from './strongs-xml';
+import { spellOutSigns } from './usage-list';
 
 export type Dictionary = Map<StrongsId, SourceEntry>;
 
 const CORRECTIONS_FILE = 'content/dictionary/corrections.tsv';
+const PARTLY_TAGGED_FILE = 'content/dictionary/partly-tagged.tsv';
+const TEXT_FIELDS = [
+  'lemma',
+  'transliteration',
+  'pronunciation',
+  'definition',
+  'kjvUsage',
+] as const;
+
+function readRows(file: string): string[][] {
+  const lines = readInput(file).trimEnd().split('\n').slice(1);
+  return lines.map((line) => line.split('\t'));
+}
 
 function tidy(text: string): string {
   return text
@@ -14,19 +28,18 @@ function tidy(text: string): string {
     .replace(/\s+/g, ' ')
     .replace(/ (?=[,;.)])|(?<=\() /g, '')
     .replace(/[,;:.]+\./g, '.')
+    .replace(/ ?\?\.?/g, '?')
+    .replace(/\bi\.e(\.(?=\w)| )/g, 'i.e. ')
     .replace(/,?;[,;]*/g, ';')
     .replace(/^[,; ]+/, '')
     .trim();
 }
 
 function applyCorrections(dictionary: Dictionary): void {
-  const lines = readInput(CORRECTIONS_FILE).trimEnd().split('\n').slice(1);
-  for (const [id, wrong, right] of lines.map((line) => line.split('\t'))) {
+  for (const [id, fieldName, wrong, right] of readRows(CORRECTIONS_FILE)) {
     const entry = dictionary.get(id);
-    const field = (['kjvUsage', 'definition'] as const).find((name) =>
-      entry?.[name].includes(wrong),
-    );
-    if (!entry || !field || !right) {
+    const field = TEXT_FIELDS.find((name) => name === fieldName);
+    if (!entry || !field || !entry[field].includes(wrong) || !right) {
       throw new Error(`${CORRECTIONS_FILE}: cannot correct "${wrong}" in ${id}.`);
     }
     entry[field] = entry[field].replaceAll(wrong, right);
@@ -45,14 +58,12 @@ export function readDictionary(): Dictionary {
   return dictionary;
 }
 
-/** Strong put X before a rendering that comes from an idiom, and + before one that takes in other words. */
-function spellOutSigns(usage: string): string {
-  return usage.replace(/(\bX\b|\[idiom\]|\+|\[phrase\]) ?/g, (whole, sign: string, at: number) => {
-    const meaning = /X|idiom/.test(sign) ? 'by idiom' : 'in a phrase';
-    if (usage[at + whole.length] === ')') return meaning;
-    const isInBrackets = usage.lastIndexOf('(', at) > usage.lastIndexOf(')', at);
-    return isInBrackets ? `${meaning}: ` : `(${meaning}) `;
-  });
+/**
+ * The small words that the KJV's tags mostly skip, each with a gloss drawn from its definition.
+ * The tagged uses are the odd ones, so they give neither a count nor the usual renderings.
+ */
+export function readPartlyTagged(): Map<StrongsId, string> {
+  return new Map(readRows(PARTLY_TAGGED_FILE).map(([id, gloss]) => [id, gloss]));
 }
 
 function withFullStop(text: string): string {

@@ -1,64 +1,109 @@
-import { RIDERS } from '@/domain/words/tags';
-import type { StrongsId, WordTag } from '@/types/words';
+import { cached, groupBy } from './collections';
+import { lookUp } from './listed-words';
+import { type PiecesOf, REACH, matchItem } from './match-item';
+import { type Tagging, type VerseWord, countVerses, isMainWord } from './phrases';
+import { NEGATIVES, type UsageItem, readUsage } from './usage-list';
 
-import { groupBy } from './group-by';
-import { phraseWords } from './phrases';
-import { type ReadWord, isMainWord, pickRendering } from './pick-rendering';
-import type { Occurrence } from './renderings';
-import { createUsageReader } from './usage-words';
+export type ReadWord = VerseWord & { base: string };
 
-/** One number on one phrase. */
-export type Place = { id: StrongsId; verseKey: number; text: string; tag: WordTag };
+/** The words that translate an entry at one tag, and the usage item that they match. */
+export type Occurrence = { tagging: Tagging; item: UsageItem; words: ReadWord[] };
 
-type Picker = (words: ReadWord[], place: Place) => ReadWord[];
+/** A wording in fewer verses than this may be a slip of the tagging. */
+const VERSES_TO_TRUST_A_WORDING = 3;
 
-const FIXED_PAIRS = ['out of', 'according to', 'because of', 'not so'];
-
-/** For pronouns and particles, the word that most often stands alone: "him" in "unto him". */
-function grammarPicker(phrases: ReadWord[][]): Picker {
-  const alone = groupBy(phrases.filter((words) => words.length === 1).flat(), ({ base }) => base);
-  const timesAlone = ({ base }: ReadWord): number => alone.get(base)?.length ?? 0;
-  return (words) => {
-    const lastTwo = words.slice(-2);
-    const listedPair = lastTwo.map(({ folded, isListed }) => (isListed ? folded : '')).join(' ');
-    if (FIXED_PAIRS.includes(listedPair)) return lastTwo;
-    const [usual] = words.toSorted((a, b) => timesAlone(b) - timesAlone(a));
-    const picked = pickRendering(words);
-    if (usual && timesAlone(usual) > 0 && picked.length < 2) return [usual];
-    return picked.length > 0 ? picked : words.slice(-1);
-  };
-}
-
-/** "Be not deceived" has the verb's number twice, and its "Be" is no rendering. */
-function mainWordPicker(places: Place[]): Picker {
-  const verses = groupBy(places, ({ verseKey }) => verseKey);
-  return (words, { verseKey }) => {
-    const picked = pickRendering(words);
-    const isAuxiliary = picked.every(({ base }) => base === 'be' || base === 'have');
-    return isAuxiliary && verses.get(verseKey)!.length > 1 ? [] : picked;
-  };
-}
-
-/** The marker is never translated. The article is at most a small word of the phrase it rides on. */
-function pickForRider(words: ReadWord[], { id, tag }: Place): ReadWord[] {
-  if (id === 'H853') return [];
-  const listed = words.filter(({ isListed }) => isListed);
-  return listed.length === 0 && tag.strongsIds.length === 1 ? words.slice(0, 1) : listed.slice(-1);
-}
-
-/** Finds the words that translate one entry in each of its places. */
-export function findOccurrences(places: Place[], kjvUsage: string): Occurrence[] {
-  const read = createUsageReader(kjvUsage);
-  const phrases = places.map(({ text, tag }) =>
-    phraseWords(text, tag).map((word) => Object.assign(word, read(word.folded))),
+/** Best is the item that explains most of the phrase. A tag takes in the untagged words before it. */
+function byMerit(a: Occurrence, b: Occurrence): number {
+  const [ownA, ownB] = [a, b].map(({ tagging, words }) =>
+    tagging.sameNumber.filter(({ index }) => words.some((word) => word.index === index)),
   );
-  const isGrammarEntry =
-    phrases.filter((words) => words.some(isMainWord)).length < phrases.length / 2;
-  const pick = isGrammarEntry ? grammarPicker(phrases) : mainWordPicker(places);
-  return places.map((place, index) => ({
-    verseKey: place.verseKey,
-    words: RIDERS.includes(place.id)
-      ? pickForRider(phrases[index], place)
-      : pick(phrases[index], place),
-  }));
+  return (
+    ownB.filter(isMainWord).length - ownA.filter(isMainWord).length ||
+    Number(a.item.sign !== undefined) - Number(b.item.sign !== undefined) ||
+    ownB.length - ownA.length ||
+    a.words.length - b.words.length ||
+    ownB[ownB.length - 1].index - ownA[ownA.length - 1].index
+  );
+}
+
+function findItems(taggings: Tagging[], items: UsageItem[]): Occurrence[] {
+  const listingOf = cached((word) => lookUp(word, items));
+
+  function match(tagging: Tagging, item: UsageItem): Occurrence {
+    const piecesOf: PiecesOf = ({ folded }) => listingOf(folded).piecesIn.get(item) ?? [];
+    const words = matchItem(item, tagging, piecesOf).map((word) =>
+      Object.assign({ base: listingOf(word.folded).base }, word),
+    );
+    return { tagging, item, words };
+  }
+
+  return taggings.flatMap((tagging) => {
+    const likely = tagging.words.flatMap(({ folded }) => [...listingOf(folded).piecesIn.keys()]);
+    return Array.from(new Set(likely), (item) => match(tagging, item))
+      .filter(({ words }) => words.length > 0)
+      .sort(byMerit)
+      .slice(0, 1);
+  });
+}
+
+/** A phrase's words, if they can only be this entry's: no negative, and no scrap of a listed item. */
+function ownWording({ isShared, words }: Tagging, items: UsageItem[], isSmall: boolean): string {
+  if (isShared || words.some(({ folded }) => NEGATIVES.has(folded))) return '';
+  if (isSmall) return words.length === 1 && !isMainWord(words[0]) ? words[0].folded : '';
+  const listings = words
+    .filter((word) => isMainWord(word) && word.clause === words[words.length - 1].clause)
+    .map(({ folded }) => lookUp(folded, items));
+  const isScrap = listings.length === 1 && listings[0].piecesIn.size > 0;
+  return isScrap ? '' : listings.map(({ base }) => base).join(' ');
+}
+
+/** Strong leaves out a few, such as "him" for G846: wordings that recur where none of his is found. */
+function findListedAndUnlisted(taggings: Tagging[], items: UsageItem[]): Occurrence[] {
+  const listed = findItems(taggings, items);
+  const explained = new Set(listed.map(({ tagging }) => tagging.verseKey));
+  const rest = taggings.filter(({ verseKey }) => !explained.has(verseKey));
+  const isSmall =
+    taggings.filter(({ words }) => words.some(isMainWord)).length < taggings.length / 2;
+  const unlisted = [...groupBy(rest, (tagging) => ownWording(tagging, items, isSmall))]
+    .filter(([, group]) => countVerses(group) >= VERSES_TO_TRUST_A_WORDING)
+    .flatMap(([wording]) => readUsage(wording));
+  return [...listed, ...findItems(rest, unlisted)];
+}
+
+function isNear(a: VerseWord, b: VerseWord): boolean {
+  return Math.abs(a.index - b.index) <= REACH;
+}
+
+/** "Be not deceived" has the verb's number twice, and its "Be" is no rendering of its own. */
+function isPartOf(part: Occurrence, whole: Occurrence): boolean {
+  const isAuxiliary = ({ base }: ReadWord): boolean => ['be', 'have', 'do'].includes(base);
+  const isInside = ({ index }: ReadWord): boolean =>
+    whole.words.some((word) => word.index === index);
+  return part.words.every(isAuxiliary)
+    ? whole.words.some((word) => isMainWord(word) && isNear(word, part.words[0])) &&
+        !whole.words.every(isAuxiliary)
+    : part.words.length < whole.words.length && part.words.every(isInside);
+}
+
+function isNegative({ words }: Occurrence): boolean {
+  return words.some(({ base }) => NEGATIVES.has(base));
+}
+
+/** Greek doubles its negatives, so its "no one" is the "any" of "neither said they any". */
+function lendsNegative(occurrence: Occurrence): boolean {
+  const { tagging, words } = occurrence;
+  return (
+    !isNegative(occurrence) &&
+    tagging.verse.some((word) => NEGATIVES.has(word.folded) && isNear(word, words[0]))
+  );
+}
+
+/** Finds one of Strong's usage items at each of an entry's tags. A tag with none gives nothing. */
+export function findOccurrences(taggings: Tagging[], items: UsageItem[]): Occurrence[] {
+  const verses = groupBy(findListedAndUnlisted(taggings, items), ({ tagging }) => tagging.verseKey);
+  const found = [...verses.values()].flatMap((inVerse) =>
+    inVerse.filter((part) => !inVerse.some((whole) => isPartOf(part, whole))),
+  );
+  const isNegativeWord = found.filter(isNegative).length > found.length / 3;
+  return isNegativeWord ? found.filter((occurrence) => !lendsNegative(occurrence)) : found;
 }

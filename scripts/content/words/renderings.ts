@@ -1,10 +1,17 @@
-import type { Rendering } from '@/types/words';
+import { RIDERS } from '@/domain/words/tags';
 
-import { largestGroups } from './group-by';
-import { type ReadWord, isMainWord } from './pick-rendering';
+import { largestGroups } from './collections';
+import type { Occurrence, ReadWord } from './occurrences';
+import { countVerses, isMainWord } from './phrases';
+import { NEGATIVES, type Sign } from './usage-list';
 
-/** The words that translate an entry in one place. */
-export type Occurrence = { verseKey: number; words: ReadWord[] };
+/** All the occurrences of one rendering. */
+export type CountedRendering = {
+  label: string;
+  sign?: Sign;
+  verseCount: number;
+  occurrences: Occurrence[];
+};
 
 /** The KJV prints the divine name in capitals. Its other words in capitals are inscriptions. */
 const DIVINE_NAMES = ['LORD', 'GOD'];
@@ -33,35 +40,50 @@ function splitByCase(sameWords: Occurrence[]): Occurrence[][] {
   return [[...commonest, ...sameWords.filter((item) => caseOf(item) === 'unknown')], ...others];
 }
 
-/** One entry's occurrences by rendering, commonest first. "Loved" and "loveth" are one. */
-export function groupRenderings(occurrences: Occurrence[]): Occurrence[][] {
-  const rendered = occurrences.filter(({ words }) => words.length > 0);
-  return largestGroups(rendered, baseOf)
-    .flatMap(splitByCase)
-    .sort((a, b) => b.length - a.length);
-}
-
-/** A word met in one form, or that and its plural, keeps it. Others take their dictionary form. */
+/**
+ * A word met in one form, or that and its plural, keeps it. Others take their dictionary form, as
+ * does a "cannot" that stands for "can".
+ */
 function wordLabel(forms: ReadWord[]): string {
   const shortest = forms.reduce((a, b) => (b.folded.length < a.folded.length ? b : a));
   const alike = [shortest.folded, `${shortest.folded}s`];
-  return forms.every(({ folded }) => alike.includes(folded)) ? shortest.printed : shortest.base;
+  const isKept = forms.every(({ folded }) => alike.includes(folded) && !NEGATIVES.has(folded));
+  return isKept ? shortest.printed : shortest.base;
 }
 
 /** A name is labelled as it is most often printed. */
-function labelOf(group: Occurrence[]): string {
-  const [first] = group;
-  if (caseOf(first) !== 'lower') return printedOf(largestGroups(group, printedOf)[0][0]);
-  const label = first.words
-    .map((_, index) => wordLabel(group.map(({ words }) => words[index])))
-    .join(' ');
-  return label.replace(/^\S+/, (word) => word.toLowerCase());
+function labelOf(occurrences: Occurrence[]): string {
+  const [first] = occurrences;
+  const isName = caseOf(first) === 'unknown' ? first.item.isName : caseOf(first) !== 'lower';
+  if (isName) return printedOf(largestGroups(occurrences, printedOf)[0][0]);
+  return first.words
+    .map(({ possessive }, index, { length }) => {
+      const label = wordLabel(occurrences.map(({ words }) => words[index]));
+      return index < length - 1 ? label + possessive : label;
+    })
+    .join(' ')
+    .replace(/^\S+/, (word) => word.toLowerCase());
 }
 
-export function countVerses(occurrences: Occurrence[]): number {
-  return new Set(occurrences.map(({ verseKey }) => verseKey)).size;
+function signOf({ item, tagging: { id, isShared } }: Occurrence): Sign | undefined {
+  return item.sign ?? (isShared && !RIDERS.includes(id) ? 'in a phrase' : undefined);
 }
 
-export function toRendering(group: Occurrence[], id: number): Rendering {
-  return { id, label: labelOf(group), count: group.length, verseCount: countVerses(group) };
+function toRendering(occurrences: Occurrence[]): CountedRendering {
+  const sign = signOf(largestGroups(occurrences, signOf)[0][0]);
+  const label = sign ? `${labelOf(occurrences)} (${sign})` : labelOf(occurrences);
+  return {
+    label,
+    sign,
+    verseCount: countVerses(occurrences.map(({ tagging }) => tagging)),
+    occurrences,
+  };
+}
+
+/** One entry's renderings, the one in most verses first. "Loved" and "loveth" are one. */
+export function countRenderings(occurrences: Occurrence[]): CountedRendering[] {
+  return largestGroups(occurrences, baseOf)
+    .flatMap(splitByCase)
+    .map(toRendering)
+    .sort((a, b) => b.verseCount - a.verseCount);
 }

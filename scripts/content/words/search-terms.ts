@@ -2,9 +2,10 @@ import { isSmallWord } from '@/domain/words/small-words';
 import { plainSpelling, plainWords, soundKeys } from '@/domain/words/spelling';
 import type { StrongsId } from '@/types/words';
 
+import { groupBy } from './collections';
+import type { EntryUsage } from './concordance';
 import type { Dictionary } from './dictionary';
-import { groupBy } from './group-by';
-import type { Occurrence } from './renderings';
+import type { Occurrence } from './occurrences';
 import type { SourceEntry } from './strongs-xml';
 
 type ScoredTerm = [term: string, score: number];
@@ -58,18 +59,20 @@ function renderingTerms(occurrences: Occurrence[]): ScoredTerm[] {
 /** Everything that finds an entry, each with its best score. */
 export function searchTerms(
   entry: SourceEntry,
-  occurrences: Occurrence[],
+  { renderings, uses }: EntryUsage,
   jargon: Set<string>,
 ): Map<string, number> {
   const { id, lemma, transliteration } = entry;
   const scored = (terms: string[], score: number): ScoredTerm[] =>
-    terms.map((term) => [term, Math.round(score * Math.log(2 + occurrences.length))]);
-  // People often leave out the half vowel that Strong prints as ᵉ: "brit" for bᵉrîyth.
-  const sounds = [lemma, transliteration, transliteration.replaceAll('ᵉ', '')].flatMap((word) =>
-    soundKeys(plainSpelling(word)).slice(0, 1),
-  );
+    terms.map((term) => [term, Math.round(score * Math.log(2 + uses.length))]);
+  // Copies in plain letters drop Strong's ᵉ and the tail of his ç: "briyth" and "checed".
+  const copies = [transliteration, transliteration.replaceAll('ᵉ', '')].flatMap((word) => [
+    word,
+    word.replace(/ç/gi, 'c'),
+  ]);
+  const sounds = [lemma, ...copies].flatMap((word) => soundKeys(plainSpelling(word)).slice(0, 1));
   const terms = [
-    ...renderingTerms(occurrences),
+    ...renderingTerms(renderings.flatMap(({ occurrences }) => occurrences)),
     ...scored([lemma, transliteration].map(plainSpelling), SCORES.headword),
     ...scored(OTHER_SPELLINGS[id] ?? [], SCORES.headword),
     ...scored(sounds, SCORES.sound),

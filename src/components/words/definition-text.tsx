@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NestedText, StyleSheet } from 'react-native';
 
+import { singleTap } from '@/components/ui/tap-shield';
 import { Text } from '@/components/ui/text';
 import { FONTS } from '@/constants/theme';
 import { usePalette } from '@/contexts/theme-context';
@@ -37,7 +38,7 @@ export function DefinitionText({ parts, onOpen }: Props): ReactElement {
             key={index}
             role="link"
             style={[styles.link, { color: accent }]}
-            onPress={() => onOpen?.(text)}>
+            onPress={singleTap(() => onOpen?.(text))}>
             {text}
           </NestedText>
         );

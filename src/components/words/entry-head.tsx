@@ -38,12 +38,8 @@ export function EntryHead({
       </Row>
       <SectionLabel>{t('words.definition')}</SectionLabel>
       <DefinitionText parts={entry.definition} onOpen={onOpen} />
-      {entry.kjvUsage.length > 0 && (
-        <>
-          <SectionLabel>{t('words.kjvUsage')}</SectionLabel>
-          <DefinitionText parts={entry.kjvUsage} onOpen={onOpen} />
-        </>
-      )}
+      <SectionLabel>{t('words.kjvUsage')}</SectionLabel>
+      <DefinitionText parts={entry.kjvUsage} onOpen={onOpen} />
     </>
   );
 }

@@ -1,15 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/ui/layout';
 import { Loaded } from '@/components/ui/loaded';
 import { ResultList } from '@/components/ui/result-list';
 import { SectionLabel } from '@/components/ui/section-label';
-import { Text } from '@/components/ui/text';
 import { VerseResult } from '@/components/ui/verse-result';
 import { useFeatures } from '@/contexts/features-context';
 import { chapterLabel, verseLabel } from '@/domain/reference-labels';
-import type { WordVersesCursor } from '@/features/words';
 import { usePages } from '@/hooks/use-pages';
 import { useRemembered } from '@/hooks/use-remembered';
 import { useRememberedRow } from '@/hooks/use-remembered-row';
@@ -34,20 +32,28 @@ export function EntryView({ entry, onOpen, onVerse }: Props): ReactElement {
   );
   const rememberedRow = useRememberedRow<WordVerse>(`${entry.id} row`);
   const sought = { id: entry.id, renderingId: rendering?.id };
-  const query = usePages(['word-verses', sought], (cursor?: WordVersesCursor) =>
-    words.loadVerses(sought, cursor),
+  const query = usePages(['word-verses', sought], (after?: VerseRef) =>
+    words.loadVerses(sought, after),
   );
-  const verses = t('words.verseCount', { count: (rendering ?? entry).verseCount });
+  const filterTop = useRef(0);
+
+  /** The filter moves to the top, so that the list that it changes is in view below it. */
+  function choose(chosen: Rendering | undefined): void {
+    setRendering(chosen);
+    rememberedRow.ref.current?.scrollToOffset({ offset: filterTop.current, animated: true });
+  }
 
   const head = (
     <View style={[layout.gutters, styles.head]}>
       <EntryHead entry={entry} onOpen={onOpen} />
-      {entry.renderings.length > 0 && <SectionLabel>{t('words.renderings')}</SectionLabel>}
-      <RenderingChart renderings={entry.renderings} chosen={rendering} onChoose={setRendering} />
-      <SectionLabel>{t('words.verses')}</SectionLabel>
-      <Text variant="detail" tone="quiet">
-        {rendering ? t('words.versesWith', { verses, label: rendering.label }) : verses}
-      </Text>
+      <View
+        style={styles.filter}
+        onLayout={({ nativeEvent }) => {
+          filterTop.current = nativeEvent.layout.y;
+        }}>
+        <SectionLabel>{t('words.verses')}</SectionLabel>
+        <RenderingChart entry={entry} chosen={rendering} onChoose={choose} />
+      </View>
     </View>
   );
 
@@ -77,4 +83,5 @@ export function EntryView({ entry, onOpen, onVerse }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   head: { gap: 4, paddingBottom: 10 },
+  filter: { gap: 4 },
 });

@@ -15,9 +15,10 @@ export function toTags(uses: WordUse[]): WordTag[] {
   return tags;
 }
 
-/** The words to mark in a verse: those of every use, or of one rendering. */
+/** The words to mark in a verse: its renderings, or one of them. With none, the tagged phrases. */
 export function marksOf(uses: WordUse[], renderingId?: number): Span[] {
-  return uses
+  const rendered = uses.filter((use) => use.renderingId !== undefined);
+  return (rendered.length > 0 ? rendered : uses)
     .filter((use) => renderingId === undefined || use.renderingId === renderingId)
     .map(({ mark }) => mark);
 }

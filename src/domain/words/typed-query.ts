@@ -1,25 +1,47 @@
 import type { StrongsId, TermRange } from '@/types/words';
 
+import type { Rewrite } from '../rewrite-text';
 import { isSmallWord } from './small-words';
 import { plainWords, soundKeys } from './spelling';
 
 const WEIGHTS = { together: 10, whole: 1, otherForm: 0.5, unfinished: 0.000_01 };
 const MOST_WORDS = 8;
 
-/** The entries that "H430", "h 0430" or a bare "430" may mean. Words give none. */
+/** Today's American and British spellings, each with the KJV's. */
+const KJV_SPELLINGS: Rewrite[] = [
+  [/^(.{3,})or(ed|er|ing|able|y)?$/, '$1our$2'],
+  [/^(.{3,})is(e|ed|ing)$/, '$1iz$2'],
+  [/(pt|ch|at)er$/, '$1re'],
+  [/ense$/, 'ence'],
+  [/el(ed|er|ing|or|ous)$/, 'ell$1'],
+  [/^show/, 'shew'],
+  [/^inquir/, 'enquir'],
+  [/^plough/, 'plow'],
+  [/^steadfast/, 'stedfast'],
+  [/^judgement/, 'judgment'],
+  [/^fulfill$/, 'fulfil'],
+];
+
+/**
+ * The entries that "H430", "h 0430" or a bare "430" may mean. Later lexicons add a letter where
+ * they split one of Strong's, as in "H4427a". Words give none.
+ */
 export function typedIds(typed: string): StrongsId[] {
-  const [, letter, digits] = /^(?:strongs?)?([hg])?0*(\d+)$/.exec(plainWords(typed).join('')) ?? [];
+  const [, letter, digits] =
+    /^(?:strongs?)?([hg])?0*(\d+)[a-z]?$/.exec(plainWords(typed).join('')) ?? [];
   if (!digits) return [];
   return (letter ? [letter.toUpperCase()] : ['H', 'G']).map((language) => language + digits);
 }
 
-/** The word as a singular, and with the KJV's spelling of "honor" or "savior". */
+/** The word as a singular, and as the KJV spells it. */
 function otherForms(word: string): string[] {
   const singulars = /^.{2,}[^s]s$/.test(word)
     ? [word.slice(0, -1), word.replace(/(s|x|ch|sh|o)es$/, '$1').replace(/ies$/, 'y')]
     : [];
-  const british = (singulars[0] ?? word).replace(/^(.{3,})or(ed|ing|able)?$/, '$1our$2');
-  return [...new Set([...singulars, british])].filter((form) => form !== word);
+  const respelt = [word, ...singulars].flatMap((form) =>
+    KJV_SPELLINGS.map(([today, old]) => form.replace(today, old)),
+  );
+  return [...new Set([...singulars, ...respelt])].filter((form) => form !== word);
 }
 
 function rangesOf(word: string, mayBeUnfinished: boolean): Omit<TermRange, 'word'>[] {

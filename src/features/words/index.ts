@@ -3,7 +3,7 @@ import { selectChapterUses } from '@/db/word-uses';
 import { toTags } from '@/domain/words/tags';
 import { toTextParts } from '@/domain/words/text-parts';
 import type { Bible } from '@/features/bible';
-import type { ChapterRef, Passage } from '@/types/bible';
+import type { ChapterRef, Passage, VerseRef } from '@/types/bible';
 import type { OpenContent } from '@/types/database';
 import type {
   ChapterTags,
@@ -16,9 +16,7 @@ import type {
 
 import { loadPassageWords } from './passage-words';
 import { searchDictionary } from './search-dictionary';
-import { type WordVersesCursor, type WordVersesPage, loadVersesPage } from './verses-page';
-
-export type { WordVersesCursor, WordVersesPage };
+import { type WordVersesPage, loadVersesPage } from './verses-page';
 
 export type Words = {
   /** Offsets count into the KJV's text. */
@@ -28,7 +26,7 @@ export type Words = {
   /** Null if there is no such number. */
   loadEntry(id: StrongsId): Promise<WordEntry | null>;
   /** KJV verses in Bible order. Pass a page's `next` to get the page after it. */
-  loadVerses(query: WordVersesQuery, cursor?: WordVersesCursor): Promise<WordVersesPage>;
+  loadVerses(query: WordVersesQuery, after?: VerseRef): Promise<WordVersesPage>;
   /** Best match first. */
   search(typed: string): Promise<WordSummary[]>;
 };
@@ -53,8 +51,8 @@ export function createWords({ openContent, bible }: Dependencies): Words {
         kjvUsage: toTextParts(entry.kjvUsage),
       };
     },
-    async loadVerses(query, cursor) {
-      return loadVersesPage(await openContent('words'), bible, query, cursor);
+    async loadVerses(query, after) {
+      return loadVersesPage(await openContent('words'), bible, query, after);
     },
     async search(typed) {
       const found = await searchDictionary(await openContent('words'), typed);

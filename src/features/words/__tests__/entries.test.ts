@@ -36,6 +36,33 @@ test('an entry has its word, how to say it, its meaning and its use', async () =
   expect(joined(entry.kjvUsage)).toContain('judges');
 });
 
+test.each([
+  ['H2617', 'חֶסֶד', 'cheçed', "kheh'-sed"],
+  ['H8050', 'שְׁמוּאֵל', 'Shᵉmûwʼêl', "shem-oo-ale'"],
+  ['H1697', 'דָּבָר', 'dâbâr', "daw-bawr'"],
+  ['G2295', 'θαῦμα', 'thaûma', "thow'-mah"],
+])('the word, transliteration and pronunciation of %s agree', async (id, ...spellings) => {
+  const { lemma, transliteration, pronunciation } = await words.loadEntry(id);
+  expect([lemma, transliteration, pronunciation].join().normalize()).toBe(
+    spellings.join().normalize(),
+  );
+});
+
+test.each([
+  ['H5145', 'priest'],
+  ['G5570', 'preacher'],
+  ['H323', 'governor of a main province'],
+  ['H3220', 'artificial'],
+  ['H1777', 'to judge'],
+])('the definition of %s is mended to "%s"', async (id, wording) => {
+  expect(joined((await words.loadEntry(id)).definition)).toContain(wording);
+});
+
+test('every bracket is closed', () => {
+  const texts = entries.flatMap(({ definition, kjvUsage }) => [definition, kjvUsage].map(joined));
+  expect(texts.filter((text) => text.split('(').length !== text.split(')').length)).toEqual([]);
+});
+
 test('Aramaic is told from Hebrew', async () => {
   expect((await words.loadEntry('H2')).language).toBe('aramaic');
 });
@@ -45,8 +72,8 @@ test('the 101 numbers that Strong skipped are marked unused', () => {
   expect(unused).toEqual(['G2717', ...numbered('G', 3302).slice(3202)]);
 });
 
-test('every other entry has a transliteration, pronunciation, gloss and definition', () => {
-  const fields = ['transliteration', 'pronunciation', 'gloss', 'definition'];
+test('every other entry has a transliteration, pronunciation, gloss, definition and usage', () => {
+  const fields = ['transliteration', 'pronunciation', 'gloss', 'definition', 'kjvUsage'];
   const whole = entries.filter((entry) => fields.every((field) => entry[field].length > 0));
   expect(whole.length).toBe(14_197);
 });

@@ -12,7 +12,7 @@ test('"G26" shows exactly one entry, with its word and gloss', async () => {
   expect(found[0].lemma.normalize()).toBe('ἀγάπη'.normalize());
 });
 
-test.each(['H430', 'h0430', 'H 430', ' h-430 ', "Strong's H430"])(
+test.each(['H430', 'h0430', 'H 430', ' h-430 ', "Strong's H430", 'H430a', 'H0430G'])(
   '"%s" is H430 alone',
   async (typed) => {
     expect(await idsFor(typed)).toEqual(['H430']);
@@ -34,7 +34,7 @@ test('an unused number is not found by words', async () => {
 const FIRST_RESULTS = {
   H430: ['elohim', 'Elohiym', 'ʼĕlôhîym', 'eloh', 'אלהים', 'אֱלֹהִ֑ים', 'אלוהים', 'God'],
   G26: ['agape', 'αγαπη', 'ἀγάπη', 'ΑΓΑΠΗ', 'charity'],
-  H2617: ['hesed', 'chesed', 'khesed', 'mercies', 'loving kindness'],
+  H2617: ['hesed', 'chesed', 'khesed', 'checed', 'mercies', 'loving kindness'],
   H3068: ['yahweh', 'YHWH', 'Jehovah'],
   H7965: ['shalom'],
   H7307: ['ruach', 'ruah'],
@@ -49,6 +49,16 @@ const FIRST_RESULTS = {
   G5590: ['psyche', 'psuche'],
   G4151: ['holy spirit'],
   G4990: ['savior'],
+  G907: ['baptise', 'baptised', 'baptising'],
+  H4427: ['H4427a'],
+  H5612: ['cepher'],
+  H5483: ['cuwc'],
+  G3419: ['sepulcher', 'sepulchers'],
+  H3289: ['counselor'],
+  H4941: ['judgement'],
+  H1875: ['inquire'],
+  H2790: ['plough'],
+  G4137: ['fulfill'],
   G2316: ['deity'],
 };
 
@@ -95,5 +105,6 @@ test('any text gives a list with no entry twice', async () => {
       const ids = await idsFor(typed);
       expect(ids).toEqual([...new Set(ids)]);
     }),
+    { seed: 1 },
   );
 });
