@@ -35,6 +35,19 @@ test('Remove clears the selected verses and no others', async ({ app }) => {
   await expect.poll(app.tintedVerses).toEqual([4, 7, 8]);
 });
 
+test('Share sends the passage with its reference', async ({ app, page }) => {
+  let shared;
+  page.on('dialog', (dialog) => {
+    shared = dialog.message();
+    return dialog.dismiss();
+  });
+  await selectLove(app);
+  await app.tap('Share');
+  await expect
+    .poll(() => shared)
+    .toMatch(/\nLove is patient.*done away with\.\n1 Corinthians 13:4–8 \(WEB\)$/);
+});
+
 test('Play starts from the selection', async ({ app }) => {
   await app.open('/read/WEB/PSA/23?voice=silent');
   await app.verse(4).click();

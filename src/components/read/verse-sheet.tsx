@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Share, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ColourChoices } from '@/components/notes/colour-choices';
 import { reportUnsavedChange } from '@/components/notes/notes-failure';
@@ -79,7 +79,7 @@ function Footnotes({ verses }: { verses: Verse[] }): ReactElement {
 }
 
 function PassageActions({ chapter, passage, onCover }: Props & { chapter: Chapter }): ReactElement {
-  const { notes, reading } = useFeatures();
+  const { notes, reading, shareText } = useFeatures();
   const navigation = useNavigation();
   const { colourOf, notesOn } = useChapterMarks(chapter);
 
@@ -107,7 +107,7 @@ function PassageActions({ chapter, passage, onCover }: Props & { chapter: Chapte
 
   function share(): void {
     reading.closeSheet();
-    Share.share({ message: passageText(chapter, passage) }).catch((error) => {
+    shareText(passageText(chapter, passage)).catch((error) => {
       logError(error);
       showToast(t('read.notShared', { passage: label }));
     });
@@ -163,7 +163,7 @@ export function VerseSheet(props: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  marking: { marginLeft: -5, paddingBottom: 6 },
+  marking: { justifyContent: 'center', marginLeft: -5, paddingBottom: 6 },
   sending: { flexGrow: 1 },
   study: { paddingVertical: 6, borderTopWidth: 1 },
   action: { flexGrow: 1, alignItems: 'center', gap: 3, paddingVertical: 5 },

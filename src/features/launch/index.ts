@@ -17,7 +17,7 @@ import type { Analytics } from '@/types/analytics';
 import type { Services } from '@/types/services';
 import type { Settings } from '@/types/settings';
 
-export type Features = Pick<Services, 'analytics' | 'camera' | 'screenReader'> & {
+export type Features = Pick<Services, 'analytics' | 'camera' | 'screenReader' | 'shareText'> & {
   settings: StoreApi<Settings>;
   bible: Bible;
   reading: Reading;
@@ -53,6 +53,7 @@ export async function launch(services: Services, onSaveFailed: () => void): Prom
     analytics,
     camera: services.camera,
     screenReader: services.screenReader,
+    shareText: services.shareText,
     settings,
     bible,
     reading,
