@@ -151,3 +151,12 @@ test('switching translation follows the doxology of Romans to its chapter', asyn
   await app.expectChapter('Romans 14');
   await expect(app.verse(24)).toBeInViewport();
 });
+
+test('a commentary range that scrolls the page moves the place too', async ({ app }) => {
+  await app.open('/read/WEB/PSA/119');
+  await app.tap('Commentary');
+  await app.tap(/Psalm 119:17–24/);
+  await app.expectAtTop(17);
+  await app.open();
+  await app.expectAtTop(17);
+});

@@ -10,7 +10,7 @@ export type Band = { top: number; bottom: number };
 /** A band that holds all of a verse, with its heading. `length` counts its characters. */
 export type VerseBand = Band & { verse: number; length: number };
 
-/** Verses to bring into view. Of one too tall for the page, its `words` are what must show. */
+/** Verses to bring into view. Partway through a spoken verse, only the `words` being said must show. */
 export type Target = { passage: Passage; words?: Span | null; align: 'top' | 'nearest' };
 
 /** A character's line is estimated, and can be one out either way. */
@@ -75,9 +75,10 @@ export function offsetShowing(
 
   const height = view.bottom - view.top;
   const whole = { top: wanted[0].top, bottom: wanted[wanted.length - 1].bottom };
-  const isTooTall = whole.bottom - whole.top > height;
-  const band = isTooTall && words ? bandOfSpan(whole, wanted[0].length, words, lineHeight) : whole;
-  if (band.top >= view.top && band.bottom <= view.bottom) return view.top;
+  const needed = words?.start ? bandOfSpan(whole, wanted[0].length, words, lineHeight) : whole;
+  if (needed.top >= view.top && needed.bottom <= view.bottom) return view.top;
+
+  const band = whole.bottom - whole.top > height ? needed : whole;
   if (align === 'top') return band.top;
   const [, nearest] = [band.top, band.bottom - height, view.top].sort((a, b) => a - b);
   return nearest;

@@ -26,13 +26,13 @@ type Options = {
 };
 
 type VerseScroll = {
-  /** Glides, if need be, so that the target lies in the page's top `room` points. */
-  reveal: (target: Target, room?: number) => void;
+  /** Brings the target into the page's top `room` points. If that moves it, says what will show. */
+  reveal: (target: Target, room?: number) => Passage | undefined;
   scrollProps: ScrollViewProps;
 };
 
-type Text = { height: number; verses: VerseBand[] };
-type Measures = Text & { viewHeight: number; landingOffset: number; lastOffset: number };
+type MeasuredText = { height: number; verses: VerseBand[] };
+type Measures = MeasuredText & { viewHeight: number; landingOffset: number; lastOffset: number };
 
 /** Offsets and heights are rounded to pixels, each in its own way. */
 const ROUNDING = 2;
@@ -50,7 +50,7 @@ export function useVerseScroll(
   const { drawn, lineHeight, landing, isInFront, onShow, onScroll } = options;
   // A scroll view calls its newest handlers even before their batch is on the page.
   const rowsOnPage = useRef(drawn.rows);
-  const text = useRef<Text>(null);
+  const text = useRef<MeasuredText>(null);
   const hasLanded = useRef(false);
   const isHeld = useRef(false);
   // Both count from the landing, since rows drawn above it change every offset.
@@ -62,8 +62,9 @@ export function useVerseScroll(
     const view = scroller.current?.getNativeScrollRef();
     const content = view?.firstElementChild;
     if (!content || view.clientHeight === 0) return undefined;
-    const { top, height } = content.getBoundingClientRect();
+    const height = content.clientHeight;
     if (text.current?.height !== height) {
+      const { top } = content.getBoundingClientRect();
       const [, ...boxes] = Array.from(content.children, (child) => child.getBoundingClientRect());
       const bands = boxes.map((box) => ({ top: box.top - top, bottom: box.bottom - top }));
       text.current = { height, verses: locateVerses(rowsOnPage.current, bands, lineHeight) };
@@ -77,7 +78,7 @@ export function useVerseScroll(
   }
 
   function inView({ verses, landingOffset, viewHeight }: Measures): Passage {
-    const top = landingOffset + scrolledTo.current;
+    const top = landingOffset + sentTo.current;
     const { book, chapter } = landing;
     return {
       book,
@@ -91,9 +92,8 @@ export function useVerseScroll(
     return Math.min(Math.max(offset, 0), lastOffset) - landingOffset;
   }
 
-  const land = useEffectEvent(() => {
-    const page = hasLanded.current ? undefined : measure();
-    if (!page) return;
+  /** Scrolls to the landing, as soon as enough rows are drawn to fill the screen there. */
+  function land(page: Measures): void {
     const isShortBelow = drawn.rowsBelow > 0 && page.lastOffset <= page.landingOffset;
     const isShortAbove = drawn.rowsAbove > 0 && page.lastOffset === 0;
     if (isShortBelow || isShortAbove) return drawn.drawMore();
@@ -101,21 +101,16 @@ export function useVerseScroll(
     hasLanded.current = true;
     sentTo.current = scrolledTo.current = reachable(page.landingOffset, page);
     scroller.current?.scrollTo({ y: page.landingOffset + sentTo.current, animated: false });
-    if (isInFront) onShow(inView(page));
-  });
+  }
 
-  const show = useEffectEvent(() => {
-    const page = hasLanded.current ? measure() : undefined;
-    if (page) onShow(inView(page));
-  });
-
-  useLayoutEffect(() => {
+  const noticeLayout = useEffectEvent(() => {
     rowsOnPage.current = drawn.rows;
-  }, [drawn.rows]);
-  useLayoutEffect(() => {
-    if (isInFront) show();
-  }, [isInFront]);
-  useLayoutEffect(() => land(), [drawn.rows.length, isInFront]);
+    const page = measure();
+    if (!page) return;
+    if (!hasLanded.current) land(page);
+    if (hasLanded.current && isInFront) onShow(inView(page));
+  });
+  useLayoutEffect(() => noticeLayout(), [drawn.rows.length, isInFront]);
 
   function noticeScroll({ contentOffset, contentSize }: NativeScrollEvent): void {
     const page = measure();
@@ -132,14 +127,19 @@ export function useVerseScroll(
     if (isByReader && isInFront) onScroll(inView(page));
   }
 
-  function reveal(target: Target, room = Infinity): void {
+  function reveal(target: Target, room = Infinity): Passage | undefined {
     const page = measure();
-    if (!page || isHeld.current) return;
+    const wasHeld = isHeld.current;
+    // Android reports no end to a drag that is cancelled, so one drag holds off only one glide.
+    isHeld.current = false;
+    if (!page || wasHeld) return undefined;
+
     const top = page.landingOffset + sentTo.current;
     const view = { top, bottom: top + Math.min(room, page.viewHeight) };
     sentTo.current = reachable(offsetShowing(page.verses, target, view, lineHeight), page);
-    if (Math.abs(sentTo.current - scrolledTo.current) > ROUNDING)
-      scroller.current?.scrollTo({ y: page.landingOffset + sentTo.current });
+    if (Math.abs(sentTo.current - scrolledTo.current) <= ROUNDING) return undefined;
+    scroller.current?.scrollTo({ y: page.landingOffset + sentTo.current });
+    return inView(page);
   }
 
   return {

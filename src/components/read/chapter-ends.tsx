@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { CONTROL_TEXT_SCALE } from '@/constants/theme';
 import { adjacentChapter } from '@/domain/chapters';
-import { chapterLabel, citedBookName } from '@/domain/reference-labels';
+import { chapterLabel, citedBookName, shorterChapterLabels } from '@/domain/reference-labels';
 import type { BookType } from '@/hooks/use-book-type';
 import { t } from '@/locales';
 import type { ChapterRef } from '@/types/bible';
@@ -17,6 +17,9 @@ import { pageColumnStyle } from './page-styles';
 
 type Props = { chapter: ChapterRef; type: BookType };
 type StepProps = { from: ChapterRef; step: 1 | -1; onOpen: (chapter: ChapterRef) => void };
+
+/** Two labels of this many characters fit side by side on the narrowest phone. */
+const LONGEST_STEP_LABEL = 15;
 
 export function ChapterOpening({ chapter, type }: Props): ReactElement {
   const numeral = { fontSize: type.fontSize * 3, lineHeight: Math.round(type.fontSize * 3.8) };
@@ -40,14 +43,15 @@ function ChapterStep({ from, step, onOpen }: StepProps): ReactElement {
   const to = adjacentChapter(from, step);
   if (!to) return <View />;
   const isNext = step === 1;
+  const label = chapterLabel(to);
   return (
     <Touchable
-      label={t(isNext ? 'read.next' : 'read.previous', { chapter: chapterLabel(to) })}
+      label={t(isNext ? 'read.next' : 'read.previous', { chapter: label })}
       onPress={() => onOpen(to)}
       style={[styles.step, { flexDirection: isNext ? 'row-reverse' : 'row' }]}>
       <Icon name={isNext ? 'chevron-forward' : 'chevron-back'} size={16} tone="quiet" />
       <Text variant="detail" tone="quiet" style={[layout.shrink, isNext && styles.next]}>
-        {chapterLabel(to)}
+        {label.length > LONGEST_STEP_LABEL ? shorterChapterLabels(to)[0] : label}
       </Text>
     </Touchable>
   );

@@ -70,8 +70,9 @@ function ChapterText({ chapter, tags, position, ...page }: PageProps & PageText)
   const hasEnding = drawn.rowsBelow === 0;
 
   const showSelection = useEffectEvent(() => {
-    if (canGlide && selection)
-      reveal({ passage: selection, align: selectionAlign }, roomAboveSheet);
+    if (!canGlide || !selection) return;
+    const inView = reveal({ passage: selection, align: selectionAlign }, roomAboveSheet);
+    if (inView) actions.scrollTo(inView);
   });
   useEffect(() => showSelection(), [selection, cover, canGlide, hasEnding]);
 

@@ -68,6 +68,10 @@ describe('bringing into view', () => {
     expect(show(verses(2, 6), 'nearest', 900)).toBe(900);
   });
 
+  test('words that are showing moves nothing, though their verse’s top is not', () => {
+    expect(show(verses(2), 'top', 300, { start: 200, end: 260 })).toBe(300);
+  });
+
   test('the later words of a verse taller than the page scrolls within it', () => {
     expect(show(verses(6), 'top', 1000, { start: 300, end: 400 })).toBe(1000 + 600 - 45);
   });
