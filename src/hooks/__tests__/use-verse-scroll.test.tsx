@@ -11,7 +11,7 @@ function landOn(verse, firstDrawn = 1) {
   const numbers = () => Array.from({ length: VERSES - first + 1 }, (_, index) => first + index);
   const height = () => numbers().length * ROW_HEIGHT;
   const box = (top, size) => ({
-    getBoundingClientRect: () => ({ top, bottom: top + size, height: size }),
+    getBoundingClientRect: () => ({ top, bottom: top + size }),
   });
   const scroller = {
     scrollTo: jest.fn(),
@@ -19,6 +19,7 @@ function landOn(verse, firstDrawn = 1) {
       clientHeight: 500,
       firstElementChild: {
         ...box(0, height()),
+        clientHeight: height(),
         children: [box(0, 0), ...numbers().map((_, row) => box(row * ROW_HEIGHT, ROW_HEIGHT))],
       },
     }),
