@@ -1,4 +1,4 @@
-import type { Passage, ReadingPosition, Span, TranslationId, VerseText } from './bible';
+import type { Passage, ReadingPosition, TranslationId, VerseText } from './bible';
 
 export type HighlightColour = 'yellow' | 'green' | 'blue' | 'pink';
 
