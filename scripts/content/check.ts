@@ -32,9 +32,9 @@ const commentary = books.flatMap(({ file, introduction, chapters }) => [
     text: chapterProse(chapter),
   })),
 ]);
-const devotionals = days.map(({ file, day, reference, body }) => ({
+const devotionals = days.map(({ file, day, reference, body, prayer }) => ({
   place: `${file}, ## ${day}`,
-  text: `${reference}\n\n${body}`,
+  text: [reference, body, prayer].join('\n\n'),
 }));
 const units = [...commentary, ...devotionals];
 

@@ -42,14 +42,16 @@ function fillCommentary(db: Database): void {
 }
 
 function fillDevotionals(db: Database): void {
-  db.exec(`CREATE TABLE devotionals (day INTEGER PRIMARY KEY, ${WRITING_ON_A_PASSAGE})`);
-  const rows = readDevotionals().map(({ file, day, title, reference, body }) => {
+  db.exec(
+    `CREATE TABLE devotionals (day TEXT PRIMARY KEY, ${WRITING_ON_A_PASSAGE}, prayer TEXT NOT NULL)`,
+  );
+  const rows = readDevotionals().map(({ file, day, title, reference, body, prayer }) => {
     const [citation] = findCitations(reference);
     if (!citation) throw new Error(`${file}: day ${day} does not start with its passage.`);
     const { book, chapter, verseStart, verseEnd } = citedPassage(citation);
-    return [day, book, chapter, verseStart, verseEnd, title, body];
+    return [day, book, chapter, verseStart, verseEnd, title, body, prayer];
   });
-  insertRows(db, 'INSERT INTO devotionals VALUES (?, ?, ?, ?, ?, ?, ?)', rows);
+  insertRows(db, 'INSERT INTO devotionals VALUES (?, ?, ?, ?, ?, ?, ?, ?)', rows);
 }
 
 function fillMaps(db: Database): void {

@@ -1,3 +1,5 @@
+import { paragraphsOf } from '@/domain/prose';
+
 import { listInputs, readInput } from './inputs';
 
 export type SourceFile = { file: string; number: number; text: string };
@@ -22,11 +24,17 @@ export type WrittenBook = {
 };
 export type WrittenDay = {
   file: string;
-  day: number;
+  /** A day of the year, or a holy day's name. */
+  day: string;
   title: string;
   reference: string;
   body: string;
+  prayer: string;
 };
+
+function readText(file: string): string {
+  return readInput(file).replaceAll('\r\n', '\n');
+}
 
 /** The files in a folder whose names start with a number, in order. */
 export function readNumberedFiles(folder: string): SourceFile[] {
@@ -35,7 +43,7 @@ export function readNumberedFiles(folder: string): SourceFile[] {
     .map((name) => ({
       file: `${folder}/${name}`,
       number: Number.parseInt(name, 10),
-      text: readInput(`${folder}/${name}`).replaceAll('\r\n', '\n'),
+      text: readText(`${folder}/${name}`),
     }));
 }
 
@@ -76,16 +84,17 @@ export function parseCommentary({ file, number, text }: SourceFile): WrittenBook
   };
 }
 
-export function parseDevotionals({ file, text }: SourceFile): WrittenDay[] {
+export function parseDevotionals(file: string, text: string): WrittenDay[] {
   return splitAtHeadings(text, '##').parts.map(({ heading, body }) => {
     const [day, ...title] = heading.split(' ');
-    const [reference, ...lines] = body.split('\n');
+    const [reference, ...paragraphs] = paragraphsOf(body);
     return {
       file,
-      day: Number(day),
+      day,
       title: title.join(' '),
       reference,
-      body: lines.join('\n').trim(),
+      body: paragraphs.slice(0, -1).join('\n\n'),
+      prayer: paragraphs.at(-1) ?? '',
     };
   });
 }
@@ -95,5 +104,8 @@ export function readCommentary(): WrittenBook[] {
 }
 
 export function readDevotionals(): WrittenDay[] {
-  return readNumberedFiles('content/devotionals').flatMap(parseDevotionals);
+  return listInputs('content/devotionals')
+    .filter((name) => name.endsWith('.md'))
+    .map((name) => `content/devotionals/${name}`)
+    .flatMap((file) => parseDevotionals(file, readText(file)));
 }

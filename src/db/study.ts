@@ -1,6 +1,6 @@
 import type { ChapterRef, Passage } from '@/types/bible';
 import type { Database } from '@/types/database';
-import type { CommentarySection, Devotional, MapItem } from '@/types/study';
+import type { CommentarySection, Devotional, DevotionalDay, MapItem } from '@/types/study';
 
 const PASSAGE_COLUMNS = 'book, chapter, verse_start AS verseStart, verse_end AS verseEnd';
 
@@ -23,12 +23,11 @@ export function selectSections(
   );
 }
 
-export async function selectDevotional(db: Database, dayOfYear: number): Promise<Devotional> {
-  const [{ title, body, ...passage }] = await db.query<Passage & { title: string; body: string }>(
-    `SELECT ${PASSAGE_COLUMNS}, title, body FROM devotionals WHERE day = ?`,
-    [dayOfYear],
-  );
-  return { dayOfYear, title, passage, body };
+export async function selectDevotional(db: Database, day: DevotionalDay): Promise<Devotional> {
+  const [{ title, body, prayer, ...passage }] = await db.query<
+    Passage & Pick<Devotional, 'title' | 'body' | 'prayer'>
+  >(`SELECT ${PASSAGE_COLUMNS}, title, body, prayer FROM devotionals WHERE day = ?`, [String(day)]);
+  return { day, title, passage, body, prayer };
 }
 
 export function selectMaps(db: Database): Promise<MapItem[]> {

@@ -13,15 +13,23 @@ import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { UnlockGate } from '@/components/unlock-gate';
+import { devotionalDaysOn } from '@/domain/devotionals';
 import { useToday } from '@/hooks/use-today';
 import { t } from '@/locales';
+import type { DevotionalDay } from '@/types/study';
+
+function leadingOn(date: Date): { date: Date; day: DevotionalDay } {
+  return { date, day: devotionalDaysOn(date)[0] };
+}
 
 function Days({ today }: { today: Date }): ReactElement {
-  const [date, setDate] = useState(today);
+  const [{ date, day }, setShown] = useState(() => leadingOn(today));
   const [showsCalendar, setShowsCalendar] = useState(false);
+  const showDate = (chosen: Date): void => setShown(leadingOn(chosen));
+  const choices = devotionalDaysOn(date);
   const dateText = format(date, isSameYear(date, today) ? 'EEEE d MMMM' : 'EEE d MMMM y');
   const wayBack = !isSameDay(date, today) && (
-    <Chip icon="arrow-undo" label={t('today.backToToday')} onPress={() => setDate(today)} />
+    <Chip icon="arrow-undo" label={t('today.backToToday')} onPress={() => showDate(today)} />
   );
 
   return (
@@ -32,7 +40,8 @@ function Days({ today }: { today: Date }): ReactElement {
             icon="chevron-back"
             tone="accent"
             label={t('today.previousDay')}
-            onPress={() => setDate(addDays(date, -1))}
+            repeats
+            onPress={() => showDate(addDays(date, -1))}
           />
           <Chip
             icon="calendar-outline"
@@ -45,13 +54,28 @@ function Days({ today }: { today: Date }): ReactElement {
             icon="chevron-forward"
             tone="accent"
             label={t('today.nextDay')}
-            onPress={() => setDate(addDays(date, 1))}
+            repeats
+            onPress={() => showDate(addDays(date, 1))}
           />
         </Row>
-        <DevotionalCard date={date} />
+        {choices.length > 1 && (
+          <Row role="radiogroup" wraps style={styles.choices}>
+            {choices.map((choice) => (
+              <Chip
+                key={choice}
+                label={t(
+                  typeof choice === 'number' ? 'today.dailyReading' : `today.holyDays.${choice}`,
+                )}
+                isChosen={choice === day}
+                onPress={() => setShown({ date, day: choice })}
+              />
+            ))}
+          </Row>
+        )}
+        <DevotionalCard day={day} />
       </UnlockGate>
       {showsCalendar && (
-        <CalendarSheet date={date} onChoose={setDate} onClose={() => setShowsCalendar(false)} />
+        <CalendarSheet date={date} onChoose={showDate} onClose={() => setShowsCalendar(false)} />
       )}
     </Screen>
   );
@@ -65,4 +89,5 @@ export function TodayScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   dates: { paddingHorizontal: 4 },
+  choices: { justifyContent: 'center' },
 });

@@ -3,7 +3,20 @@ import type { Passage, TranslationId, VerseRef, VerseText } from './bible';
 /** `body` is paragraphs parted by blank lines, with *italics* and references written in full. */
 export type CommentarySection = Passage & { title: string; body: string };
 
-export type Devotional = { dayOfYear: number; title: string; passage: Passage; body: string };
+/** The days of Holy Week that have a reading of their own. */
+export const HOLY_DAYS = ['palm-sunday', 'maundy-thursday', 'good-friday', 'easter-day'] as const;
+export type HolyDay = (typeof HOLY_DAYS)[number];
+
+/** A number is a day of the year, from 1 to 366. */
+export type DevotionalDay = HolyDay | number;
+
+export type Devotional = {
+  day: DevotionalDay;
+  title: string;
+  passage: Passage;
+  body: string;
+  prayer: string;
+};
 
 export type MapItem = { id: number; title: string; caption: string };
 

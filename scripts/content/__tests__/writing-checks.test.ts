@@ -23,9 +23,12 @@ function bookFaults(ranges, length = 100, code = 'JUD') {
 
 function days(...entries) {
   const text = entries
-    .map(([title, reference], index) => `## ${index + 1} ${title}\n\n${reference}\n\n${words(200)}`)
+    .map(
+      ([title, reference], index) =>
+        `## ${index + 1} ${title}\n\n${reference}\n\n${words(200)}\n\nAmen.`,
+    )
     .join('\n\n');
-  return parseDevotionals({ file: '01.md', text });
+  return parseDevotionals('01.md', text);
 }
 
 test('a chapter whose sections cover each verse once passes', () => {
@@ -90,9 +93,22 @@ test('a devotional’s passage has eight verses at most', () => {
   ]);
 });
 
-test('a missing day is a fault', () => {
+test('a devotional ends with a short prayer', () => {
+  const text = `## easter-day Risen\n\nLuke 24:1-8\n\n${words(160)}\n\n${words(40)}`;
+  expect(findDayFaults(parseDevotionals('holy-week.md', text))).toEqual([
+    'holy-week.md, ## easter-day: its prayer has 40 words, and may have 35',
+  ]);
+});
+
+test.each(['366', 'good-friday'])('a year without day %s is a fault', (day) => {
   expect(findYearFaults(days(['One', 'John 3:16']))).toContain(
-    'content/devotionals: day 366 is missing',
+    `content/devotionals: day ${day} is missing`,
+  );
+});
+
+test('an entry that no date would show is a fault', () => {
+  expect(findYearFaults(parseDevotionals('12.md', '## 367 Title'))).toContain(
+    'content/devotionals: there is no day 367',
   );
 });
 

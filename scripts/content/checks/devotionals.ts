@@ -1,10 +1,12 @@
 import { findCitations } from '@/domain/prose';
+import { HOLY_DAYS } from '@/types/study';
 
 import type { WrittenDay } from '../writings';
 import { lengthFaults } from './word-count';
 
-const DAYS = 366;
+const DAYS = [...Array.from({ length: 366 }, (_, index) => String(index + 1)), ...HOLY_DAYS];
 const MOST_VERSES = 8;
+const MOST_PRAYER_WORDS = 35;
 const LEAST_BOOKS = 55;
 
 function isShortPassage(reference: string): boolean {
@@ -16,7 +18,10 @@ function isShortPassage(reference: string): boolean {
 
 export function findDayFaults(days: WrittenDay[]): string[] {
   return days.flatMap((entry, index) => {
-    const faults = lengthFaults(entry.body, 180, 280);
+    const faults = [
+      ...lengthFaults(`${entry.body} ${entry.prayer}`, 180, 280),
+      ...lengthFaults(entry.prayer, 1, MOST_PRAYER_WORDS).map((fault) => `its prayer ${fault}`),
+    ];
     if (!entry.title) faults.push('has no title');
     if (!isShortPassage(entry.reference)) faults.push(`needs a passage of 1-${MOST_VERSES} verses`);
     for (const field of ['day', 'title', 'reference'] as const) {
@@ -28,10 +33,11 @@ export function findDayFaults(days: WrittenDay[]): string[] {
 }
 
 export function findYearFaults(days: WrittenDay[]): string[] {
-  const faults: string[] = [];
-  for (let day = 1; day <= DAYS; day += 1) {
-    if (!days.some((entry) => entry.day === day)) faults.push(`day ${day} is missing`);
-  }
+  const written = days.map(({ day }) => day);
+  const faults = [
+    ...DAYS.filter((day) => !written.includes(day)).map((day) => `day ${day} is missing`),
+    ...written.filter((day) => !DAYS.includes(day)).map((day) => `there is no day ${day}`),
+  ];
   const books = new Set(days.map(({ reference }) => findCitations(reference)[0]?.first.book));
   if (books.size < LEAST_BOOKS)
     faults.push(`the passages come from ${books.size} books, and need ${LEAST_BOOKS}`);

@@ -1,5 +1,3 @@
-import { getDayOfYear } from 'date-fns/getDayOfYear';
-
 import { TRANSLATION_IDS } from '@/constants/translations';
 import { selectRelated } from '@/db/related';
 import {
@@ -13,12 +11,13 @@ import { holdsVerse, passageIn, versesOf } from '@/domain/passages';
 import { mergeRelated } from '@/domain/related';
 import { isSameVerse, verseIn, versesIn } from '@/domain/verse-numbering';
 import type { Bible } from '@/features/bible';
-import type { ChapterRef, Passage, TranslationId } from '@/types/bible';
+import type { ChapterRef, Passage, TranslationId, VerseText } from '@/types/bible';
 import type { OpenContent } from '@/types/database';
 import type {
   CommentarySection,
   ComparedVerse,
   Devotional,
+  DevotionalDay,
   MapItem,
   RelatedText,
 } from '@/types/study';
@@ -34,8 +33,11 @@ export type Study = {
     passage: Passage,
     count: number,
   ): Promise<{ best: RelatedText[]; total: number }>;
-  /** The entry for the local date's day of the year. */
-  loadDevotional(date: Date): Promise<Devotional>;
+  /** A day's entry, with its passage's words in a translation. */
+  loadDevotional(
+    translationId: TranslationId,
+    day: DevotionalDay,
+  ): Promise<Devotional & { verses: VerseText[] }>;
   loadMaps(): Promise<MapItem[]>;
 };
 
@@ -81,8 +83,11 @@ export function createStudy(openContent: OpenContent, bible: Bible): Study {
         })),
       };
     },
-    loadDevotional: async (date) =>
-      selectDevotional(await openContent('study'), getDayOfYear(date)),
+    async loadDevotional(translationId, day) {
+      const devotional = await selectDevotional(await openContent('study'), day);
+      const refs = versesIn(translationId, devotional.passage);
+      return { ...devotional, verses: await bible.loadVerses(translationId, refs) };
+    },
     loadMaps: async () => selectMaps(await openContent('study')),
   };
 }
