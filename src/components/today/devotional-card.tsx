@@ -53,7 +53,11 @@ export function DevotionalCard({ day }: { day: DevotionalDay }): ReactElement {
                 {title}
               </Text>
               <Row spreads wraps>
-                <Text variant="detail" tone="quiet">
+                <Text
+                  variant="detail"
+                  tone="quiet"
+                  maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
+                  style={styles.reference}>
                   {`${passageLabel(passage)} · ${translationId}`}
                 </Text>
                 <Chip
@@ -88,5 +92,6 @@ export function DevotionalCard({ day }: { day: DevotionalDay }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 16 },
   part: { gap: 4 },
+  reference: { flexGrow: 1, flexBasis: 120 },
   prayer: { paddingTop: 8, borderTopWidth: 1 },
 });
