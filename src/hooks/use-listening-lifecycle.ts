@@ -14,7 +14,8 @@ export function useListeningLifecycle(isPageInFront: boolean): void {
   const isForeground = useIsForeground();
   const isPlaying = useStore(speech.store, ({ status }) => status === 'playing');
   const isFollowing = useStore(reading.store, ({ isFollowingSpeech }) => isFollowingSpeech);
-  const staysAwake = isForeground && isPageInFront && isPlaying && isFollowing;
+  const hasSleepTimer = useStore(speech.store, ({ sleep }) => sleep !== null);
+  const staysAwake = isForeground && isPageInFront && isPlaying && isFollowing && !hasSleepTimer;
 
   useEffect(() => {
     if (isForeground) void speech.reconcile();
