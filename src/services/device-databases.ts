@@ -1,36 +1,9 @@
-import { Asset } from 'expo-asset';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { type SQLiteDatabase, openDatabaseAsync } from 'expo-sqlite';
 
-import { CONTENT_ASSETS } from '@/constants/content-assets';
 import type { ContentName, Database, UserConnection } from '@/types/database';
 
-import { type ContentFolder, installContent } from './install-content';
-
-// The cache is left out of backups, and the system may clear it: a missing file is copied again.
-const directory = new Directory(Paths.cache, 'content');
-
-const folder: ContentFolder = {
-  list: () => (directory.exists ? directory.list().map(({ name }) => name) : []),
-  sizeOf: (fileName) => new File(directory, fileName).size,
-  rename: (from, to) => new File(directory, from).rename(to),
-  remove: (fileName) => new File(directory, fileName).delete(),
-  freeBytes: () => Paths.availableDiskSpace,
-};
-
-async function copyAsset(asset: Asset, fileName: string): Promise<number> {
-  directory.create({ idempotent: true, intermediates: true });
-  const { localUri } = await asset.downloadAsync();
-  const source = new File(localUri!);
-  await source.copy(new File(directory, fileName));
-  return source.size;
-}
-
-/** Android unpacks an asset into the cache under this name. iOS reads it from the app itself. */
-function removeUnpackedAsset({ hash, type }: Asset): void {
-  const unpacked = new File(Paths.cache, `ExponentAsset-${hash}.${type}`);
-  if (unpacked.exists) unpacked.delete();
-}
+import { installContent } from './install-content';
 
 function openSqlite(fileName: string, folderUri?: string): Promise<SQLiteDatabase> {
   // Finalising FTS5's own statements on close can crash.
@@ -45,16 +18,20 @@ function toDatabase(db: SQLiteDatabase): Database {
 }
 
 export async function openDeviceContent(name: ContentName): Promise<Database> {
-  const asset = Asset.fromModule(CONTENT_ASSETS[name]);
-  const fileName = await installContent(folder, {
-    name,
-    hash: asset.hash!,
-    copyTo: (target) => copyAsset(asset, target),
-  });
-  removeUnpackedAsset(asset);
-  const db = toDatabase(await openSqlite(fileName, directory.uri));
-  await db.exec('PRAGMA query_only = ON');
-  return db;
+  const file = await installContent(name);
+  const db = await openSqlite(file.name, file.parentDirectory.uri);
+  try {
+    await db.execAsync('PRAGMA query_only = ON');
+    // A power cut can leave a new copy short, which SQLite refuses, or empty, which it accepts.
+    const tables = await db.getAllAsync('SELECT name FROM sqlite_schema LIMIT 1');
+    if (tables.length === 0) throw new Error(`The copy of ${name} is empty`);
+    return toDatabase(db);
+  } catch (error) {
+    // Retry then installs it afresh.
+    await db.closeAsync();
+    file.delete();
+    throw error;
+  }
 }
 
 export async function openDeviceUserDatabase(): Promise<UserConnection> {
