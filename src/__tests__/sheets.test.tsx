@@ -1,6 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
-import { control, pressAndroidBack, renderApp, tap, tapVerse } from '../../test/render-app';
+import {
+  control,
+  pressAndroidBack,
+  renderApp,
+  settle,
+  tap,
+  tapVerse,
+  type,
+} from '../../test/render-app';
 
 const openSheets = () => screen.queryAllByRole('button', { name: 'Close' });
 const steps =
@@ -18,6 +27,16 @@ test.each([
   ['study', steps('Commentary'), READ],
   ['full-height study', steps('Commentary', 'Full height'), READ],
   ['translation', steps(/choose a translation/), READ],
+  [
+    'Word Study',
+    steps(
+      /choose a translation/,
+      [/^King James/, 'radio'],
+      ['Strong’s numbers', 'switch'],
+      /H7225/,
+    ),
+    READ,
+  ],
   ['sleep timer', steps('Read aloud', /^Sleep timer/), READ],
   ['voice', steps('Settings', /^Voice/), /^Voice/],
   ['calendar', steps(['Today', 'tab'], /choose a day/i), /choose a day/i],
@@ -41,6 +60,35 @@ test('Android’s Back closes the sheet that offers to unlock read-aloud', async
   await tap('Read aloud');
   await pressAndroidBack();
   expect(screen.queryByText('Unlock')).toBeNull();
+});
+
+test('Android’s Back closes Word Study and stays in the dictionary', async () => {
+  await renderApp();
+  await steps(['Study', 'tab'], /^Dictionary/)();
+  await type('Word or Strong’s number', 'G26');
+  await tap(/^G26 /, 'link');
+  await pressAndroidBack();
+  expect(openSheets()).toHaveLength(0);
+  expect(control(/^G26 /, 'link')).toBeOnTheScreen();
+});
+
+test('Android’s Back closes the sheet that offers to set damaged notes aside', async () => {
+  await renderApp((services) => {
+    services.openUserDatabase = () => Promise.reject(new Error('file is not a database'));
+  });
+  await steps(['Notes', 'tab'], 'Set the damaged file aside')();
+  await pressAndroidBack();
+  expect(openSheets()).toHaveLength(0);
+  expect(control('Set the damaged file aside')).toBeOnTheScreen();
+});
+
+test('Android’s Back cancels a deletion', async () => {
+  await renderApp();
+  await steps(1, [/yellow/i, 'radio'], ['Notes', 'tab'], /^Change or delete/, 'Delete highlight')();
+  // A modal takes Back itself, and reports it as this event.
+  await settle(screen.UNSAFE_getByType(Modal).props.onRequestClose);
+  expect(screen.queryByText('Delete this highlight?')).toBeNull();
+  expect(control(/^Change or delete/)).toBeOnTheScreen();
 });
 
 test('Android’s Back returns from an introduction to the commentary', async () => {
