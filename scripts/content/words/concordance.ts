@@ -4,7 +4,7 @@ import type { StrongsId, WordUse } from '@/types/words';
 
 import { groupBy } from './collections';
 import type { Dictionary } from './dictionary';
-import { type Occurrence, findOccurrences } from './occurrences';
+import { type Occurrence, findOccurrences, hasWord } from './occurrences';
 import { type TaggedText, type Tagging, countVerses, taggingsOf } from './phrases';
 import { type CountedRendering, countRenderings } from './renderings';
 import { readUsage } from './usage-list';
@@ -18,8 +18,8 @@ export type EntryUsage = { renderings: CountedRendering[]; verseCount: number; u
 export type Concordance = Map<StrongsId, EntryUsage>;
 
 /** The part of the tagged phrase that the rendering takes up. */
-function markOf({ tagging, words }: Occurrence): Span {
-  const inside = tagging.words.filter(({ index }) => words.some((word) => word.index === index));
+function markOf(occurrence: Occurrence): Span {
+  const inside = occurrence.tagging.words.filter((word) => hasWord(occurrence, word));
   return { start: inside[0].start, end: inside[inside.length - 1].end };
 }
 

@@ -12,10 +12,14 @@ export type Occurrence = { tagging: Tagging; item: UsageItem; words: ReadWord[] 
 /** A wording in fewer verses than this may be a slip of the tagging. */
 const VERSES_TO_TRUST_A_WORDING = 3;
 
+export function hasWord({ words }: Occurrence, { index }: VerseWord): boolean {
+  return words.some((word) => word.index === index);
+}
+
 /** Best is the item that explains most of the phrase. A tag takes in the untagged words before it. */
 function byMerit(a: Occurrence, b: Occurrence): number {
-  const [ownA, ownB] = [a, b].map(({ tagging, words }) =>
-    tagging.sameNumber.filter(({ index }) => words.some((word) => word.index === index)),
+  const [ownA, ownB] = [a, b].map((each) =>
+    each.tagging.sameNumber.filter((word) => hasWord(each, word)),
   );
   return (
     ownB.filter(isMainWord).length - ownA.filter(isMainWord).length ||
@@ -62,6 +66,7 @@ function findListedAndUnlisted(taggings: Tagging[], items: UsageItem[]): Occurre
   const listed = findItems(taggings, items);
   const explained = new Set(listed.map(({ tagging }) => tagging.verseKey));
   const rest = taggings.filter(({ verseKey }) => !explained.has(verseKey));
+  // A pronoun, preposition or particle.
   const isSmall =
     taggings.filter(({ words }) => words.some(isMainWord)).length < taggings.length / 2;
   const unlisted = [...groupBy(rest, (tagging) => ownWording(tagging, items, isSmall))]
@@ -70,19 +75,27 @@ function findListedAndUnlisted(taggings: Tagging[], items: UsageItem[]): Occurre
   return [...listed, ...findItems(rest, unlisted)];
 }
 
+function isAuxiliary({ base }: ReadWord): boolean {
+  return ['be', 'have', 'do'].includes(base);
+}
+
 function isNear(a: VerseWord, b: VerseWord): boolean {
   return Math.abs(a.index - b.index) <= REACH;
 }
 
 /** "Be not deceived" has the verb's number twice, and its "Be" is no rendering of its own. */
+function isAuxiliaryOf(part: Occurrence, whole: Occurrence): boolean {
+  return (
+    part.words.every(isAuxiliary) &&
+    whole.words.some(
+      (word) => isMainWord(word) && !isAuxiliary(word) && isNear(word, part.words[0]),
+    )
+  );
+}
+
+/** As "make" is of "make void", where each word has a tag. */
 function isPartOf(part: Occurrence, whole: Occurrence): boolean {
-  const isAuxiliary = ({ base }: ReadWord): boolean => ['be', 'have', 'do'].includes(base);
-  const isInside = ({ index }: ReadWord): boolean =>
-    whole.words.some((word) => word.index === index);
-  return part.words.every(isAuxiliary)
-    ? whole.words.some((word) => isMainWord(word) && isNear(word, part.words[0])) &&
-        !whole.words.every(isAuxiliary)
-    : part.words.length < whole.words.length && part.words.every(isInside);
+  return part.words.length < whole.words.length && part.words.every((word) => hasWord(whole, word));
 }
 
 function isNegative({ words }: Occurrence): boolean {
@@ -90,7 +103,7 @@ function isNegative({ words }: Occurrence): boolean {
 }
 
 /** Greek doubles its negatives, so its "no one" is the "any" of "neither said they any". */
-function lendsNegative(occurrence: Occurrence): boolean {
+function lacksItsNegative(occurrence: Occurrence): boolean {
   const { tagging, words } = occurrence;
   return (
     !isNegative(occurrence) &&
@@ -102,8 +115,10 @@ function lendsNegative(occurrence: Occurrence): boolean {
 export function findOccurrences(taggings: Tagging[], items: UsageItem[]): Occurrence[] {
   const verses = groupBy(findListedAndUnlisted(taggings, items), ({ tagging }) => tagging.verseKey);
   const found = [...verses.values()].flatMap((inVerse) =>
-    inVerse.filter((part) => !inVerse.some((whole) => isPartOf(part, whole))),
+    inVerse.filter(
+      (part) => !inVerse.some((whole) => isPartOf(part, whole) || isAuxiliaryOf(part, whole)),
+    ),
   );
   const isNegativeWord = found.filter(isNegative).length > found.length / 3;
-  return isNegativeWord ? found.filter((occurrence) => !lendsNegative(occurrence)) : found;
+  return isNegativeWord ? found.filter((occurrence) => !lacksItsNegative(occurrence)) : found;
 }
