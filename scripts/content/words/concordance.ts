@@ -13,7 +13,13 @@ import { readUsage } from './usage-list';
 type RankedUse = WordUse & { verseKey: number; share: number };
 
 /** How the KJV uses one entry. */
-export type EntryUsage = { renderings: CountedRendering[]; verseCount: number; uses: RankedUse[] };
+export type EntryUsage = {
+  renderings: CountedRendering[];
+  verseCount: number;
+  uses: RankedUse[];
+  /** The tags in verses where no rendering was found. */
+  unexplained: Tagging[];
+};
 
 export type Concordance = Map<StrongsId, EntryUsage>;
 
@@ -37,7 +43,9 @@ function studyEntry(taggings: Tagging[], kjvUsage: string): EntryUsage {
     const { id, verseKey, phrase } = tagging;
     return { id, verseKey, phrase, mark: phrase, share: 0, ...rendered.get(tagging) };
   });
-  return { renderings, verseCount: countVerses(taggings), uses };
+  const explained = new Set(Array.from(rendered.keys(), ({ verseKey }) => verseKey));
+  const unexplained = taggings.filter(({ verseKey }) => !explained.has(verseKey));
+  return { renderings, verseCount: countVerses(taggings), uses, unexplained };
 }
 
 export function buildConcordance(texts: TaggedText[], dictionary: Dictionary): Concordance {

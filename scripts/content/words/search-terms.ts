@@ -6,6 +6,7 @@ import { groupBy } from './collections';
 import type { EntryUsage } from './concordance';
 import type { Dictionary } from './dictionary';
 import type { Occurrence } from './occurrences';
+import { type Tagging, isMainWord } from './phrases';
 import type { SourceEntry } from './strongs-xml';
 
 type ScoredTerm = [term: string, score: number];
@@ -56,10 +57,16 @@ function renderingTerms(occurrences: Occurrence[]): ScoredTerm[] {
   );
 }
 
+/** Too unsure for a bar, but it should find the entry: "vocation" for G2821. */
+function likelyWord({ words, isShared }: Tagging): string[] {
+  const last = words.findLast(isMainWord);
+  return last && !isShared ? [last.folded] : [];
+}
+
 /** Everything that finds an entry, each with its best score. */
 export function searchTerms(
   entry: SourceEntry,
-  { renderings, uses }: EntryUsage,
+  { renderings, uses, unexplained }: EntryUsage,
   jargon: Set<string>,
 ): Map<string, number> {
   const { id, lemma, transliteration } = entry;
@@ -76,6 +83,7 @@ export function searchTerms(
     ...scored([lemma, transliteration].map(plainSpelling), SCORES.headword),
     ...scored(OTHER_SPELLINGS[id] ?? [], SCORES.headword),
     ...scored(sounds, SCORES.sound),
+    ...scored(unexplained.flatMap(likelyWord), SCORES.prose),
     ...scored(
       proseWords(entry).filter((word) => !jargon.has(word)),
       SCORES.prose,

@@ -39,17 +39,12 @@ test.each([
   ['G569', 'believe not'],
   ['G551', 'not to be tempted'],
   ['G3768', 'not yet'],
-])('the gloss of %s keeps its negative: "%s"', async (id, gloss) => {
-  expect(await words.loadEntry(id)).toMatchObject({ gloss });
-});
-
-test.each([
   ['G386', 'resurrection'],
   ['H8141', 'year'],
   ['G5064', 'four'],
   ['H8337', 'six'],
   ['G1410', 'can, able, may'],
-])('the gloss of %s takes no neighbour’s word: "%s"', async (id, gloss) => {
+])('the gloss of %s keeps any negative and takes no neighbour’s word: "%s"', async (id, gloss) => {
   expect(await words.loadEntry(id)).toMatchObject({ gloss });
 });
 

@@ -60,6 +60,7 @@ const FIRST_RESULTS = {
   H2790: ['plough'],
   G4137: ['fulfill'],
   G2316: ['deity'],
+  G2821: ['vocation'],
 };
 
 test.each(
