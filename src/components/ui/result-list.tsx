@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
-import { Keyboard } from 'react-native';
+import { type ReactElement, type Ref, useLayoutEffect, useRef } from 'react';
+import { Keyboard, View, type ViewProps } from 'react-native';
 
 type Props<Item> = FlashListProps<Item> & {
   ref?: Ref<FlashListRef<Item>>;
@@ -12,11 +12,24 @@ type Props<Item> = FlashListProps<Item> & {
 // Otherwise a new first item would be added above the top of the screen.
 const NO_ANCHOR = { disabled: true };
 
+/** A row's size may be reported after the list has dropped the row, and FlashList would throw. */
+function Cell({ onLayout, ...view }: ViewProps): ReactElement {
+  const reportSize = useRef(onLayout);
+  useLayoutEffect(() => {
+    reportSize.current = onLayout;
+    return () => {
+      reportSize.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...view} onLayout={(event) => reportSize.current?.(event)} />;
+}
+
 /** A long list under a search field or filter, which loads more as its end nears. */
 export function ResultList<Item>({ subject, paging, ...list }: Props<Item>): ReactElement {
   return (
     <FlashList
       key={subject}
+      CellRendererComponent={Cell}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       maintainVisibleContentPosition={NO_ANCHOR}
