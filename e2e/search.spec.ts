@@ -35,7 +35,7 @@ test('a verse that the WEB omits is found, and says so', async ({ app, page }) =
 test('a Testament narrows the results', async ({ app }) => {
   await searchFromPicker(app, 'Melchizedek');
   await expect(app.control(/^Hebrews/, 'link').first()).toBeVisible();
-  await app.tap('Old Testament', 'radio');
+  await app.tap('Old Testament', 'tab');
   await expect(app.text('2 verses in the WEB')).toBeVisible();
   await expect(app.control(/^Hebrews/, 'link')).toHaveCount(0);
 });

@@ -5,12 +5,11 @@ import { ScrollView } from 'react-native';
 
 import { TypedChoices } from '@/components/picker/typed-choices';
 import { SearchResults } from '@/components/search/search-results';
-import { Chip } from '@/components/ui/chip';
 import { layout } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
-import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
+import { TabStrip } from '@/components/ui/tab-strip';
 import { readTypedReference } from '@/domain/typed-reference';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
@@ -19,12 +18,13 @@ import { t } from '@/locales';
 import type { Testament } from '@/types/bible';
 import type { StudyRoutes } from '@/types/navigation';
 
-const SCOPES = [undefined, 'OT', 'NT'] as const;
+const SCOPES = ['all', 'OT', 'NT'] as const;
 
 function Found({ text }: { text: string }): ReactElement {
   const translationId = useTranslationId();
   const jumpToRead = useJumpToRead();
-  const [testament, setTestament] = useState<Testament>();
+  const [scope, setScope] = useState<Testament | 'all'>('all');
+  const testament = scope === 'all' ? undefined : scope;
   const typed = readTypedReference(text);
 
   if (typed.kind !== 'books') {
@@ -38,16 +38,12 @@ function Found({ text }: { text: string }): ReactElement {
   }
   return (
     <>
-      <Row role="radiogroup" wraps style={layout.gutters}>
-        {SCOPES.map((scope) => (
-          <Chip
-            key={scope ?? 'all'}
-            label={scope ? t(`testaments.${scope}`) : t('common.all')}
-            isChosen={scope === testament}
-            onPress={() => setTestament(scope)}
-          />
-        ))}
-      </Row>
+      <TabStrip
+        tabs={SCOPES}
+        chosen={scope}
+        labelOf={(each) => (each === 'all' ? t('common.all') : t(`testaments.${each}`))}
+        onChoose={setScope}
+      />
       {text.trim() ? (
         <SearchResults text={text} translationId={translationId} testament={testament} />
       ) : (

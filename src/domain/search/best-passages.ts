@@ -11,7 +11,8 @@ import { stemWords } from './stems';
 type Judged = { passage: NamedPassage; share: number; isNamed: boolean; score: number };
 
 /** A name must have this share of the weight of the words typed. */
-const LEAST_SHARE = 0.6;
+const LEAST_SHARE = 0.65;
+const POINTS = { typedInName: 3, nameTyped: 1, familiar: 0.5 };
 
 /** People add these to a name, as in "the story of Daniel and the lions' den". */
 const LOOSE_WORDS = new Set(['the', 'a', 'of', 'and', 'in', 'at', 'on', 'to', 'story']);
@@ -27,10 +28,18 @@ function judge(sought: SoughtWord[], passage: NamedPassage): Judged {
   const share = totalWeight(meant.filter(isInName)) / totalWeight(meant);
 
   const mainInName = name.filter(isNameWord);
-  const typedInName = mainInName.filter(({ stem }) => sought.some((typed) => typed.stem === stem));
-  const shareOfName = typedInName.length / mainInName.length;
+  const alsoTyped = mainInName.filter(({ stem }) => sought.some((typed) => typed.stem === stem));
+  const shareOfName = alsoTyped.length / mainInName.length;
   const isNamed = passage.isFamiliar && shareOfName === 1 && meant.every(isInName);
-  return { passage, share, isNamed, score: 2 * share + shareOfName + Number(passage.isFamiliar) };
+  return {
+    passage,
+    share,
+    isNamed,
+    score:
+      POINTS.typedInName * share +
+      POINTS.nameTyped * shareOfName +
+      (passage.isFamiliar ? POINTS.familiar : 0),
+  };
 }
 
 /** As much of a named passage as lies in its first chapter. */

@@ -13,19 +13,21 @@ type Judged = {
   ref: VerseRef;
   /** The closest first. */
   compared: Compared[];
+  /** How much of the typed weight the translations have between them. */
+  share: number;
   isMatch: boolean;
   hasPhrase: boolean;
   score: number;
 };
 
-const WORDING_POINTS = { inOrder: 0.65, inAnyOrder: 0.35, veryWords: 0.15, wholeClause: 0.1 };
+const WORDING_POINTS = { inOrder: 0.7, inAnyOrder: 0.3, veryWords: 0.15, wholeClause: 0.1 };
 /** A verse earns these beside the points of its closest wording. */
-const VERSE_POINTS = { inAnyTranslation: 0.6, meanWording: 0.3, fullFame: 0.6 };
+const VERSE_POINTS = { inAnyTranslation: 0.6, meanWording: 1, fullFame: 0.7 };
 
-/** A verse must have most of the typed words, and this share of their weight. */
-const LEAST_SHARE = 0.3;
-/** Without the phrase, it must also have this share of the best verse's points. */
-const LEAST_BESIDE_BEST = 0.67;
+/** Nothing is found unless some verse has most of the typed words, and this share of their weight. */
+const LEAST_SHARE = 0.45;
+/** A verse without the phrase must come this near to the highest score and the highest share. */
+const LEAST_BESIDE_BEST = { score: 0.62, share: 0.55 };
 /** Another translation is shown when it has this many more points than the reader's. */
 const CLEARLY_CLOSER = 0.12;
 
@@ -48,6 +50,7 @@ function judge(sought: SoughtWord[], { ref, fame, wordings }: Candidate): Judged
   return {
     ref,
     compared,
+    share,
     isMatch: share >= LEAST_SHARE && held.filter(Boolean).length > held.length / 2,
     hasPhrase: compared.some(({ hasPhrase }) => hasPhrase),
     score:
@@ -78,15 +81,22 @@ function present(
 export function bestVerses(
   sought: SoughtWord[],
   candidates: Candidate[],
-  translationId: TranslationId,
-  limit: number,
+  {
+    translationId,
+    needsPhrase,
+    limit,
+  }: { translationId: TranslationId; needsPhrase: boolean; limit: number },
 ): FoundVerse[] {
   const ranked = candidates
     .map((candidate) => judge(sought, candidate))
-    .filter(({ isMatch }) => isMatch)
     .sort((a, b) => Number(b.hasPhrase) - Number(a.hasPhrase) || b.score - a.score);
+  if (!ranked.some(({ isMatch }) => isMatch)) return [];
+
+  const leastScore = LEAST_BESIDE_BEST.score * ranked[0].score;
+  const leastShare = LEAST_BESIDE_BEST.share * Math.max(...ranked.map(({ share }) => share));
+  const isNear = ({ score, share }: Judged): boolean => score >= leastScore && share >= leastShare;
   return ranked
-    .filter(({ hasPhrase, score }) => hasPhrase || score >= LEAST_BESIDE_BEST * ranked[0].score)
+    .filter((judged) => judged.hasPhrase || (!needsPhrase && isNear(judged)))
     .slice(0, limit)
     .map((judged) => present(sought, judged, translationId));
 }

@@ -25,7 +25,8 @@ type Hit = { sought: number; at: number; weight: number };
 type Chain = Hit & { score: number; before?: Chain };
 
 /** What two words earn for standing side by side, in the units of a word's weight. */
-const PAIR_WEIGHT = 1.5;
+const PAIR_WEIGHT = 0.75;
+const GAP_COST = 0.5;
 
 export function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
@@ -50,7 +51,7 @@ function linkScore(from: Hit, to: Hit): number {
   const [typedGap, printedGap] = [to.sought - from.sought, to.at - from.at];
   if (typedGap < 1 || printedGap < 1) return -Infinity;
   if (typedGap === 1 && printedGap === 1) return PAIR_WEIGHT;
-  return -Math.log(1 + Math.abs(printedGap - typedGap));
+  return -GAP_COST * Math.log(1 + Math.abs(printedGap - typedGap));
 }
 
 function bestChain(hits: Hit[]): { score: number; links: Hit[] } {

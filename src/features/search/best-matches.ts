@@ -18,7 +18,7 @@ const SHOWN = { verses: 5, passages: 4 };
 const OFFERED = { byWeight: 40, byPhrase: 8, names: 30 };
 const RUN_LENGTH = 3;
 /** In the index's choice, full fame counts for this share of the typed weight. */
-const FAME_SHARE = 0.25;
+const FAME_SHARE = 0.35;
 
 /**
  * Stems are indexed without their order, which is all that marks out "I am who I am". So each
@@ -87,9 +87,12 @@ export async function findBestMatches(
       first: fromSearchRow(first),
       last: fromSearchRow(last),
     }));
-  return {
-    verses: bestVerses(sought, withQuoted, translationId, SHOWN.verses),
-    ...bestPassages(sought, passages, SHOWN.passages),
-    readAs,
-  };
+  const named = bestPassages(sought, passages, SHOWN.passages);
+  // Under "the Sermon on the Mount", verses that merely have a mountain in them are no help.
+  const verses = bestVerses(sought, withQuoted, {
+    translationId,
+    needsPhrase: named.isNamed,
+    limit: SHOWN.verses,
+  });
+  return { verses, ...named, readAs };
 }

@@ -12,11 +12,11 @@ const VERSES_IN_BIBLE = 31_102;
 const OLDER_WORD_SHARE = 0.8;
 
 /** Translators choose words such as "about" and "whose" freely, so their rarity means less. */
-const SMALL_WORD_SHARE = 0.6;
+const SMALL_WORD_SHARE = 0.7;
 
-/** Inverse document frequency, smoothed: about 8 for a word in one verse, and 0.2 for "the". */
+/** About 2.8 for a word in one verse, and 1.4 for "God". The root keeps one rare word from deciding. */
 function weightOf(verseCount: number): number {
-  return Math.log(VERSES_IN_BIBLE / (verseCount + 10));
+  return Math.sqrt(Math.log(VERSES_IN_BIBLE / (verseCount + 10)));
 }
 
 function weigh({ word, stem }: StemmedWord, choices: StemChoice[]): SoughtWord {

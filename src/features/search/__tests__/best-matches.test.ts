@@ -114,6 +114,7 @@ test.each([
   ['shepherd', ['best', 'passages', 'all']],
   ['the good shepherd', ['passages', 'best', 'all']],
   ['Eubulus', ['all']],
+  ['the Sermon on the Mount', ['passages']],
 ])('"%s" shows %j', async (text, expected) => {
   expect(await sections(text)).toEqual(expected);
 });
