@@ -112,7 +112,7 @@ test('a Testament narrows the best matches and the passages', async () => {
 
 test.each([
   ['shepherd', ['best', 'passages', 'all']],
-  ['the good shepherd', ['passages', 'best', 'all']],
+  ['the resurrection', ['passages', 'best', 'all']],
   ['Eubulus', ['all']],
   ['the Sermon on the Mount', ['passages']],
 ])('"%s" shows %j', async (text, expected) => {
