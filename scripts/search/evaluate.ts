@@ -6,9 +6,9 @@ import { createSearch } from '@/features/search';
 import type { VerseRef } from '@/types/bible';
 
 import { openNodeContent } from '../node-sqlite';
-import { type Phrase, firstFive, readPhrases } from './phrases';
+import { type RecalledPhrase, firstFive, readPhrases } from './phrases';
 
-type Outcome = Phrase & { verses: VerseRef[] };
+type Outcome = RecalledPhrase & { verses: VerseRef[] };
 
 function rankOf({ book, chapter, verse, verses }: Outcome): number {
   return verses.findIndex(

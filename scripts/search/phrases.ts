@@ -15,10 +15,10 @@ const PHRASE = z.object({
 });
 
 /** What someone typed and, if it is labelled, the verse that they meant. */
-export type Phrase = z.infer<typeof PHRASE>;
+export type RecalledPhrase = z.infer<typeof PHRASE>;
 
 /** Reads a file of one JSON phrase a line. */
-export function readPhrases(file: string): Phrase[] {
+export function readPhrases(file: string): RecalledPhrase[] {
   return readFileSync(file, 'utf8')
     .split('\n')
     .flatMap((line, index) => {

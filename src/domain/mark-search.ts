@@ -1,6 +1,6 @@
 import type { Passage, Span } from '@/types/bible';
 import type { MarkSearch, Note, SearchableNote } from '@/types/notes';
-import type { MarkedText } from '@/types/search';
+import type { MatchedText } from '@/types/search';
 
 import { bookOf } from './chapters';
 import { findReference } from './citations';
@@ -81,7 +81,7 @@ function excerptStart(text: string, match: number): number {
 }
 
 /** The part of a text that holds the longest match, or its start if nothing in it matched. */
-export function excerptOf(text: string, search: MarkSearch): MarkedText {
+export function excerptOf(text: string, search: MarkSearch): MatchedText {
   const spans =
     search.kind === 'words' ? findTerms(text, search.terms) : findReference(text, search);
   spans.sort((one, other) => one.start - other.start);

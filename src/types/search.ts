@@ -24,15 +24,15 @@ export type SoughtWord = {
 };
 
 export type Wording = { translationId: TranslationId; text: string };
-export type MarkedText = { text: string; marks: Span[] };
+export type MatchedText = { text: string; marks: Span[] };
 
 export type FoundVerse = {
   /** In the numbering of the reader's translation. */
   ref: VerseRef;
   /** Absent where the reader's translation omits the verse. */
-  own?: MarkedText;
+  own?: MatchedText;
   /** Another translation, when its wording is what matched. */
-  other?: Wording & MarkedText;
+  other?: Wording & MatchedText;
 };
 
 /** Verses under a familiar name or a title of the commentary. They may run over several chapters. */

@@ -5,12 +5,12 @@ import { FONTS, SIZES } from '@/constants/theme';
 import { usePalette } from '@/contexts/theme-context';
 import { cutAtSpans } from '@/domain/spans';
 import { useExcerptType } from '@/hooks/use-book-type';
-import type { FoundVerse, MarkedText } from '@/types/search';
+import type { FoundVerse, MatchedText } from '@/types/search';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-type Props = MarkedText & {
+type Props = MatchedText & {
   reference: string;
   /** The text is a remark about the verse, and not its words. */
   isRemark?: boolean;
@@ -19,7 +19,7 @@ type Props = MarkedText & {
 };
 
 export function markedParts(
-  { text, marks }: MarkedText,
+  { text, marks }: MatchedText,
   style: StyleProp<TextStyle>,
 ): ReactElement[] {
   return cutAtSpans({ start: 0, end: text.length }, marks).map(({ start, end, marked }) => (

@@ -1,5 +1,5 @@
 import type { TranslationId, VerseRef } from '@/types/bible';
-import type { FoundVerse, MarkedText, SoughtWord, Wording } from '@/types/search';
+import type { FoundVerse, MatchedText, SoughtWord, Wording } from '@/types/search';
 
 import { verseIn } from '../verse-numbering';
 import { type Closeness, closenessOf, matchingSpans, sum, totalWeight } from './closeness';
@@ -66,7 +66,7 @@ function present(
   { ref, compared }: Judged,
   translationId: TranslationId,
 ): FoundVerse {
-  const marked = ({ text }: Wording): MarkedText => ({ text, marks: matchingSpans(sought, text) });
+  const marked = ({ text }: Wording): MatchedText => ({ text, marks: matchingSpans(sought, text) });
   const [closest] = compared;
   const own = compared.find((wording) => wording.translationId === translationId);
   const isOtherCloser = !own || closest.score - own.score > CLEARLY_CLOSER;

@@ -5,7 +5,7 @@ import { excerptOf, readMarkSearch } from '@/domain/mark-search';
 import { chaptersSharing } from '@/domain/mark-verses';
 import type { ChapterRef, TranslationId } from '@/types/bible';
 import type { ChapterMarks, Mark, MarkCursor, Quote, TranslatedPassage } from '@/types/notes';
-import type { MarkedText } from '@/types/search';
+import type { MatchedText } from '@/types/search';
 
 import type { NotesContext } from './dependencies';
 import { type MarkFilter, createMatching } from './matching';
@@ -18,7 +18,7 @@ export type MarkQuery = MarkFilter & {
 };
 
 /** The excerpt is of a note's text, or of a highlight's verses. */
-export type ListedMark = Mark & { quote: Quote; excerpt: MarkedText };
+export type ListedMark = Mark & { quote: Quote; excerpt: MatchedText };
 export type MarkPage = { items: ListedMark[]; next?: MarkCursor };
 
 export type Finding = {
