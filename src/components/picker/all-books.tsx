@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { type NativeScrollEvent, ScrollView } from 'react-native';
+import { Keyboard, type NativeScrollEvent, ScrollView } from 'react-native';
 
 import { layout } from '@/components/ui/layout';
 import { TabStrip } from '@/components/ui/tab-strip';
@@ -56,7 +56,7 @@ export function AllBooks({ current, opensAt, onChoose }: Props): ReactElement {
         testID="books"
         contentContainerStyle={layout.stack}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => followScroll(nativeEvent)}>
         <BookGrid
