@@ -160,3 +160,13 @@ test('a commentary range that scrolls the page moves the place too', async ({ ap
   await app.open();
   await app.expectAtTop(17);
 });
+
+test('after Today’s passage and a restart, the picker leads back to Mark', async ({ app }) => {
+  await app.open('/read/WEB/MRK/4/26');
+  await app.tab('Today');
+  await app.tap('Read passage');
+  await app.open();
+  await app.tap(/choose a chapter/);
+  await app.tap(/Mark 4:26/);
+  await app.expectAtTop(26);
+});

@@ -75,6 +75,19 @@ test('a sheet closes when the page is turned under it', async ({ app }) => {
   expect(await app.tintedVerses()).toEqual([]);
 });
 
+test('a link closes the sheet of the chapter that it leaves', async ({ app, page }) => {
+  await app.open();
+  await app.tapVerse(2);
+  await expect(app.sheet).toBeVisible();
+  await page.evaluate(() => {
+    history.pushState(null, '', '/read/WEB/JHN/3');
+    dispatchEvent(new PopStateEvent('popstate'));
+  });
+  await expect(app.verse(1)).toContainText('Nicodemus');
+  await expect(app.sheet).toHaveCount(0);
+  expect(await app.tintedVerses()).not.toContain(2);
+});
+
 test('a double tap on a verse leaves it selected', async ({ app }) => {
   await app.open();
   await app.verse(2).dblclick();
