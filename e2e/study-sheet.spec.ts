@@ -1,5 +1,7 @@
 import { expect, test } from './support/app';
 
+const REFERENCE = / \d+:\d+/;
+
 async function study(app, path, tab = 'Commentary') {
   await app.open(`/read/${path}`);
   await app.tap('Commentary');
@@ -17,9 +19,15 @@ async function topOf(element) {
   return top;
 }
 
+/** Playwright's own way would also scroll what clips the sheet, as no finger can. */
+async function scrollTo(element) {
+  await topOf(element);
+  await element.evaluate((found) => found.scrollIntoView({ block: 'nearest' }));
+}
+
 /** Follows a control to Read, and expects "Back to" to put it back where it was. */
 async function expectWayBack(app, control, label) {
-  await control.hover();
+  await scrollTo(control);
   const top = await topOf(control);
   await control.click();
   await app.tap(`Back to ${label}`);
@@ -27,10 +35,9 @@ async function expectWayBack(app, control, label) {
 }
 
 async function showLastReference(app) {
-  await app
-    .control(/ \d+:\d+/, 'link')
-    .last()
-    .click();
+  const reference = app.control(REFERENCE, 'link').last();
+  await scrollTo(reference);
+  await reference.click();
   return app.control(/^Open /);
 }
 
@@ -170,8 +177,10 @@ test('Back to returns to a devotional', async ({ app, page }) => {
   await page.clock.setSystemTime(new Date(2027, 0, 8, 12));
   await app.open();
   await app.tab('Today');
-  const title = await page.getByTestId('devotional').getByRole('heading').first().innerText();
-  await expectWayBack(app, await showLastReference(app), title);
+  const title = page.getByTestId('devotional').getByRole('heading').first();
+  while ((await topOf(title)) && (await app.control(REFERENCE, 'link').count()) === 0)
+    await app.tap('Next day');
+  await expectWayBack(app, await showLastReference(app), await title.innerText());
 });
 
 for (const [tab, shown] of [

@@ -1,9 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
+import { layout } from '@/components/ui/layout';
 import { Loaded } from '@/components/ui/loaded';
+import { Row } from '@/components/ui/row';
 import { SIZES } from '@/constants/theme';
 import { useFeatures } from '@/contexts/features-context';
 import { bookOf } from '@/domain/chapters';
@@ -25,7 +27,7 @@ type Props = {
   onPassage: (passage: Passage) => void;
 };
 
-/** A chapter's sections, under chips that lead to the book's introduction and the chapter's maps. */
+/** A chapter's sections. Over the one that it opens at, chips lead to the introduction and maps. */
 export function ChapterCommentary(props: Props): ReactElement {
   const { at, footer, onIntroduction, onMap, onRange, onPassage } = props;
   const { book, chapter, verse } = at;
@@ -39,50 +41,41 @@ export function ChapterCommentary(props: Props): ReactElement {
   return (
     <Loaded query={query}>
       {({ sections, maps }) => (
-        <>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            alwaysBounceHorizontal={false}
-            style={styles.chipRow}
-            contentContainerStyle={styles.chips}>
-            <Chip
-              label={t('commentary.about', { book: bookOf(book).name })}
-              onPress={onIntroduction}
-            />
-            {maps.map(({ id, title }) => (
-              <Chip
-                key={id}
-                icon="map-outline"
-                text={title}
-                label={t('maps.open', { title })}
-                onPress={() => onMap(id)}
-              />
-            ))}
-          </ScrollView>
-          <StudyScroll name="commentary" opensAt={opensAt}>
-            {sections.map((section) => (
-              <CommentarySectionView
-                key={section.verseStart}
-                section={section}
-                onRange={onRange}
-                onPassage={onPassage}
-                onLayout={
-                  coversVerse(section, verse)
-                    ? ({ nativeEvent }) => setOpensAt(nativeEvent.layout.y)
-                    : undefined
-                }
-              />
-            ))}
-            {footer}
-          </StudyScroll>
-        </>
+        <StudyScroll name="commentary" opensAt={opensAt}>
+          {sections.map((section) => (
+            <Fragment key={section.verseStart}>
+              {coversVerse(section, verse) && (
+                <Row
+                  wraps
+                  gap={6}
+                  style={styles.chips}
+                  onLayout={({ nativeEvent }) => setOpensAt(nativeEvent.layout.y)}>
+                  <Chip
+                    label={t('commentary.about', { book: bookOf(book).name })}
+                    onPress={onIntroduction}
+                  />
+                  {maps.map(({ id, title }) => (
+                    <Chip
+                      key={id}
+                      icon="map-outline"
+                      text={title}
+                      label={t('maps.open', { title })}
+                      onPress={() => onMap(id)}
+                      style={layout.shrink}
+                    />
+                  ))}
+                </Row>
+              )}
+              <CommentarySectionView section={section} onRange={onRange} onPassage={onPassage} />
+            </Fragment>
+          ))}
+          {footer}
+        </StudyScroll>
       )}
     </Loaded>
   );
 }
 
 const styles = StyleSheet.create({
-  chipRow: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 6, paddingHorizontal: SIZES.padding, paddingTop: 4 },
+  chips: { paddingHorizontal: SIZES.padding, paddingTop: 4 },
 });

@@ -34,16 +34,18 @@ function WordRow({ item, onWord }: Opens & { item: PassageWord }): ReactElement 
       onPress={() => onWord(word.id)}
       style={[styles.row, { borderColor: line }]}>
       <View style={layout.fill}>
-        <Text style={type}>{phrase}</Text>
-        <Text variant="detail" tone="quiet">
-          {word.gloss}
-        </Text>
-      </View>
-      <View style={styles.original}>
-        <OriginalWord word={word} size={type.fontSize} />
-        <Text variant="detail" tone="quiet" style={styles.transliteration}>
-          {word.transliteration}
-        </Text>
+        <Row wraps>
+          <Text style={[type, layout.shrink]}>{phrase}</Text>
+          <OriginalWord word={word} size={type.fontSize} />
+        </Row>
+        <Row wraps style={styles.meaning}>
+          <Text variant="detail" tone="quiet" style={layout.shrink}>
+            {word.gloss}
+          </Text>
+          <Text variant="detail" tone="quiet" style={[layout.shrink, styles.transliteration]}>
+            {word.transliteration}
+          </Text>
+        </Row>
       </View>
       <Icon name="chevron-forward" size={16} tone="quiet" />
     </Touchable>
@@ -87,9 +89,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingVertical: 6,
+    paddingVertical: 4,
     borderBottomWidth: 1,
   },
-  original: { maxWidth: '55%' },
-  transliteration: { marginTop: -6, fontFamily: FONTS.greek, textAlign: 'right' },
+  meaning: { marginTop: -4, marginBottom: 4 },
+  transliteration: { flexGrow: 1, fontFamily: FONTS.greek, textAlign: 'right' },
 });
