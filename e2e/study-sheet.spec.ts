@@ -78,6 +78,15 @@ test('at half height a tab scrolls to its end', async ({ app, page }) => {
   await expect(app.control(/^Show \d+ more/)).toBeInViewport({ ratio: 1 });
 });
 
+test('scrolling on reaches the last section of a long commentary', async ({ app, page }) => {
+  await study(app, 'WEB/PSA/119');
+  await page.getByTestId('commentary').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    expect(await app.control(/^Read Psalm 119:.*176$/).count()).toBe(1);
+  }).toPass({ intervals: [200] });
+});
+
 test('a sheet closed before it has begun to rise is not left behind', async ({ app, page }) => {
   await app.open();
   await app.control('Commentary').evaluate(
@@ -97,14 +106,15 @@ test('a sheet closed before it has begun to rise is not left behind', async ({ a
 });
 
 test('a range in the commentary scrolls Read to it, and the sheet stays', async ({ app }) => {
-  await study(app, 'WEB/PSA/119');
-  await app.tap(/^Read Psalm 119:145/);
-  await expect(app.verse(145)).toBeInViewport();
-  await expect(app.control(/^Psalm 119:145/, 'heading')).toBeVisible();
+  await study(app, 'WEB/PSA/119/145');
+  await scrollTo(app.control(/^Read Psalm 119:153/));
+  await app.tap(/^Read Psalm 119:153/);
+  await expect(app.verse(153)).toBeInViewport();
+  await expect(app.control(/^Psalm 119:153/, 'heading')).toBeVisible();
 });
 
 test('a range that the WEB prints in another chapter leads there', async ({ app }) => {
-  await study(app, 'WEB/ROM/16');
+  await study(app, 'WEB/ROM/16/23');
   await app.tap(/^Read Romans 16:25/);
   await app.expectChapter('Romans 14');
 });

@@ -7,12 +7,20 @@ test('acceptance 10: the commentary opens on the current chapter', async ({ app 
   await expect(app.sheet).toContainText('tsaraat');
 });
 
+async function readOnTo(app, chapter) {
+  await expect(async () => {
+    await app.scroll(1500);
+    expect(await app.control(`Next: ${chapter}`).count()).toBe(1);
+  }).toPass({ intervals: [0] });
+  await app.tap(`Next: ${chapter}`);
+}
+
 async function readOnFromObadiah(app) {
   await app.open();
   await app.tab('Study');
   await app.tap(/^Commentary,/);
   await app.tap('Obadiah');
-  for (const next of ['Obadiah 1', 'Jonah 1']) await app.tap(`Next: ${next}`);
+  for (const next of ['Obadiah 1', 'Jonah 1']) await readOnTo(app, next);
 }
 
 test('in the commentary by book, Next opens the chapter that it names', async ({ app }) => {
@@ -22,7 +30,7 @@ test('in the commentary by book, Next opens the chapter that it names', async ({
 
 test('after reading on, the list of books is two Backs away', async ({ app }) => {
   await readOnFromObadiah(app);
-  await app.tap('Next: Jonah 2');
+  await readOnTo(app, 'Jonah 2');
   await app.tap('Back');
   await app.tap('Back');
   await expect(app.control('Revelation')).toBeVisible();

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { ChapterCommentary } from '@/components/study/chapter-commentary';
 import { ChapterSteps } from '@/components/ui/chapter-steps';
-import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { chapterLabel } from '@/domain/reference-labels';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
@@ -41,11 +39,7 @@ export function CommentaryChapterScreen({
           onMap={(id) => navigate('Map', { id })}
           onRange={leaveFor}
           onPassage={leaveFor}
-          footer={
-            <View style={layout.stack}>
-              <ChapterSteps from={{ book, chapter }} onStep={navigation.replaceParams} />
-            </View>
-          }
+          footer={<ChapterSteps from={{ book, chapter }} onStep={navigation.replaceParams} />}
         />
       </MemoryContext>
     </Screen>

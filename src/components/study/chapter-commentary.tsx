@@ -6,7 +6,6 @@ import { Chip } from '@/components/ui/chip';
 import { layout } from '@/components/ui/layout';
 import { Loaded } from '@/components/ui/loaded';
 import { Row } from '@/components/ui/row';
-import { SIZES } from '@/constants/theme';
 import { useFeatures } from '@/contexts/features-context';
 import { bookOf } from '@/domain/chapters';
 import { coversVerse } from '@/domain/passages';
@@ -14,7 +13,7 @@ import { t } from '@/locales';
 import type { Passage, VerseRef } from '@/types/bible';
 
 import { CommentarySectionView } from './commentary-section-view';
-import { StudyScroll } from './study-scroll';
+import { StudyList } from './study-scroll';
 
 type Props = {
   /** The verse whose section it opens at, in the KJV's numbering. */
@@ -26,6 +25,9 @@ type Props = {
   onRange: (passage: Passage) => void;
   onPassage: (passage: Passage) => void;
 };
+
+/** So many sections fill the sheet, which lets the first of them scroll to its top. */
+const BATCH = 3;
 
 /** A chapter's sections. Over the one that it opens at, chips lead to the introduction and maps. */
 export function ChapterCommentary(props: Props): ReactElement {
@@ -41,8 +43,14 @@ export function ChapterCommentary(props: Props): ReactElement {
   return (
     <Loaded query={query}>
       {({ sections, maps }) => (
-        <StudyScroll name="commentary" opensAt={opensAt}>
-          {sections.map((section) => (
+        <StudyList
+          name="commentary"
+          opensAt={opensAt}
+          items={sections}
+          batch={BATCH}
+          firstBatch={sections.findIndex((section) => coversVerse(section, verse)) + BATCH}
+          footer={footer}
+          renderItem={(section) => (
             <Fragment key={section.verseStart}>
               {coversVerse(section, verse) && (
                 <Row
@@ -68,14 +76,13 @@ export function ChapterCommentary(props: Props): ReactElement {
               )}
               <CommentarySectionView section={section} onRange={onRange} onPassage={onPassage} />
             </Fragment>
-          ))}
-          {footer}
-        </StudyScroll>
+          )}
+        />
       )}
     </Loaded>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { paddingHorizontal: SIZES.padding, paddingTop: 4 },
+  chips: { paddingTop: 4 },
 });

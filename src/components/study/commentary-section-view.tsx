@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { FONTS, SIZES } from '@/constants/theme';
+import { FONTS } from '@/constants/theme';
 import { passageLabel, verseRangeLabel } from '@/domain/reference-labels';
 import { useBookType } from '@/hooks/use-book-type';
 import { t } from '@/locales';
@@ -14,18 +14,13 @@ import type { CommentarySection } from '@/types/study';
 
 import { Prose } from './prose';
 
-type Props = Pick<ViewProps, 'onLayout'> & {
+type Props = {
   section: CommentarySection;
   onRange: (passage: Passage) => void;
   onPassage: (passage: Passage) => void;
 };
 
-export function CommentarySectionView({
-  section,
-  onRange,
-  onPassage,
-  onLayout,
-}: Props): ReactElement {
+export function CommentarySectionView({ section, onRange, onPassage }: Props): ReactElement {
   const { title, body, ...range } = section;
   const type = useBookType();
   const titleType = {
@@ -34,7 +29,7 @@ export function CommentarySectionView({
     lineHeight: type.fontSize * 1.35,
   };
   return (
-    <View style={styles.section} onLayout={onLayout}>
+    <View style={styles.section}>
       <Row gap={10}>
         <Chip
           text={verseRangeLabel(range)}
@@ -51,5 +46,5 @@ export function CommentarySectionView({
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 4, paddingHorizontal: SIZES.padding, paddingBottom: 22 },
+  section: { gap: 4, paddingBottom: 22 },
 });

@@ -85,23 +85,24 @@ export function StudyScroll(props: Props): ReactElement {
   );
 }
 
-type ListProps<Item> = {
-  name: string;
+type ListProps<Item> = Pick<Props, 'name' | 'opensAt'> & {
   items: Item[];
-  /** How many are drawn at first, and each time that the end nears. */
+  /** How many more are drawn each time that the end nears. */
   batch: number;
+  firstBatch?: number;
   renderItem: (item: Item, index: number) => ReactElement;
   footer?: ReactNode;
 };
 
 /** Draws a batch at a time, so that a long passage opens as fast as one verse. */
 export function StudyList<Item>(props: ListProps<Item>): ReactElement {
-  const { name, items, batch, renderItem, footer } = props;
-  const [count, setCount] = useRemembered(`${name} count`, batch);
+  const { name, opensAt, items, batch, firstBatch = batch, renderItem, footer } = props;
+  const [count, setCount] = useRemembered(`${name} count`, firstBatch);
   const hasMore = count < items.length;
   return (
     <StudyScroll
       name={name}
+      opensAt={opensAt}
       contentContainerStyle={styles.list}
       onNearEnd={hasMore ? () => setCount(count + batch) : undefined}>
       {items.slice(0, count).map(renderItem)}

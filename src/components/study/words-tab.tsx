@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/ui/layout';
 import { Loaded } from '@/components/ui/loaded';
+import { Row } from '@/components/ui/row';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
