@@ -26,17 +26,20 @@ test('acceptance 2: a printed page of John 3 is offered, and Open shows it', asy
 test('acceptance 3: scanning stores and sends nothing', async ({ app, page, context }) => {
   const requested = [];
   context.on('request', (request) => requested.push(request.url()));
-  await startScanning(app);
+  await app.open();
+  await app.tab('Scan');
+  const before = await page.evaluate(() => ({ ...localStorage }));
+  await app.tap('Continue');
   await expect(app.text('Match found')).toBeVisible(RECOGNITION);
   const stored = await page.evaluate(async () => ({
-    preferences: Object.keys(localStorage).sort(),
+    preferences: { ...localStorage },
     session: Object.keys(sessionStorage),
     databases: await indexedDB.databases(),
     files: await Array.fromAsync((await navigator.storage.getDirectory()).keys()),
     cached: (await (await caches.open('lampleaf')).keys()).map(({ url }) => new URL(url).pathname),
   }));
   expect(stored).toEqual({
-    preferences: ['preview-camera-granted', 'purchase'],
+    preferences: { ...before, 'preview-camera-granted': 'yes' },
     session: [],
     databases: [],
     files: [],

@@ -33,15 +33,16 @@ export function DeviceViewfinder({
   const problem = problemOf(status);
   useEffect(() => onProblem(problem), [problem, onProblem]);
 
-  // The camera logs whatever this throws, and goes on to the next frame.
   const onFrame = (frame: Frame): void => {
     'worklet';
     try {
       const lines = recognize(frame);
       if (lines) scheduleOnRN(onReading, lines);
-    } finally {
-      frame.dispose();
+    } catch (error) {
+      scheduleOnRN(logError, String(error));
+      scheduleOnRN(onReading, []);
     }
+    frame.dispose();
   };
 
   const frameOutput = useFrameOutput({
