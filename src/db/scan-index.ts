@@ -27,11 +27,13 @@ function ordinalsUnder(key: number, entries: Uint16Array): Uint16Array | undefin
 export async function selectPostings(db: Database, hashes: number[]): Promise<Postings> {
   const rows = await db.query<{ id: number; entries: Uint8Array }>(
     'SELECT id, entries FROM buckets WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(hashes.map(bucketOf))],
+    [JSON.stringify([...new Set(hashes.map(bucketOf))])],
   );
-  // The copy gives each blob a buffer of its own, whatever the driver returned a view of.
   const buckets = new Map(
-    rows.map(({ id, entries }) => [id, new Uint16Array(entries.slice().buffer)]),
+    rows.map(({ id, entries }) => [
+      id,
+      new Uint16Array(entries.buffer, entries.byteOffset, entries.byteLength / 2),
+    ]),
   );
   const postings: Postings = new Map();
   for (const hash of new Set(hashes)) {

@@ -55,10 +55,12 @@ function findRuns(hits: Uint16Array[]): ScoredStretch[] {
 
 /** Drops verses at either end that only repeat words of another, as John 3:15 does of 3:16. */
 function withoutEchoes(passage: Stretch, hits: Uint16Array[]): Stretch {
+  const isShowing = (ordinal: number): boolean =>
+    ordinal >= passage.first && ordinal <= passage.last;
+  // The hits that fall on only one of its verses.
   const certain = hits
-    .map((ordinals) => ordinals.filter((one) => one >= passage.first && one <= passage.last))
-    .filter((ordinals) => ordinals.length === 1)
-    .map(([ordinal]) => ordinal);
+    .filter((ordinals) => !isShowing(ordinals[ordinals.findIndex(isShowing) + 1]))
+    .flatMap((ordinals) => ordinals.find(isShowing) ?? []);
   return certain.length > 0 ? { first: Math.min(...certain), last: Math.max(...certain) } : passage;
 }
 

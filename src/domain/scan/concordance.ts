@@ -8,7 +8,7 @@ const MIN_ENTRY_SHARE = 0.35;
 const MIN_WORDS_IN_ENTRY = 3;
 
 const SMALL_WORD = /\b[a-z]{2,}\b(?!\.)/g;
-const REFERENCE = /(\d+)[:.] ?(\d+)/;
+const REFERENCE = /(\d{1,3})[:.] ?(\d{1,3})/;
 
 /** Whether the lines only quote scraps of the passage that they match, each with its reference. */
 export function isConcordance(lines: string[], passage: Stretch): boolean {
