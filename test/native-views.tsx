@@ -30,3 +30,14 @@ jest.mock('@gorhom/bottom-sheet', () => {
     useBottomSheetGestureHandlers,
   };
 });
+
+// With rows of no height, a list would always be at its end, and would load every page.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measure = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measure(844),
+    measureFirstChildLayout: measure(844),
+    measureItemLayout: measure(100),
+  };
+});

@@ -143,8 +143,11 @@ describe('Settings', () => {
     expect(control(/^Voice/)).toBeOnTheScreen();
   });
 
-  test('says that no voice is available if none speaks English', async () => {
-    engine.voices = engine.voices.filter(({ language }) => !language.startsWith('en'));
+  test.each([
+    ['none speaks English', [{ id: 'de', name: 'Anna', language: 'de-DE' }]],
+    ['there are none, as on Android with no engine', []],
+  ])('says that no voice is available if %s', async (_, voices) => {
+    engine.voices = voices;
     await start();
     await tap('Settings');
     expect(screen.getByText(NO_VOICE)).toBeOnTheScreen();
