@@ -29,7 +29,7 @@ const VISITS = {
   study: async ({ study }) => [
     await study.loadIntroduction(43),
     await study.loadCommentary({ book: 44, chapter: 13 }),
-    await study.loadDevotional(new Date(2027, 2, 1)),
+    await study.loadDevotional('WEB', 60),
     await study.loadRelated('WEB', JOHN_3_16, 10),
   ],
 
