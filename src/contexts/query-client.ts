@@ -1,13 +1,21 @@
-import { QueryClient, notifyManager } from '@tanstack/react-query';
+import { QueryCache, QueryClient, notifyManager } from '@tanstack/react-query';
 
-import type { Notes } from '@/features/notes';
+import { type Notes, NotesUnavailableError } from '@/features/notes';
+import { logError } from '@/log';
+import { DiskFullError } from '@/types/disk-full-error';
 
 // The default is a timer, which on a phone adds a frame to every read.
 notifyManager.setScheduler(queueMicrotask);
 
+function logUnlessExplained(error: Error): void {
+  const isExplained = error instanceof DiskFullError || error instanceof NotesUnavailableError;
+  if (!isExplained) logError(error);
+}
+
 /** Everything is read from the phone, and only the user's notes ever change. */
 export function createQueryClient(notes: Notes): QueryClient {
   const client = new QueryClient({
+    queryCache: new QueryCache({ onError: logUnlessExplained }),
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
       mutations: { networkMode: 'always' },

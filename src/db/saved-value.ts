@@ -23,7 +23,10 @@ export function savedValue(
       }
     },
     save(value) {
-      preferences.setItem(key, JSON.stringify(value)).catch(onSaveFailed);
+      preferences.setItem(key, JSON.stringify(value)).catch((error: unknown) => {
+        logError(error);
+        onSaveFailed();
+      });
     },
   };
 }

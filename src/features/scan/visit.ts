@@ -9,6 +9,7 @@ import {
   afterSecondThoughts,
 } from '@/domain/scan/card';
 import { matchPage } from '@/domain/scan/match-page';
+import { logError } from '@/log';
 import type { Analytics } from '@/types/analytics';
 import type { FrameReading } from '@/types/camera';
 import type { OpenContent } from '@/types/database';
@@ -86,6 +87,7 @@ export function beginVisit(
   }
 
   function fail(error: unknown): void {
+    logError(error);
     if (!hasEnded) store.setState({ ...LOOKING, error });
     end();
   }
@@ -105,7 +107,7 @@ export function beginVisit(
     framesTaken += 1;
     const frame = framesTaken;
     // A frame that cannot be read has no text, and a slow reading loses to a newer one.
-    const lines = await Promise.resolve(reading).catch(() => []);
+    const lines = (await Promise.resolve(reading).catch(logError)) ?? [];
     if (hasEnded || frame < newestFrameRead) return;
     newestFrameRead = frame;
     store.setState({ seesText: lines.some((line) => line.trim()) });
