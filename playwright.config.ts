@@ -11,8 +11,9 @@ export default defineConfig({
   outputDir: 'test-results/runs',
   globalSetup: './e2e/support/prepare.ts',
   fullyParallel: true,
-  // A browser tab can stall. A test that needed its second try is still listed, as flaky.
+  // The second try only tells a flaky test from a broken one. Either fails the run.
   retries: 1,
+  failOnFlakyTests: true,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },

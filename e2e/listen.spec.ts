@@ -53,3 +53,13 @@ test('with no voice installed, the player says so', async ({ app }) => {
   await app.tap('Read aloud');
   await expect(app.text('No voice available — install one in system settings')).toBeVisible();
 });
+
+test('the sleep timer pauses at the end of the chapter', async ({ app }) => {
+  await listenTo(app, 'KJV/PSA/117/2');
+  await app.tap('Pause');
+  await app.tap('Sleep timer');
+  await app.tap('End of chapter', 'radio');
+  await app.tap('Play');
+  await expect(app.control(/^Psalm 118:1,/)).toBeVisible({ timeout: 60_000 });
+  await expect(app.control('Play')).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip } from '@/components/ui/chip';
@@ -41,6 +42,7 @@ export function SleepTimerButton(): ReactElement {
           text={timeLeft(sleep)}
           label={t('speech.sleep.change', { timeLeft: timeLeft(sleep) })}
           onPress={open}
+          style={styles.chip}
         />
       ) : (
         <IconButton icon="moon-outline" label={t('speech.sleep.title')} onPress={open} />
@@ -61,3 +63,7 @@ export function SleepTimerButton(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { marginRight: 10 },
+});
