@@ -55,7 +55,7 @@ export function ChapterCommentary(props: Props): ReactElement {
               {coversVerse(section, verse) && (
                 <Row
                   wraps
-                  gap={6}
+                  gap={4}
                   style={styles.chips}
                   onLayout={({ nativeEvent }) => setOpensAt(nativeEvent.layout.y)}>
                   <Chip
