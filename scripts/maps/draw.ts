@@ -3,9 +3,10 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { imageFile, thumbnailFile, writeImageIndex } from './image-index';
-import { listMaps, readMap } from './map-file';
+import { listMaps, PLACE_NAMES, printedName, readMap } from './map-file';
 import { drawPanel } from './panel';
 import type { Pen } from './pen';
+import { findUndrawnNames, namesOn } from './rules';
 import { drawSheet } from './sheet';
 import { drawThumbnail } from './thumbnail';
 
@@ -21,12 +22,12 @@ async function save(pen: Pen, file: string, savedWidth = pen.canvas.width): Prom
     .toFile(file);
 }
 
-async function drawMap(name: string): Promise<void> {
+async function drawMap(name: string, knownNames: string[]): Promise<void> {
   const map = readMap(name);
   const panels = await Promise.all(map.panels.map(drawPanel));
   // A faulty map is saved too, since the picture is the quickest way to see what to move.
   await save(drawSheet(panels), imageFile(name));
-  const faults = panels.flatMap((panel) => panel.faults);
+  const faults = [...panels.flatMap((panel) => panel.faults), ...findUndrawnNames(map, knownNames)];
   if (faults.length > 0) throw new Error(faults.join('\n'));
   await save(drawThumbnail(panels[0], map.thumbnail), thumbnailFile(name), THUMBNAIL_PIXELS);
 }
@@ -48,8 +49,9 @@ function fail(message: string): void {
 
 async function main(): Promise<void> {
   const names = listMaps();
+  const knownNames = [...PLACE_NAMES.map(printedName), ...names.map(readMap).flatMap(namesOn)];
   for (const name of chooseMaps(names, process.argv.slice(2))) {
-    await drawMap(name).then(
+    await drawMap(name, knownNames).then(
       () => console.log(`Drew ${name}`),
       (error: Error) => fail(`${name} failed:\n${error.message}`),
     );

@@ -2,7 +2,7 @@ import { type Box, grow, type Point, uprightBox } from './boxes';
 import { angleOf, between, distance } from './curves';
 import type { Frame } from './frame';
 import { measure } from './lettering';
-import type { AreaName, Place, Side, SymbolName } from './map-file';
+import { type AreaName, type Place, printedName, type Side, type SymbolName } from './map-file';
 import type { Spot } from './placement';
 import { TEXT_STYLES, type TextStyle } from './style';
 import { SYMBOLS } from './symbols';
@@ -58,8 +58,7 @@ function leaderTo(box: Box, { point, symbol }: Marker): Box {
 }
 
 export function requestForPlace(marker: Marker): Request {
-  // Brackets in a gazetteer name only tell namesakes apart.
-  const name = marker.label ?? marker.name.replace(/ \(.*\)$/, '');
+  const name = marker.label ?? printedName(marker.name);
   const text = marker.disputed ? `${name}?` : name;
   const style = SYMBOLS[marker.symbol].text;
   const size = measure(text, style);

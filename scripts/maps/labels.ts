@@ -7,7 +7,7 @@ import { drawCentredText } from './lettering';
 import type { AreaName } from './map-file';
 import { drawAt, type Pen, stroke } from './pen';
 import { chooseSpots } from './placement';
-import type { Footprint } from './rules';
+import { type Footprint, runsThrough, type Track } from './rules';
 import { INK, type TextStyle } from './style';
 
 export type Label = Footprint & { style: TextStyle; halo: string; leader?: Box; anchor?: Point };
@@ -16,14 +16,19 @@ export type Label = Footprint & { style: TextStyle; halo: string; leader?: Box; 
 export type Surroundings = {
   frame: Frame;
   marks: Footprint[];
-  linePoints: Point[];
+  tracks: Track[];
+  wallPoints: Point[];
   isWater: (point: Point) => boolean;
 };
 
-function clutterCost(box: Box, { frame, marks, linePoints, isWater }: Surroundings): number {
-  if (!encloses(grow(frame, -6), box) || marks.some((mark) => overlap(box, mark.box)))
-    return 10_000;
-  const crossed = linePoints.filter((point) => covers(box, point)).length;
+function clutterCost(
+  box: Box,
+  { frame, marks, tracks, wallPoints, isWater }: Surroundings,
+): number {
+  const isTaken =
+    marks.some((mark) => overlap(box, mark.box)) || tracks.some((track) => runsThrough(track, box));
+  if (isTaken || !encloses(grow(frame, -6), box)) return 10_000;
+  const crossed = wallPoints.filter((point) => covers(box, point)).length;
   const straddlesShore = new Set(corners(box).map(isWater)).size > 1;
   return (crossed > 0 ? 8 + crossed * 0.6 : 0) + (straddlesShore ? 1.5 : 0);
 }

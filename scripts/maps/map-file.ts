@@ -19,16 +19,31 @@ const gazetteer = readContent(
   z.record(z.string(), z.strictObject({ at: position, disputed: z.boolean().default(false) })),
 );
 
+export const PLACE_NAMES = Object.keys(gazetteer);
+
+/** Brackets in a gazetteer name only tell namesakes apart. */
+export function printedName(name: string): string {
+  return name.replace(/ \(.*\)$/, '');
+}
+
 const placeName = z.string().refine((name) => name in gazetteer, {
   error: (issue) => `“${issue.input}” is not in places.json`,
 });
 
 const side = z.enum(['e', 'w', 'ne', 'se', 'nw', 'sw', 'n', 's']);
 
+/** Enough to bring a symbol out from under its neighbour, and no more. */
+const shift = z.number().min(-10).max(10);
+
 const place = z
   .preprocess(
     (entry) => (typeof entry === 'string' ? { name: entry } : entry),
-    z.strictObject({ name: placeName, label: z.string().optional(), side: side.optional() }),
+    z.strictObject({
+      name: placeName,
+      label: z.string().optional(),
+      side: side.optional(),
+      shift: z.tuple([shift, shift]).default([0, 0]),
+    }),
   )
   .transform((entry) => ({ ...entry, ...gazetteer[entry.name] }));
 
@@ -52,16 +67,16 @@ const placeGroup = z.strictObject({
 const waypoint = z
   .union([placeName, position])
   .transform((entry) =>
-    typeof entry === 'string'
-      ? { at: gazetteer[entry].at, isStop: true }
-      : { at: entry, isStop: false },
+    typeof entry === 'string' ? { at: gazetteer[entry].at, stop: entry } : { at: entry },
   );
 
 const route = z.strictObject({
   legend: z.string(),
   colour: z.enum(['red', 'blue', 'purple', 'green', 'brown']),
   arrows: z.boolean().default(true),
-  legs: z.array(z.strictObject({ by: z.enum(['land', 'sea']), via: z.array(waypoint).min(2) })),
+  legs: z.array(
+    z.strictObject({ by: z.enum(['land', 'sea', 'crossing']), via: z.array(waypoint).min(2) }),
+  ),
 });
 
 const territory = z.strictObject({
@@ -69,6 +84,7 @@ const territory = z.strictObject({
   legend: z.string().optional(),
   tint: z.enum(['gold', 'green', 'rose', 'violet', 'orange', 'teal', 'grey']),
   bank: z.enum(['west', 'east']).optional(),
+  holds: z.array(placeName).default([]),
   outline: lineSchema,
 });
 

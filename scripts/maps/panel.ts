@@ -1,16 +1,24 @@
 import { type Point, uprightBox } from './boxes';
 import { drawCityPlan } from './city-plan';
 import { compassBox, drawCompass } from './compass';
-import { smoothLine } from './curves';
+import { smoothLine, smoothRing } from './curves';
 import { createFrame, type Frame } from './frame';
 import { drawGeography } from './geography';
 import type { Marker } from './label-spots';
 import { drawLabel, type Label, placeLabels } from './labels';
 import type { Panel } from './map-file';
 import { createPen, type Pen } from './pen';
-import { drawTracks, type RouteTrack, traceRoute } from './routes';
-import { findLabelFaults, findStrayPoints, type Footprint } from './rules';
+import { arrowheadsOf, drawTracks, type RouteTrack, traceRoute } from './routes';
+import {
+  findHiddenSymbols,
+  findLabelFaults,
+  findMisplaced,
+  findStrayPoints,
+  findStruckLabels,
+  type Footprint,
+} from './rules';
 import { drawSymbol, SYMBOLS } from './symbols';
+import { createTerritoryTest } from './territories';
 
 export type DrawnPanel = {
   panel: Panel;
@@ -23,6 +31,8 @@ export type DrawnPanel = {
 };
 
 type WaterTest = (point: Point) => boolean;
+
+const STRAYING = { land: 'walks over water', sea: 'sails over land', crossing: 'crosses no sea' };
 
 async function drawGround(
   pen: Pen,
@@ -49,33 +59,50 @@ function footprintOf({ name, symbol, point }: Marker): Footprint {
 }
 
 function findRouteFaults(frame: Frame, track: RouteTrack, isWater: WaterTest): string[] {
-  const fault = track.by === 'sea' ? 'sails over land' : 'walks over water';
   return findStrayPoints(track, isWater).map((point) => {
     const position = frame.unproject(point).map((degrees) => degrees.toFixed(2));
-    return `“${track.legend}” ${fault} at [${position.join(', ')}]`;
+    return `“${track.legend}” ${STRAYING[track.by]} at [${position.join(', ')}]`;
   });
+}
+
+function findPlaceFaults(
+  frame: Frame,
+  { ground, territories }: Panel,
+  markers: Marker[],
+): string[] {
+  const dots = markers.map((marker) => ({ ...marker, radius: SYMBOLS[marker.symbol].radius }));
+  const shapeOutline = typeof ground === 'string' ? smoothRing : undefined;
+  const territoryAt = createTerritoryTest(frame, territories, shapeOutline);
+  // A gate stands on the border itself.
+  const inland = dots.filter(({ symbol }) => symbol !== 'gate');
+  return [...findHiddenSymbols(dots), ...findMisplaced(inland, territories, territoryAt)];
 }
 
 export async function drawPanel(panel: Panel): Promise<DrawnPanel> {
   const frame = createFrame(panel.bounds);
-  const tracks = panel.routes.flatMap((route) => traceRoute(frame, route));
   const markers = panel.places.flatMap(({ symbol, list }) =>
-    list.map((place): Marker => ({ ...place, symbol, point: frame.project(place.at) })),
+    list.map((place): Marker => {
+      const [x, y] = frame.project(place.at);
+      return { ...place, symbol, point: [x + place.shift[0], y + place.shift[1]] };
+    }),
   );
+  const symbols = markers.map(({ point }) => point);
+  const tracks = panel.routes.flatMap((route) => traceRoute(frame, route, markers));
 
   const unlabelled = createPen(frame.width, frame.height);
   const isWater = await drawGround(unlabelled, frame, panel);
-  drawTracks(
-    unlabelled,
-    tracks,
-    markers.map(({ point }) => point),
-  );
+  drawTracks(unlabelled, tracks, symbols);
   for (const { symbol, point } of markers.toReversed()) drawSymbol(unlabelled, symbol, point);
 
   const compass = compassBox(frame, panel.compass);
-  const marks = [...markers.map(footprintOf), { text: 'the compass', box: compass }];
-  const linePoints = [...tracks.flatMap(({ points }) => points), ...structurePoints(frame, panel)];
-  const labels = placeLabels(markers, panel.names, { frame, marks, linePoints, isWater });
+  const arrowheads = tracks.flatMap((track) => arrowheadsOf(track, symbols));
+  const marks = [
+    ...markers.map(footprintOf),
+    ...arrowheads.map((box) => ({ text: 'an arrowhead', box })),
+    { text: 'the compass', box: compass },
+  ];
+  const wallPoints = structurePoints(frame, panel);
+  const labels = placeLabels(markers, panel.names, { frame, marks, tracks, wallPoints, isWater });
 
   const finished = createPen(frame.width, frame.height);
   finished.drawImage(unlabelled.canvas, 0, 0, frame.width, frame.height);
@@ -87,6 +114,8 @@ export async function drawPanel(panel: Panel): Promise<DrawnPanel> {
   );
   const faults = [
     ...findLabelFaults(labels, [...marks, ...leaders], frame),
+    ...findStruckLabels(labels, tracks),
+    ...findPlaceFaults(frame, panel, markers),
     ...tracks.flatMap((track) => findRouteFaults(frame, track, isWater)),
   ];
   return { panel, frame, unlabelled, finished, labels, faults };

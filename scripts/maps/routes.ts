@@ -1,8 +1,9 @@
 import { Path2D } from '@napi-rs/canvas';
 
-import type { Point } from './boxes';
+import type { Box, Point } from './boxes';
 import { angleOf, distance, smoothLine } from './curves';
 import type { Frame } from './frame';
+import type { Marker } from './label-spots';
 import type { Route } from './map-file';
 import { drawAt, fill, pathOf, type Pen, stroke } from './pen';
 import type { Track } from './rules';
@@ -11,15 +12,22 @@ import { INK, LINE_COLOURS } from './style';
 export type RouteTrack = Track & Omit<Route, 'legs'>;
 
 const ARROWHEAD = new Path2D('M10 0L-8 8L-4 0L-8 -8Z');
+const ARROWHEAD_BULK = { width: 16, height: 12 };
 const ARROW_CLEARANCE = 20;
 const POINTS_PER_ARROW = 110;
 
-export function traceRoute(frame: Frame, { legs, ...route }: Route): RouteTrack[] {
+export function traceRoute(
+  frame: Frame,
+  { legs, ...route }: Route,
+  markers: Marker[],
+): RouteTrack[] {
+  const pointOf = ({ at, stop }: { at: Point; stop?: string }): Point =>
+    markers.find(({ name }) => name === stop)?.point ?? frame.project(at);
   return legs.map(({ by, via }) => ({
     ...route,
     by,
-    points: smoothLine(via.map(({ at }) => frame.project(at))),
-    stops: via.filter(({ isStop }) => isStop).map(({ at }) => frame.project(at)),
+    points: smoothLine(via.map(pointOf)),
+    stops: via.filter(({ stop }) => stop).map(pointOf),
   }));
 }
 
@@ -33,24 +41,27 @@ function clearStretches(points: Point[], symbols: Point[]): Point[][] {
   return stretches.filter((stretch) => stretch.length > 3);
 }
 
-function drawArrows(pen: Pen, stretch: Point[], colour: string): void {
-  const count = Math.ceil(stretch.length / POINTS_PER_ARROW);
-  for (let arrow = 0; arrow < count; arrow++) {
-    const index = Math.floor(((arrow + 0.5) / count) * stretch.length);
-    const [from, to] = [stretch[index - 1], stretch[index]];
-    drawAt(pen, to, angleOf(from, to), () => fill(pen, ARROWHEAD, colour));
-  }
+export function arrowheadsOf({ points, arrows }: RouteTrack, symbols: Point[]): Box[] {
+  if (!arrows) return [];
+  return clearStretches(points, symbols).flatMap((stretch) => {
+    const count = Math.ceil(stretch.length / POINTS_PER_ARROW);
+    return Array.from({ length: count }, (_, arrow) => {
+      const index = Math.floor(((arrow + 0.5) / count) * stretch.length);
+      const [from, to] = [stretch[index - 1], stretch[index]];
+      return { ...ARROWHEAD_BULK, centre: to, angle: angleOf(from, to) };
+    });
+  });
 }
 
 export function drawTracks(pen: Pen, tracks: RouteTrack[], symbols: Point[]): void {
   for (const { points, by, arrows } of tracks) {
-    if (by === 'land') stroke(pen, pathOf(points), { colour: INK.halo, width: arrows ? 6.5 : 5 });
+    if (by !== 'sea') stroke(pen, pathOf(points), { colour: INK.halo, width: arrows ? 6.5 : 5 });
   }
-  for (const { points, by, arrows, colour: name } of tracks) {
-    const colour = LINE_COLOURS[name];
-    const dash = by === 'sea' ? [8, 7.5] : [];
-    stroke(pen, pathOf(points), { colour, width: arrows ? 3.8 : 2.6, dash });
-    if (!arrows) continue;
-    for (const stretch of clearStretches(points, symbols)) drawArrows(pen, stretch, colour);
+  for (const track of tracks) {
+    const colour = LINE_COLOURS[track.colour];
+    const dash = track.by === 'sea' ? [8, 7.5] : [];
+    stroke(pen, pathOf(track.points), { colour, width: track.arrows ? 3.8 : 2.6, dash });
+    for (const { centre, angle } of arrowheadsOf(track, symbols))
+      drawAt(pen, centre, angle, () => fill(pen, ARROWHEAD, colour));
   }
 }

@@ -14,6 +14,25 @@ function bankOutline(frame: Frame, bank: 'west' | 'east'): Point[] {
   return [...rift, [farSide, rift.at(-1)![1]], [farSide, rift[0][1]]];
 }
 
+/** Names the territory that shows at a point. `shapeOutline` is the one they are drawn with. */
+export function createTerritoryTest(
+  frame: Frame,
+  territories: Territory[],
+  shapeOutline: (points: Point[]) => Point[] = (points) => points,
+): (point: Point) => string | undefined {
+  const pen = createPen(1, 1, 1);
+  const shapes = territories.map(({ name, outline, bank }) => ({
+    name,
+    limits: [
+      shapeOutline(outline.map(frame.project)),
+      ...(bank ? [bankOutline(frame, bank)] : []),
+    ].map((ring) => pathOf(ring)),
+  }));
+  return (point) =>
+    shapes.findLast(({ limits }) => limits.every((path) => pen.isPointInPath(path, ...point)))
+      ?.name;
+}
+
 /** A later territory covers an earlier one, so a shared border is written only once. */
 export function drawTerritories(
   pen: Pen,

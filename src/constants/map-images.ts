@@ -37,7 +37,7 @@ export const MAP_IMAGES: Record<number, MapImage> = {
     image: require('../../assets/maps/06-david-and-solomon.webp'),
     thumbnail: require('../../assets/maps/thumbnails/06-david-and-solomon.webp'),
     width: 2400,
-    height: 3828,
+    height: 4080,
   },
   7: {
     image: require('../../assets/maps/07-israel-and-judah.webp'),

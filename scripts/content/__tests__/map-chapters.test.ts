@@ -1,12 +1,12 @@
 import { chapterLabel } from '@/domain/reference-labels';
 
 import { listMaps, readMap } from '../../maps/map-file';
+import { NOT_PLACES } from '../../maps/rules';
 import { chaptersOfMap } from '../map-chapters';
 import { readTranslation } from '../usfm';
 
 const SEVERAL = 3;
 
-const NOT_PLACES = ['On', 'Wilderness', 'Israel', 'Judah'];
 // A tribe's name is as often a person's, so it may justify a map but never calls for one.
 const TRIBES = /Dan|Asher|Naphtali|Zebulun|Issachar|Manasseh|Ephraim|Benjamin|Simeon|Gad$|Reuben/;
 

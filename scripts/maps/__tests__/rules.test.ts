@@ -1,6 +1,16 @@
 import { type Point, uprightBox } from '../boxes';
 import { smoothLine } from '../curves';
-import { findLabelFaults, findStrayPoints, type Footprint, type Track } from '../rules';
+import { readMap } from '../map-file';
+import {
+  findHiddenSymbols,
+  findLabelFaults,
+  findMisplaced,
+  findStrayPoints,
+  findStruckLabels,
+  findUndrawnNames,
+  type Footprint,
+  type Track,
+} from '../rules';
 
 const EDGE = uprightBox([500, 500], 1000, 1000);
 
@@ -10,6 +20,7 @@ function label(text: string, centre: Point, angle = 0): Footprint {
 
 function track(by: Track['by'], fromX: number, toX: number, stops: Point[] = []): Track {
   return {
+    legend: 'Joseph',
     by,
     stops,
     points: smoothLine([
@@ -17,6 +28,10 @@ function track(by: Track['by'], fromX: number, toX: number, stops: Point[] = [])
       [toX, 0],
     ]),
   };
+}
+
+function town(name: string, x: number) {
+  return { name, point: [x, 0] as Point, radius: 6 };
 }
 
 function isOffTheIsland([x]: Point): boolean {
@@ -66,4 +81,49 @@ test('a road that runs into the sea is reported where it leaves the land', () =>
 
 test('a voyage may end at a port just inside the coast', () => {
   expect(findStrayPoints(track('sea', 0, 105, [[105, 0]]), isOffTheIsland)).toEqual([]);
+});
+
+test('a sea crossing that keeps to dry land is reported', () => {
+  expect(findStrayPoints(track('crossing', 110, 190), isOffTheIsland)).toEqual([[110, 0]]);
+});
+
+test('a sea crossing goes from shore to shore', () => {
+  const isInTheStrait = (point) => !isOffTheIsland(point);
+  expect(findStrayPoints(track('crossing', 90, 210), isInTheStrait)).toEqual([]);
+  expect(findStrayPoints(track('crossing', 90, 150), isInTheStrait)).toEqual([[90, 0]]);
+});
+
+test('a route may pass beside a label but not through it', () => {
+  const labels = [label('Shechem', [100, 5]), label('Dothan', [250, 13])];
+  expect(findStruckLabels(labels, [track('land', 0, 300)])).toEqual([
+    '“Joseph” runs through “Shechem”',
+  ]);
+});
+
+test('two symbols may touch but not overlap', () => {
+  const towns = [town('Amphipolis', 88), town('Philippi', 100), town('Neapolis', 108)];
+  expect(findHiddenSymbols(towns)).toEqual(['Philippi hides Neapolis']);
+});
+
+test.each([
+  ['Dan', 150, ['Dan lies in Manasseh, but belongs to none']],
+  ['Golan', 50, ['Golan lies in no territory, but belongs to Manasseh']],
+  ['Golan', 150, []],
+])('a town lies in the territory that holds it: %s at %i', (name, x, faults) => {
+  const territories = [{ name: 'Manasseh', holds: ['Golan'] }];
+  const found = findMisplaced([town(name, x)], territories, (point) =>
+    isOffTheIsland(point) ? undefined : 'Manasseh',
+  );
+  expect(found).toEqual(faults);
+});
+
+test('a caption may name only the places that its map shows', () => {
+  const map = {
+    ...readMap('12-galilee'),
+    caption: 'On from Cana, by Tabor and Gilboa to Jericho.',
+  };
+  expect(findUndrawnNames(map, ['On', 'Cana', 'Mt Tabor', 'Mt Gilboa', 'Jericho', 'Ur'])).toEqual([
+    'The caption names Gilboa, which is not drawn',
+    'The caption names Jericho, which is not drawn',
+  ]);
 });
