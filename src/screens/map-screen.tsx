@@ -1,16 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Prose } from '@/components/study/prose';
-import { StudyScroll } from '@/components/study/study-scroll';
+import { MapCaption } from '@/components/study/map-caption';
 import { ZoomableMap } from '@/components/study/zoomable-map';
 import { IconButton } from '@/components/ui/icon-button';
 import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
-import { SIZES } from '@/constants/theme';
 import { useFeatures } from '@/contexts/features-context';
-import { useBookTypeAt } from '@/hooks/use-book-type';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
 import { useMaps } from '@/hooks/use-maps';
 import { MemoryContext, useMemory } from '@/hooks/use-remembered';
@@ -18,12 +14,9 @@ import { t } from '@/locales';
 import type { Passage } from '@/types/bible';
 import type { RootRoutes } from '@/types/navigation';
 
-const CAPTION_SIZE = 14;
-
 export function MapScreen({ route }: NativeStackScreenProps<RootRoutes, 'Map'>): ReactElement {
   const { reading } = useFeatures();
   const query = useMaps();
-  const type = useBookTypeAt(CAPTION_SIZE);
   const jumpToRead = useJumpToRead();
   const [showsCaption, setShowsCaption] = useState(true);
   const found = query.data?.find(({ id }) => id === route.params.id);
@@ -53,22 +46,10 @@ export function MapScreen({ route }: NativeStackScreenProps<RootRoutes, 'Map'>):
         {(map) => (
           <MemoryContext value={memory}>
             <ZoomableMap map={map} />
-            {showsCaption && (
-              <StudyScroll
-                name="caption"
-                style={styles.caption}
-                contentContainerStyle={styles.captionText}>
-                <Prose body={map.caption} type={type} onPassage={leaveFor} />
-              </StudyScroll>
-            )}
+            {showsCaption && <MapCaption caption={map.caption} onPassage={leaveFor} />}
           </MemoryContext>
         )}
       </Loaded>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  caption: { flexGrow: 0, maxHeight: '28%' },
-  captionText: { padding: SIZES.padding, paddingTop: 12 },
-});

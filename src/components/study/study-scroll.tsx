@@ -1,4 +1,5 @@
 import {
+  type ComponentType,
   type ReactElement,
   type ReactNode,
   createContext,
@@ -27,17 +28,23 @@ type Props = Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children
   /** Where it opens if no offset is remembered. Null while that is being measured. */
   opensAt?: number | null;
   onNearEnd?: () => void;
+  /** Drawn beneath it for as long as its end is out of sight. */
+  More?: ComponentType<{ onPress: () => void }>;
 };
 
 /** The lines that led to a revealed view stay in sight above it. */
 const KEPT_ABOVE = 64;
+/** Short of a whole frame, so that a line which was cut in half is not skipped. */
+const PAGE_SHARE = 0.75;
 
 /** A scroll view that reopens where it was left. */
 export function StudyScroll(props: Props): ReactElement {
-  const { name, opensAt = 0, onNearEnd, style, contentContainerStyle, children } = props;
+  const { name, opensAt = 0, onNearEnd, More, style, contentContainerStyle, children } = props;
   const window = useWindowDimensions();
   const scroller = useRef<ScrollView>(null);
   const offset = useRef(0);
+  const heights = useRef({ frame: Infinity, content: 0 });
+  const [isCutOff, setIsCutOff] = useState(false);
   const [leftAt, noteOffset] = useNoted<number>(`${name} offset`);
   const [isLaidOut, setIsLaidOut] = useState(false);
   const start = leftAt ?? opensAt;
@@ -50,8 +57,15 @@ export function StudyScroll(props: Props): ReactElement {
     if (isReady) goToStart();
   }, [isReady]);
 
-  function watchForEnd(contentHeight: number): void {
-    if (contentHeight - offset.current < 1.5 * window.height) onNearEnd?.();
+  function watchForEnd(measured: Partial<typeof heights.current>): void {
+    heights.current = { ...heights.current, ...measured };
+    const left = heights.current.content - offset.current;
+    if (measured.content !== undefined && left < 1.5 * window.height) onNearEnd?.();
+    if (More) setIsCutOff(left > heights.current.frame + SIZES.padding);
+  }
+
+  function scrollOn(): void {
+    scroller.current?.scrollTo({ y: offset.current + PAGE_SHARE * heights.current.frame });
   }
 
   function reveal(view: HostInstance): void {
@@ -65,23 +79,27 @@ export function StudyScroll(props: Props): ReactElement {
   }
 
   return (
-    <ScrollView
-      ref={scroller}
-      testID={name}
-      style={[style, !isReady && start !== 0 && styles.unseen]}
-      contentContainerStyle={contentContainerStyle}
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => {
-        offset.current = nativeEvent.contentOffset.y;
-        noteOffset(offset.current);
-        watchForEnd(nativeEvent.contentSize.height);
-      }}
-      onContentSizeChange={(_width, height) => {
-        setIsLaidOut(true);
-        watchForEnd(height);
-      }}>
-      <RevealContext value={reveal}>{children}</RevealContext>
-    </ScrollView>
+    <>
+      <ScrollView
+        ref={scroller}
+        testID={name}
+        style={[style, !isReady && start !== 0 && styles.unseen]}
+        contentContainerStyle={contentContainerStyle}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => {
+          offset.current = nativeEvent.contentOffset.y;
+          noteOffset(offset.current);
+          watchForEnd({ content: nativeEvent.contentSize.height });
+        }}
+        onLayout={({ nativeEvent }) => watchForEnd({ frame: nativeEvent.layout.height })}
+        onContentSizeChange={(_width, height) => {
+          setIsLaidOut(true);
+          watchForEnd({ content: height });
+        }}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </ScrollView>
+      {More && isCutOff && <More onPress={scrollOn} />}
+    </>
   );
 }
 
