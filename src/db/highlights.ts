@@ -49,7 +49,7 @@ export function selectAllHighlights(db: Database): Promise<Highlight[]> {
 export function selectHighlightsBefore(
   db: Database,
   { createdAt, id }: MarkCursor,
-  colour: HighlightColour | undefined,
+  { colour, books }: { colour?: HighlightColour; books: number[] },
   limit: number,
 ): Promise<HighlightRun[]> {
   return selectObjects(
@@ -58,8 +58,9 @@ export function selectHighlightsBefore(
        'translationId', translation, 'book', book, 'chapter', chapter,
        'verseStart', verse, 'verseEnd', verse) AS object
      FROM highlights WHERE (created_at, position) < (?, ?) AND colour = ifnull(?, colour)
+       AND book IN (SELECT value FROM json_each(?))
      ORDER BY created_at DESC, position DESC LIMIT ?`,
-    [createdAt, id, colour ?? null, limit],
+    [createdAt, id, colour ?? null, JSON.stringify(books), limit],
   );
 }
 

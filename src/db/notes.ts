@@ -1,5 +1,5 @@
 import type { Database } from '@/types/database';
-import type { MarkCursor, MarkSearch, Note, SearchableNote } from '@/types/notes';
+import type { MarkCursor, Note, NoteSieve, SearchableNote } from '@/types/notes';
 
 import { insertObjects, objectFields, selectObjects } from './json-rows';
 import { EDIT_TIME, MARK_COLUMNS } from './mark-tables';
@@ -35,31 +35,22 @@ export function selectAllNotes(db: Database): Promise<Note[]> {
   return selectObjects(db, `${SELECT} ORDER BY created_at, id`);
 }
 
-/**
- * Newest first: the notes that a search for words finds, or those that a search for a reference
- * might, being in its books or having its digits in their text.
- */
+/** Newest first. */
 export function selectNotesBefore(
   db: Database,
   { createdAt, id }: MarkCursor,
-  search: MarkSearch,
+  { books, terms, clues }: NoteSieve,
   limit: number,
 ): Promise<Note[]> {
-  const isForWords = search.kind === 'words';
-  const books = isForWords ? search.books : search.passages.map(({ book }) => book);
-  // Unlike LIKE, instr has no wildcards, so % and _ are only text.
-  const [byText, param] = isForWords
-    ? [
-        'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(search_text, value) = 0)',
-        JSON.stringify(search.terms),
-      ]
-    : ['instr(text, ?) > 0', search.digits];
+  // Terms are typed, so they go to instr, for which % and _ are only text.
   return selectObjects(
     db,
     `${SELECT} WHERE (created_at, id) < (?, ?)
-       AND (book IN (SELECT value FROM json_each(?)) OR ${byText})
+       AND (book IN (SELECT value FROM json_each(?))
+            OR NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(search_text, value) = 0)
+            OR EXISTS (SELECT 1 FROM json_each(?) WHERE text LIKE '%' || value || '%'))
      ORDER BY created_at DESC, id DESC LIMIT ?`,
-    [createdAt, id, JSON.stringify(books), param, limit],
+    [createdAt, id, JSON.stringify(books), JSON.stringify(terms), JSON.stringify(clues), limit],
   );
 }
 

@@ -14,6 +14,15 @@ const NAME_AT_END =
   /\b(?:[123] ?|(?:i{1,3}|1st|2nd|3rd|first|second|third|song of) )?([a-z]+\.? ?)$/i;
 const LONGEST_NAME = 'Second Thessalonians '.length;
 
+/** "Jude 3" has no chapter to look for. These are how such books' names and short forms begin. */
+const ONE_CHAPTER_BOOKS: Partial<Record<string, string[]>> = {
+  OBA: ['ob'],
+  PHM: ['ph'],
+  '2JN': ['jo', 'jh', 'jn'],
+  '3JN': ['jo', 'jh', 'jn'],
+  JUD: ['jud', 'jd'],
+};
+
 type Token = Span & { text: string };
 type Citation = Span & TypedPassage;
 
@@ -41,6 +50,11 @@ function citationAt(text: string, numbers: Token): Citation | undefined {
     }
   }
   return undefined;
+}
+
+/** A citation of a passage has one of these in it. */
+export function citationClues({ book, chapter }: Passage): string[] {
+  return ONE_CHAPTER_BOOKS[bookOf(book).code] ?? [String(chapter)];
 }
 
 /** Reading a citation is slow, so most are ruled out by their first number or first letter. */

@@ -1,9 +1,9 @@
 import type { Passage, Span } from '@/types/bible';
-import type { MarkSearch, Note, SearchableNote } from '@/types/notes';
+import type { MarkSearch, Note, NoteSieve, SearchableNote } from '@/types/notes';
 import type { MatchedText } from '@/types/search';
 
 import { bookOf } from './chapters';
-import { findReference } from './citations';
+import { citationClues, findReference } from './citations';
 import { foldText } from './fold-text';
 import { sharesWords } from './mark-verses';
 import { verseRangeLabel } from './reference-labels';
@@ -33,11 +33,17 @@ export function readMarkSearch(text: string): MarkSearch {
     return { kind: 'words', terms: books.length > 0 ? [typed] : words, books };
   }
   const choices = reference.kind === 'passages' ? reference.choices : [];
-  const passages = choices.map(({ passage }) => passage);
-  // "Jude 3" cites Jude 1:3, and has no chapter to look for.
-  const hasChapter = passages.every(({ book }) => bookOf(book).chapterCount > 1);
-  const digits = hasChapter ? String(passages[0]?.chapter ?? '') : '';
-  return { kind: 'reference', passages, typed, digits };
+  return { kind: 'reference', passages: choices.map(({ passage }) => passage), typed };
+}
+
+/** For words this is the whole search. For a reference it saves reading most notes for citations. */
+export function sieveOf(search: MarkSearch): NoteSieve {
+  if (search.kind === 'words') return { books: search.books, terms: search.terms, clues: [] };
+  return {
+    books: search.passages.map(({ book }) => book),
+    terms: search.typed.match(/[a-z]+|\d+/g) ?? [],
+    clues: [...new Set(search.passages.flatMap(citationClues))],
+  };
 }
 
 /** Whether a search names a mark's verses or their book, and so finds it whatever its words. */

@@ -40,12 +40,9 @@ export type Quote = TranslatedPassage & { verses: VerseText[] };
 export type WordSearch = { kind: 'words'; terms: string[]; books: number[] };
 
 /** Finds the marks on any of the passages, and the notes that cite one or hold the typed words. */
-export type ReferenceSearch = {
-  kind: 'reference';
-  passages: Passage[];
-  typed: string;
-  /** Any text that matches has these digits in it. */
-  digits: string;
-};
+export type ReferenceSearch = { kind: 'reference'; passages: Passage[]; typed: string };
 
 export type MarkSearch = WordSearch | ReferenceSearch;
+
+/** Lets through the notes that are in one of the books, hold every term, or hold any clue. */
+export type NoteSieve = { books: number[]; terms: string[]; clues: string[] };

@@ -1,9 +1,10 @@
+import { BOOKS } from '@/constants/books';
 import { selectHighlightsBefore } from '@/db/highlights';
 import { selectNotesBefore } from '@/db/notes';
 import { BATCH_SIZE } from '@/domain/batches';
 import { findReference } from '@/domain/citations';
 import { joinRuns } from '@/domain/highlight-runs';
-import { namesPassage, searchTextOf } from '@/domain/mark-search';
+import { namesPassage, searchTextOf, sieveOf } from '@/domain/mark-search';
 import type { HighlightColour, HighlightRun, Mark, MarkCursor, MarkSearch } from '@/types/notes';
 
 import type { NotesContext } from './dependencies';
@@ -26,6 +27,8 @@ type ReadBatch = (
   cursor: MarkCursor,
   size: number,
 ) => Promise<{ found: Mark[]; next?: MarkCursor }>;
+
+const ALL_BOOKS = BOOKS.map(({ number }) => number);
 
 /** Each batch is twice the last, so a page costs little and a long search makes few trips. */
 function untilFound(readBatch: ReadBatch): FindMarks {
@@ -69,7 +72,10 @@ export function createMatching({ database, bible }: NotesContext): FindMarks {
   }
 
   const findHighlights = untilFound(async ({ colour, search }, cursor, size) => {
-    const verses = await database.read((db) => selectHighlightsBefore(db, cursor, colour, size));
+    const books = search.kind === 'reference' ? sieveOf(search).books : ALL_BOOKS;
+    const verses = await database.read((db) =>
+      selectHighlightsBefore(db, cursor, { colour, books }, size),
+    );
     const runs = joinRuns(verses);
     const hasMore = verses.length === size;
     // The last run may go on past the batch, so the next batch reads it again.
@@ -81,7 +87,7 @@ export function createMatching({ database, bible }: NotesContext): FindMarks {
   });
 
   const findNotes = untilFound(async ({ search }, cursor, size) => {
-    const notes = await database.read((db) => selectNotesBefore(db, cursor, search, size));
+    const notes = await database.read((db) => selectNotesBefore(db, cursor, sieveOf(search), size));
     const found = notes.filter(
       (note) =>
         search.kind === 'words' ||
