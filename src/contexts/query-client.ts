@@ -23,6 +23,10 @@ export function createQueryClient(notes: Notes): QueryClient {
   });
   // "Back to" can restore a scroll offset only if all that was above it is at hand at once.
   for (const key of ['cited', 'word-verses']) client.setQueryDefaults([key], { gcTime: Infinity });
-  notes.store.subscribe(() => client.invalidateQueries({ queryKey: ['notes'] }));
+  notes.store.subscribe(async () => {
+    // Invalidating does not restart a first load, which may have read the marks before the change.
+    await client.cancelQueries({ queryKey: ['notes'] });
+    await client.invalidateQueries({ queryKey: ['notes'] });
+  });
   return client;
 }
