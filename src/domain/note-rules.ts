@@ -34,15 +34,13 @@ export function noteProblem(note: NoteContent): NoteProblem | undefined {
   return excessOf(text) > 0 ? 'tooLong' : undefined;
 }
 
-/** A text of any length as the texts of one or more notes, parted after a space where there is one. */
+/** A text of any length as the texts of one or more notes, parted between words where it can be. */
 export function splitToFit(text: string): string[] {
-  const characters = [...splitGraphemes(text)];
-  const parts: string[] = [];
-  while (characters.length > MAX_NOTE_LENGTH) {
-    const length = characters.lastIndexOf(' ', MAX_NOTE_LENGTH - 1) + 1 || MAX_NOTE_LENGTH;
-    parts.push(characters.splice(0, length).join(''));
-  }
-  return [...parts, characters.join('')];
+  if (excessOf(text) === 0) return [text];
+  const most = [...splitGraphemes(text.slice(0, MAX_CODE_UNITS))].slice(0, MAX_NOTE_LENGTH);
+  const lastSpace = most.findLastIndex((character) => /\s/.test(character));
+  const part = (lastSpace >= 0 ? most.slice(0, lastSpace + 1) : most).join('');
+  return [part, ...splitToFit(text.slice(part.length))];
 }
 
 // No `u` flag: Babel rewrites it into a pattern that also takes the character before a lone half.

@@ -37,15 +37,24 @@ test.each([
   expect(gist(await phone.list())).toEqual(expected);
 });
 
-test.each(['A long sermon. '.repeat(800), '👨‍👩‍👧'.repeat(12_000)].map((text) => ({ text })))(
-  'a draft that is too long for one note becomes several, in order (%#)',
-  async ({ text }) => {
+test.each([
+  ['words', 'A long sermon. '.repeat(800)],
+  ['emoji', '👨‍👩‍👧'.repeat(12_000)],
+  ['accents', `a${'\u0301'.repeat(40)}`.repeat(2_500)],
+])(
+  'a draft with too many %s for one note becomes several that can be imported',
+  async (_, text) => {
     const { exported } = await launchWith(notePhone(), { [ON_THE_VERSE]: draft(text) });
     const other = notePhone();
     await other.importFile(await exported());
     expect(gist(await other.list()).join('')).toBe(text);
   },
 );
+
+test('a long draft is not parted within a word', async () => {
+  const { list } = await launchWith(notePhone(), { [ON_THE_VERSE]: draft('Selah\n'.repeat(900)) });
+  expect(gist(await list())).toEqual(['Selah\n'.repeat(833), 'Selah\n'.repeat(67)]);
+});
 
 test('a launch killed before the key was removed leads to no second copy', async () => {
   const phone = await launchWith(notePhone(), { [ON_THE_VERSE]: draft('Once') });
