@@ -61,7 +61,7 @@ export function createFinding(context: NotesContext): Finding {
       );
       const items = marks.map((mark, index) => {
         const quote = quotes[index];
-        const words = mark.kind === 'note' ? mark.text : wordsOf(quote);
+        const words = mark.kind === 'note' ? mark.text.trimStart() : wordsOf(quote);
         return { ...mark, quote, excerpt: excerptOf(words, search) };
       });
       if (found.length <= PAGE_SIZE) return { items };

@@ -113,3 +113,7 @@ test('a card shows the part of a long note that matched', async () => {
   );
   expect(excerpt.text).toBe('… Then the zebra.');
 });
+
+test('blank lines at the top of a note do not push its words off the card', async () => {
+  expect((await excerptFor('', `${'\n'.repeat(8)}Amen`)).text).toBe('Amen');
+});
