@@ -10,18 +10,25 @@ function isNewer(one: Note, other: Note): boolean {
     : one.updatedAt > other.updatedAt;
 }
 
-/** What all versions of a note have in common. Their ids differ only in the last group. */
-function originOf({ id, createdAt, book }: Note): string {
-  return `${id.slice(0, -12)} ${createdAt} ${book}`;
+function withoutFirstGroup(id: string): string {
+  return id.slice(id.indexOf('-'));
 }
 
-/** Every phone gives a version the same id, so that the next swap does not copy it again. */
-function versionId({ id, updatedAt }: Note, isTaken: (id: string) => boolean): string {
-  const [head, tail] = [id.slice(0, -12), id.slice(-12)];
-  for (let sum = parseInt(tail, 16) + Math.abs(Date.parse(updatedAt)); ; sum += 1) {
-    const candidate = head + sum.toString(16).padStart(12, '0').slice(-12);
-    if (!isTaken(candidate)) return candidate;
-  }
+/** What all versions of a note have in common. */
+function originOf({ id, createdAt }: Note): string {
+  return createdAt + withoutFirstGroup(id);
+}
+
+/**
+ * The id of a version that is kept: the time that it was written, then the rest of its note's id.
+ * Every phone comes to the same one, so the next swap does not copy the version again.
+ */
+function versionId({ id, updatedAt }: Note, taken: Map<string, Note>): string {
+  const idAt = (time: number): string =>
+    time.toString(16).padStart(8, '0').slice(-8) + withoutFirstGroup(id);
+  let time = Math.max(Date.parse(updatedAt), 0);
+  while (taken.has(idAt(time))) time += 1;
+  return idAt(time);
 }
 
 /**
@@ -33,36 +40,35 @@ export function mergeNotes(
   inFile: Note[],
 ): { toStore: Note[]; counts: NoteMergeCounts } {
   const counts = { added: 0, updated: 0, keptBoth: 0 };
-  const byId = new Map<string, Note>();
-  const idsByOrigin: Record<string, string[]> = {};
-
-  function put(note: Note): Note {
-    byId.set(note.id, note);
-    (idsByOrigin[originOf(note)] ??= []).push(note.id);
-    return note;
-  }
-  onPhone.forEach(put);
-
-  function isContained(version: Note): boolean {
-    const contains = (id: string): boolean => byId.get(id)!.text.includes(version.text);
-    return contains(version.id) || (idsByOrigin[originOf(version)] ?? []).some(contains);
-  }
-
   const toStore: Note[] = [];
-  const superseded: { version: Note; wasMine: boolean }[] = [];
+  const byId = new Map(onPhone.map((note) => [note.id, note]));
+
+  function store(note: Note): void {
+    byId.set(note.id, note);
+    toStore.push(note);
+  }
+
+  const older: { version: Note; wasMine: boolean }[] = [];
   for (const note of inFile) {
     const mine = byId.get(note.id);
     const theirs = { ...note, createdAt: (mine ?? note).createdAt };
-    const wins = !mine || isNewer(theirs, mine);
-    if (wins) toStore.push(put(theirs));
-    if (mine) superseded.push({ version: wins ? mine : theirs, wasMine: wins });
-    else counts.added += 1;
+    if (!mine) {
+      store(theirs);
+      counts.added += 1;
+    } else if (isNewer(theirs, mine)) {
+      store(theirs);
+      older.push({ version: mine, wasMine: true });
+    } else if (theirs.text !== mine.text) older.push({ version: theirs, wasMine: false });
   }
 
-  // This comes last, since any note in the file may be the one that contains a version.
-  for (const { version, wasMine } of superseded) {
-    if (!isContained(version)) {
-      toStore.push(put({ ...version, id: versionId(version, (id) => byId.has(id)) }));
+  // This comes last, since any note in the file may be the one that contains an older version.
+  const textsByOrigin: Record<string, string[]> = {};
+  for (const note of byId.values()) (textsByOrigin[originOf(note)] ??= []).push(note.text);
+  for (const { version, wasMine } of older) {
+    const texts = textsByOrigin[originOf(version)];
+    if (!texts.some((text) => text.includes(version.text))) {
+      store({ ...version, id: versionId(version, byId) });
+      texts.push(version.text);
       counts.keptBoth += 1;
     } else if (wasMine) counts.updated += 1;
   }

@@ -23,6 +23,18 @@ test.each([
   expect(gist(await list()).sort()).toEqual(texts);
 });
 
+test('phones whose exports cross keep one copy of the older text between them', async () => {
+  const note = noteItem({ text: 'mine', updatedAt: MAY });
+  const files = [note, { ...note, text: 'ours', updatedAt: JUNE }].map((version) =>
+    notesFile({ notes: [version] }),
+  );
+  const [one, two] = [notePhone(), notePhone()];
+  for (const file of files) await one.importFile(file);
+  for (const file of files.toReversed()) await two.importFile(file);
+  await one.importFile(await two.exported());
+  expect(gist(await one.list()).sort()).toEqual(['mine', 'ours']);
+});
+
 const EDITS = {
   extend: (text, word) => `${text} ${word}`,
   rewrite: (_, word) => word,
