@@ -24,12 +24,16 @@ function refuseHighlights(db) {
                   BEGIN SELECT RAISE(FAIL, 'disk I/O error'); END`);
 }
 
-test('an import says what it added, and a second one adds nothing', async () => {
-  const { importFile } = notePhone();
-  expect(await importFile(LARGE_FILE)).toMatchObject({
+test('an import says what it added', async () => {
+  expect(await notePhone().importFile(LARGE_FILE)).toMatchObject({
     notes: { added: 1_200, updated: 0 },
     highlights: { added: 1, updated: 0 },
   });
+});
+
+test('a second import of a file adds nothing', async () => {
+  const { importFile } = notePhone();
+  await importFile(LARGE_FILE);
   expect(await importFile(LARGE_FILE)).toMatchObject({ notes: NOTHING, highlights: NOTHING });
 });
 
@@ -62,32 +66,50 @@ test('a write that fails half-way through an import leaves nothing changed', asy
   expect(await list()).toEqual(before);
 });
 
-test('an import that fills the disk changes nothing, and works once there is room', async () => {
-  const { notes, db, importFile, list } = notePhone();
-  await addNote(notes, ROMANS_8_28, 'mine');
-  await db.exec('PRAGMA max_page_count = 60');
-  await expect(importFile(LARGE_FILE)).rejects.toMatchObject({ reason: 'diskFull' });
+async function phoneFilledByImport() {
+  const phone = notePhone();
+  await addNote(phone.notes, ROMANS_8_28, 'mine');
+  await phone.db.exec('PRAGMA max_page_count = 60');
+  await expect(phone.importFile(LARGE_FILE)).rejects.toMatchObject({ reason: 'diskFull' });
+  return phone;
+}
+
+test('an import that fills the disk changes nothing', async () => {
+  const { list } = await phoneFilledByImport();
   expect(gist(await list())).toEqual(['mine']);
+});
+
+test('an import that filled the disk works once there is room', async () => {
+  const { db, importFile } = await phoneFilledByImport();
   await db.exec('PRAGMA max_page_count = 10000');
   expect((await importFile(LARGE_FILE)).notes.added).toBe(1_200);
 });
 
-test('a read and a save made during a failing import neither see it nor fall with it', async () => {
-  const { notes, db, importFile, list } = notePhone();
+/** Starts the task once an import has written some notes, and then lets that import fail. */
+async function duringFailingImport({ db, importFile, list }, task) {
   await list();
   await refuseHighlights(db);
   const { query } = db;
-  let during;
+  let started;
   db.query = async (sql, params) => {
     const rows = await query(sql, params);
     if (sql.includes('INSERT INTO notes')) {
-      during ??= Promise.all([list(), addNote(notes, JOHN_3_16, 'typed meanwhile')]);
+      started ??= task();
       await new Promise(setImmediate);
     }
     return rows;
   };
   await expect(importFile(LARGE_FILE)).rejects.toThrow('disk I/O error');
-  const [seen] = await during;
-  expect(seen).toEqual([]);
-  expect(gist(await list())).toEqual(['typed meanwhile']);
+  return started;
+}
+
+test('a read during a failing import sees none of it', async () => {
+  const phone = notePhone();
+  expect(await duringFailingImport(phone, phone.list)).toEqual([]);
+});
+
+test('a note typed during a failing import does not fall with it', async () => {
+  const phone = notePhone();
+  await duringFailingImport(phone, () => addNote(phone.notes, JOHN_3_16, 'typed meanwhile'));
+  expect(gist(await phone.list())).toEqual(['typed meanwhile']);
 });

@@ -18,10 +18,15 @@ async function contentsOf({ exported, list }) {
 const { notes, highlights } = JSON.parse(EXPORT);
 const CONTENTS = { notes, highlights, found: ['Memorise', 'pink'] };
 
-test('a version 1 database opens, searches and takes a new note', () =>
+test('a version 1 database opens whole', () =>
   withDatabaseFile(DATABASE, async (db) => {
     const phone = notePhone({ openUserDatabase: async () => db });
     expect(await contentsOf(phone)).toMatchObject(CONTENTS);
+  }));
+
+test('a version 1 database takes a new note', () =>
+  withDatabaseFile(DATABASE, async (db) => {
+    const phone = notePhone({ openUserDatabase: async () => db });
     await addNote(phone.notes, ROMANS_8_28, 'Still working');
     expect(await phone.list()).toHaveLength(9);
   }));
