@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
+import { firstVerseOf } from '@/domain/passages';
 import { resultRows } from '@/domain/search/result-rows';
+import { readTypedReference } from '@/domain/typed-reference';
 import { isSameVerse, verseIn } from '@/domain/verse-numbering';
 import type { Search } from '@/features/search';
 import type { VerseRef } from '@/types/bible';
@@ -33,6 +35,11 @@ export function readPhrases(file: string): RecalledPhrase[] {
 
 /** The first five different verses that a reader of the WEB sees. A passage counts as its first. */
 export async function firstFive(search: Search, text: string): Promise<VerseRef[]> {
+  const typed = readTypedReference(text);
+  if (typed.kind === 'missing') return [];
+  if (typed.kind === 'passages')
+    return typed.choices.slice(0, 5).map(({ passage }) => verseIn('WEB', firstVerseOf(passage)));
+
   const page = await search.find({ text, translationId: 'WEB' });
   return resultRows([page])
     .filter((row) => row.kind !== 'heading')

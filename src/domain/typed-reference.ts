@@ -110,7 +110,8 @@ export function readTypedReference(typed: string): TypedReference {
   // "John 3:16" is never 1 John's.
   const inFull = BOOKS.filter((book) => compact(book.name) === compact(name));
   const books = inFull.length > 0 ? inFull : booksNamed(name);
-  if (!numbers || books.length === 0) return { kind: 'books', books: [] };
+  // "The 12" is English, though Thessalonians begins so.
+  if (!numbers || books.length === 0 || name === 'the') return { kind: 'books', books: [] };
 
   const found = books.map((book) => lookUp(book, numbers));
   const choices = found.filter((item) => 'passage' in item);

@@ -16,6 +16,8 @@ export type RowFame = { row: number; fame: number };
 
 /** One typed word. The rarer it is in the Bible, the more it weighs. */
 export type SoughtWord = {
+  /** Where it is in the typed text. */
+  start: number;
   word: string;
   stem: string;
   weight: number;

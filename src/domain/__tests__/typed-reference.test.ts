@@ -94,7 +94,7 @@ test.each([
   expect(readTypedReference(text).books.map(({ name }) => name)).toEqual(names);
 });
 
-test.each(['so loved', 'mark of the beast', '((', 'Tobit 3', 'john 3 sermon', '666'])(
+test.each(['so loved', 'mark of the beast', '((', 'Tobit 3', 'john 3 sermon', '666', 'the 144000'])(
   '%j is not a reference',
   (text) => {
     expect(readTypedReference(text)).toEqual({ kind: 'books', books: [] });

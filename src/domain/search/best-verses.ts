@@ -41,17 +41,23 @@ function compare(sought: SoughtWord[], wording: Wording): Compared {
   return { ...wording, ...closeness, score };
 }
 
+/** "153" is sought as four words, but was typed as one. */
+function countTyped(sought: SoughtWord[]): number {
+  return new Set(sought.map(({ start }) => start)).size;
+}
+
 function judge(sought: SoughtWord[], { ref, fame, wordings }: Candidate): Judged {
   const compared = wordings
     .map((wording) => compare(sought, wording))
     .sort((a, b) => b.score - a.score);
   const held = sought.map((_, index) => Math.max(...compared.map((each) => each.held[index])));
   const share = sum(held) / totalWeight(sought);
+  const found = sought.filter((_, index) => held[index] > 0);
   return {
     ref,
     compared,
     share,
-    isMatch: share >= LEAST_SHARE && held.filter(Boolean).length > held.length / 2,
+    isMatch: share >= LEAST_SHARE && countTyped(found) > countTyped(sought) / 2,
     hasPhrase: compared.some(({ hasPhrase }) => hasPhrase),
     score:
       compared[0].score +

@@ -28,8 +28,7 @@ const SAME_WORDS = `
   steal stole stolen, swear swore sware sworn, shine shone, man men, woman women, child children,
   foot feet, tooth teeth, wife wives, thief thieves, wolf wolves, loaf loaves, brother brethren,
   ax axe, plow plough, judgment judgement, counselor counsellor, offense offence, defense defence,
-  scepter sceptre, gray grey, two 2, three 3, four 4, five 5, six 6, seven 7, ten 10, twelve 12,
-  thirty 30, forty 40`;
+  scepter sceptre, gray grey`;
 
 const USUAL_FORMS = new Map(
   SAME_WORDS.split(',').flatMap((group) => {
@@ -55,6 +54,18 @@ const SPELLINGS: Rewrite[] = [
   [/^(bapt|evangel|real|recogn|sympath)is(?=[ei])/, '$1iz'],
 ];
 
+const UNDER_TWENTY = `zero one two three four five six seven eight nine ten eleven twelve thirteen
+  fourteen fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
+const TENS = 'zero ten twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+
+function inWords(number: number): string[] {
+  if (number === 0) return [];
+  if (number < 20) return [UNDER_TWENTY[number]];
+  if (number < 100) return [TENS[Math.floor(number / 10)], ...inWords(number % 10)];
+  const [size, name] = number < 1000 ? [100, 'hundred'] : [1000, 'thousand'];
+  return [...inWords(Math.floor(number / size)), name, ...inWords(number % size)];
+}
+
 const WORD = /\d+(?:,\d{3})+|[\p{L}\p{M}\d]+(?:['‘’ʼ]\p{L}+)?/gu;
 
 type Folded = { word: string; stems: string[] };
@@ -66,6 +77,7 @@ function fold(printed: string): Folded {
   const word = foldText(printed);
   const stems = rewriteText(word, SPELLINGS)
     .split(' ')
+    .flatMap((part) => (/^[1-9]\d{0,5}$/.test(part) ? inWords(Number(part)) : part))
     // The stemmer knows "loved", but not "loveth".
     .map((part) => stem(USUAL_FORMS.get(part) ?? part.replace(/(..)eth$/, '$1ed')));
   const result = { word, stems };
@@ -73,7 +85,7 @@ function fold(printed: string): Folded {
   return result;
 }
 
-/** A text's words in order. A contraction gives two, which share its span. */
+/** A text's words in order. A contraction or a number may give several, which share its span. */
 export function stemWords(text: string): StemmedWord[] {
   const words: StemmedWord[] = [];
   for (const { 0: printed, index: start } of text.matchAll(WORD)) {

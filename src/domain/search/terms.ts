@@ -37,7 +37,7 @@ function termsOf(typed: string, piece: RegExp): SearchTerm[] {
     foldText(typed)
       .replace(/[“”„«»]/g, '"')
       .match(piece) ?? [];
-  return pieces.map(searchablePhrases).filter(([phrase]) => phrase.length > 0);
+  return [...new Set(pieces)].map(searchablePhrases).filter(([phrase]) => phrase.length > 0);
 }
 
 /** Words and quoted phrases. Anything else, a stray quote included, is punctuation. */

@@ -1,4 +1,5 @@
 import { type VerseMatch, countMatches, selectMatches } from '@/db/verse-search';
+import { withoutFrame } from '@/domain/search/frames';
 import { fromSearchRow, rowsOf } from '@/domain/search/index-rows';
 import { findTerms, parseSearchTerms } from '@/domain/search/terms';
 import type { Bible } from '@/features/bible';
@@ -42,7 +43,8 @@ export function createSearch(openContent: OpenContent, bible: Bible): Search {
 
   return {
     findVerses,
-    async find(query, cursor) {
+    async find(asked, cursor) {
+      const query = { ...asked, text: withoutFrame(asked.text) };
       const page = await findVerses(query, cursor);
       if (cursor || parseSearchTerms(query.text).length === 0) return page;
       return { ...page, best: await findBestMatches(await openContent('search'), bible, query) };

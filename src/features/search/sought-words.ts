@@ -8,8 +8,8 @@ import type { SoughtWord } from '@/types/search';
 /** A pasted passage is ranked by its opening, which is about one verse. */
 export const MOST_WORDS = 20;
 const VERSES_IN_BIBLE = 31_102;
-/** What an older word is worth beside the one that was typed. */
-const OLDER_WORD_SHARE = 0.8;
+/** What an older or a joined word is worth beside the one that was typed. */
+const STAND_IN_SHARE = 0.8;
 
 /** Translators choose words such as "about" and "whose" freely, so their rarity means less. */
 const SMALL_WORD_SHARE = 0.7;
@@ -19,27 +19,41 @@ function weightOf(verseCount: number): number {
   return Math.sqrt(Math.log(VERSES_IN_BIBLE / (verseCount + 10)));
 }
 
-function weigh({ word, stem }: StemmedWord, choices: StemChoice[]): SoughtWord {
+function weigh({ start, word, stem }: StemmedWord, choices: StemChoice[]): SoughtWord {
   const verseCount = choices.find((choice) => choice.stem === stem)?.verseCount ?? 0;
   const own = weightOf(verseCount) * (isSmallWord(word) ? SMALL_WORD_SHARE : 1);
   const weights = new Map(
     choices.map((choice) => [
       choice.stem,
-      choice.stem === stem ? own : OLDER_WORD_SHARE * Math.min(own, weightOf(choice.verseCount)),
+      choice.stem === stem ? own : STAND_IN_SHARE * Math.min(own, weightOf(choice.verseCount)),
     ]),
   );
-  return { word, stem, weights, weight: weights.size > 0 ? Math.max(...weights.values()) : own };
+  return {
+    start,
+    word,
+    stem,
+    weights,
+    weight: weights.size > 0 ? Math.max(...weights.values()) : own,
+  };
+}
+
+/** The stem of two words written as one, since "peace makers" may be printed "peacemakers". */
+function joinedStem(first = '', second = ''): string[] {
+  const mayJoin = [first, second].every((word) => /^[a-z]+$/.test(word) && !isSmallWord(word));
+  return mayJoin ? [stemWords(first + second)[0].stem] : [];
 }
 
 async function weighWords(db: Database, words: StemmedWord[]): Promise<SoughtWord[]> {
-  const choices = await selectStemChoices(
-    db,
-    words.map(({ stem }) => stem),
-  );
-  return words.map((word) =>
+  const stems = words.map((word, index) => [
+    word.stem,
+    ...joinedStem(words[index - 1]?.word, word.word),
+    ...joinedStem(word.word, words[index + 1]?.word),
+  ]);
+  const choices = await selectStemChoices(db, stems.flat());
+  return words.map((word, index) =>
     weigh(
       word,
-      choices.filter(({ typed }) => typed === word.stem),
+      choices.filter(({ typed }) => stems[index].includes(typed)),
     ),
   );
 }

@@ -40,6 +40,35 @@ test.each([
 });
 
 test.each([
+  ['a number in figures', '153 fish', 'John 21:11'],
+  ['one word typed as two', 'blessed are the peace makers', 'Matthew 5:9'],
+  [
+    'a reference after the words',
+    '“Pray without ceasing.” 1 Thess. 5:17 (ESV)',
+    '1 Thessalonians 5:17',
+  ],
+  ['a reference alone', 'rom 16:25', 'Romans 14:24'],
+  ['a reference before the words', 'Psalm 46:10 be still', 'Psalm 46:10'],
+  [
+    'a reference with direction marks',
+    'Jesus wept. \u202dJohn\u202c \u202d11:35\u202c',
+    'John 11:35',
+  ],
+  ['a topic that no verse names', 'depression', 'Psalm 42:1'],
+])('%s is understood', async (_, text, label) => {
+  expect(verseLabel((await firstFive(search, text))[0])).toBe(label);
+});
+
+test.each([
+  'Bible verses about hope',
+  'scripture for hope',
+  'What does the Bible say about hope?',
+  'hope in the bible',
+])('"%s" is a search for hope', async (text) => {
+  expect(resultRows([await find(text)])).toEqual(resultRows([await find('hope')]));
+});
+
+test.each([
   ['god so loveth the world', 'God so loved the world'],
   ['the LORD is my shepherd', 'Yahweh is my shepherd'],
   ['whole armour of god', 'whole armor of God'],
@@ -88,6 +117,7 @@ test.each([
 test.each([
   'zzzz',
   'asdf qwer',
+  'qwerty 123',
   'the zzzz of the qqqq',
   'purple monkey dishwasher',
   'lorem ipsum dolor sit amet',
@@ -103,9 +133,13 @@ test('a quoted phrase is found exactly, in any translation', async () => {
   expect(verses.map(({ ref }) => verseLabel(ref))).toEqual(['Psalm 23:1']);
 });
 
-test('a Testament narrows the best matches and the passages', async () => {
-  const { verses, passages } = await best('shepherd', { testament: 'NT' });
-  expect(Math.min(...verses.map(({ ref }) => ref.book))).toBeGreaterThanOrEqual(40);
+test('a Testament narrows the best matches', async () => {
+  const { verses } = await best('shepherd', { testament: 'NT' });
+  expect(verses.map(({ ref }) => ref.book >= 40)).toEqual(Array(5).fill(true));
+});
+
+test('a Testament narrows the passages', async () => {
+  const { passages } = await best('shepherd', { testament: 'NT' });
   expect(passages.map(({ name }) => name)).toContain('The good shepherd');
   expect(passages.map(({ name }) => name)).not.toContain('The shepherd psalm');
 });
