@@ -73,7 +73,7 @@ export function Reader({ cover }: { cover: number }): ReactElement {
       mode={mode}
       type={type}
       actions={actions}
-      isInFront={isLive}
+      isInFront={isSeen}
       sought={sought}
       selection={selectionOf(sheet)}
       selectionAlign={sheet?.kind === 'verse' ? 'nearest' : 'top'}

@@ -21,7 +21,13 @@ export type Listening = {
 export function createListening(reading: Reading, speech: Speech, unlock: Unlock): Listening {
   let lastInView: Passage | null = null;
 
+  /** A page that is about to be replaced may still be coasting, and what it reports is no news. */
+  function isOpen(inView: Passage): boolean {
+    return isSameChapter(inView, reading.store.getState().position);
+  }
+
   function show(inView: Passage): void {
+    if (!isOpen(inView)) return;
     lastInView = inView;
     const spoken = speech.store.getState().position;
     if (spoken && holdsVerse(inView, spoken)) reading.follow(spoken);
@@ -54,6 +60,7 @@ export function createListening(reading: Reading, speech: Speech, unlock: Unlock
   return {
     show,
     scrollTo(inView) {
+      if (!isOpen(inView)) return;
       const spoken = speech.store.getState().position;
       if (!spoken || !holdsVerse(inView, spoken)) reading.scrollTo(firstVerseOf(inView));
       show(inView);

@@ -92,3 +92,10 @@ test('the voice does not turn the page under an open sheet', async () => {
   await hearUpTo('Psalm 24:2');
   expect(reading.store.getState()).toMatchObject({ position: psalm23(6), sheet });
 });
+
+test('a late scroll of the page that was left does not undo the move', async () => {
+  const { reading, listening, places } = await listenFrom(psalm23(3));
+  reading.open(ROMANS_8);
+  listening.scrollTo(inPsalm23(2, 4));
+  expect(places()[0]).toBe('Romans 8:1');
+});
