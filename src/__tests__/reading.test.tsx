@@ -77,6 +77,14 @@ test('the voice moving on redraws only the paragraph that it is in', async () =>
   expect(await versesRedrawnBy(() => tap('Next verse'))).toEqual(['verse-1', 'verse-2']);
 });
 
+test('a verse tapped under the study sheet is studied, though the voice is reading', async () => {
+  await renderApp();
+  await tap('Read aloud');
+  await tap('Commentary');
+  await tapVerse(3);
+  expect(control('Genesis 1:3', 'heading')).toBeOnTheScreen();
+});
+
 test('changing the translation stops the voice', async () => {
   const { speaker } = await renderApp();
   await tap('Read aloud');

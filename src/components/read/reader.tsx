@@ -28,8 +28,11 @@ function usePageMode(translationId: TranslationId): PageMode {
 function usePageActions(): PageActions {
   const { reading, speech, listening } = useFeatures();
   return {
-    pressVerse: (ref) =>
-      speech.store.getState().status === 'playing' ? listening.start(ref) : reading.select(ref),
+    pressVerse(ref) {
+      const isListening = speech.store.getState().status === 'playing';
+      if (isListening && !reading.store.getState().sheet) listening.start(ref);
+      else reading.select(ref);
+    },
     openNotes: (ref) => reading.showSheet({ kind: 'verse', passage: passageOf(ref) }),
     openWord: (strongsIds) => reading.showSheet({ kind: 'word', strongsIds }),
     openChapter: (chapter) => reading.open({ ...chapter, verse: 1 }),
