@@ -1,6 +1,6 @@
 import type { Passage, Span } from '@/types/bible';
 
-import type { PageRow } from './page-rows';
+import { type PageRow, rowLength } from './page-rows';
 import { coversVerse } from './passages';
 import { nearestVerse } from './verse-numbering';
 
@@ -29,11 +29,10 @@ function bandOfSpan(whole: Band, length: number, span: Span, lineHeight: number)
 export function locateVerses(rows: PageRow[], rowBands: Band[], lineHeight: number): VerseBand[] {
   const verses = new Map<number, VerseBand>();
   rows.forEach((row, index) => {
-    const rowLength = row.pieces.reduce((sum, { start, end }) => sum + end - start, 0);
     let reached = 0;
     for (const { verse, text, start, end } of row.pieces) {
       const span = { start: reached, end: reached + end - start };
-      const { top, bottom } = bandOfSpan(rowBands[index], rowLength, span, lineHeight);
+      const { top, bottom } = bandOfSpan(rowBands[index], rowLength(row), span, lineHeight);
       verses.set(verse, { verse, length: text.length, top: verses.get(verse)?.top ?? top, bottom });
       reached = span.end;
     }

@@ -99,3 +99,7 @@ export function isHeadingRow({ kind }: PageRow): boolean {
 export function isPoetryRow(row: PageRow | undefined): boolean {
   return row !== undefined && row.kind !== 'prose' && !isHeadingRow(row);
 }
+
+export function rowLength({ pieces }: PageRow): number {
+  return pieces.reduce((sum, { start, end }) => sum + end - start, 0);
+}

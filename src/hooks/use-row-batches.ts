@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 
-import type { PageRow } from '@/domain/page-rows';
+import { type PageRow, rowLength } from '@/domain/page-rows';
 
 export type DrawnRows = {
   rows: PageRow[];
@@ -12,20 +12,33 @@ export type DrawnRows = {
 
 type Options = { firstRow: number; batchSize: number; isGrowing: boolean };
 
+/** A little more than a phone's screen holds. */
+const CHARACTERS_AT_FIRST = 900;
+
+/** How many of these rows the first frame needs, which for long paragraphs is few. */
+function countAtFirst(rows: PageRow[]): number {
+  let characters = 0;
+  for (const [index, row] of rows.entries()) {
+    characters += rowLength(row);
+    if (characters >= CHARACTERS_AT_FIRST) return index + 1;
+  }
+  return rows.length;
+}
+
 /**
- * A chapter's rows, drawn outwards from one of them, a batch to a frame. Most chapters are one
- * batch, but Psalm 119 with its tags would hold up a phone for seconds.
+ * A chapter's rows, drawn outwards from one of them, a batch to a frame. Most chapters take two,
+ * but Psalm 119 with its tags, drawn at once, would hold up a phone for seconds.
  */
 export function useRowBatches(
   all: PageRow[],
   { firstRow, batchSize, isGrowing }: Options,
 ): DrawnRows {
   const [batches, setBatches] = useState(1);
-  const start = Math.max(
-    0,
-    Math.min(firstRow - 1, all.length - batchSize) - (batches - 1) * batchSize,
-  );
-  const end = Math.min(all.length, firstRow + batches * batchSize);
+  const firstStart = Math.min(firstRow - 1, all.length - batchSize);
+  const firstEnd = firstRow + countAtFirst(all.slice(firstRow, firstRow + batchSize));
+  const growth = (batches - 1) * batchSize;
+  const start = Math.max(0, firstStart - growth);
+  const end = Math.min(all.length, firstEnd + growth);
   const isWhole = end - start === all.length;
 
   useEffect(() => {
