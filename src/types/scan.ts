@@ -3,6 +3,9 @@ import type { VerseRef } from './bible';
 /** The verses from one ordinal to another, both included. */
 export type Stretch = { first: number; last: number };
 
+/** A chapter's index in `CHAPTERS`, from 0 at Genesis 1. */
+export type ChapterIndex = number;
+
 /** A chapter, at its first verse showing. */
 export type OfferedChapter = VerseRef & {
   confidence: 'high' | 'likely';

@@ -1,12 +1,12 @@
-import type { ChapterRef } from '@/types/bible';
-import type { Postings, Stretch } from '@/types/scan';
+import type { ChapterIndex, Postings, Stretch } from '@/types/scan';
 
 import { MAX_CHAPTERS_ON_PAGE } from './header-numbers';
 import type { Match } from './offer';
 import { type Page, headedChapters, isEnglish, isHeaded } from './page';
-import { type ScoredStretch, chaptersIn, overlap, stretchOf, touches } from './stretches';
+import { type ScoredStretch, chaptersIn, overlap, touches } from './stretches';
 import { SHINGLE, WORD, hashWords, termsOf } from './terms';
 import { fitVerseNumbers, hasVerseNumbersOf } from './verse-numbers';
+import { stretchOf } from './verse-ordinals';
 
 /** A header is not believed when the wording fits somewhere else this much better. */
 const MAX_DEFICIT = 20;
@@ -35,8 +35,8 @@ function sharesWording(named: Stretch, chains: ScoredStretch[]): boolean {
 function countSigns(
   page: Page,
   postings: Postings,
-  chapters: ChapterRef[],
-): Map<ChapterRef, number> {
+  chapters: ChapterIndex[],
+): Map<ChapterIndex, number> {
   const names = hashWords(page.text.match(NAME)?.join(' ') ?? '');
   const terms = new Set([...termsOf(page.words, SHINGLE), ...termsOf(names, WORD)]);
   const signs = [...postings].filter(([term]) => terms.has(term));

@@ -1,5 +1,4 @@
-import type { ChapterRef } from '@/types/bible';
-import type { Postings, Stretch } from '@/types/scan';
+import type { ChapterIndex, Postings, Stretch } from '@/types/scan';
 
 import { MIN_LEAD, type Match } from './offer';
 import { type Page, headedChapters, maxVerseGap } from './page';
@@ -17,10 +16,10 @@ const MAX_SKIPPED_VERSES = 2;
 const MIN_FOCUS = 0.3;
 const FOCUS_MARGIN = 4;
 
-function scoreChapters(page: Page, hits: Uint16Array[]): Map<ChapterRef, number> {
+function scoreChapters(page: Page, hits: Uint16Array[]): Map<ChapterIndex, number> {
   const scores = new Map(headedChapters(page).map((chapter) => [chapter, HEADER_BONUS]));
   for (const ordinals of hits) {
-    let previous: ChapterRef | undefined;
+    let previous: ChapterIndex | undefined;
     for (const ordinal of ordinals) {
       const chapter = chapterAt(ordinal);
       if (chapter !== previous) scores.set(chapter, (scores.get(chapter) ?? 0) + 1);
@@ -59,8 +58,9 @@ function withoutEchoes(passage: Stretch, hits: Uint16Array[]): Stretch {
     ordinal >= passage.first && ordinal <= passage.last;
   // The hits that fall on only one of its verses.
   const certain = hits
-    .filter((ordinals) => !isShowing(ordinals[ordinals.findIndex(isShowing) + 1]))
-    .flatMap((ordinals) => ordinals.find(isShowing) ?? []);
+    .map((ordinals) => ordinals.filter(isShowing))
+    .filter((ordinals) => ordinals.length === 1)
+    .map(([ordinal]) => ordinal);
   return certain.length > 0 ? { first: Math.min(...certain), last: Math.max(...certain) } : passage;
 }
 

@@ -1,5 +1,4 @@
-import type { ChapterRef } from '@/types/bible';
-import type { Postings, Stretch } from '@/types/scan';
+import type { ChapterIndex, Postings, Stretch } from '@/types/scan';
 
 import { MIN_LEAD, type Match } from './offer';
 import { type Page, isBookNamed, isHeaded, maxVerseGap, shingleHits } from './page';
@@ -9,9 +8,9 @@ import {
   joinNeighbours,
   overlap,
   sizeOf,
-  stretchOf,
   touches,
 } from './stretches';
+import { stretchOf } from './verse-ordinals';
 
 /** Few chains can be true ones, so the one ranked here shows what this page scores by chance. */
 const CHANCE_RANK = 12;
@@ -38,8 +37,8 @@ function aboveChance(chains: ScoredStretch[]): ScoredStretch[] {
 }
 
 /** Shares each chain's score among its chapters, by their number of its verses. */
-function scoreChapters(chains: ScoredStretch[]): Map<ChapterRef, number> {
-  const scores = new Map<ChapterRef, number>();
+function scoreChapters(chains: ScoredStretch[]): Map<ChapterIndex, number> {
+  const scores = new Map<ChapterIndex, number>();
   for (const chain of chains) {
     for (const chapter of chaptersIn(chain)) {
       const share = overlap(chain, stretchOf(chapter)) / sizeOf(chain);

@@ -1,5 +1,6 @@
 import type { Stretch } from '@/types/scan';
 
+import { CHAPTERS } from '../chapters';
 import { chaptersIn } from './stretches';
 
 /** Study notes cite their own page too, but on fewer of their lines than this. */
@@ -24,7 +25,7 @@ export function isConcordance(lines: string[], passage: Stretch): boolean {
   if (entries.length < worded.length * MIN_ENTRY_SHARE) return false;
 
   // A margin that was read across into the text cites other chapters, not this one three times running.
-  const chapters = chaptersIn(passage).map(({ chapter }) => chapter);
+  const chapters = chaptersIn(passage).map((index) => CHAPTERS[index].chapter);
   const isOwn = entries.map(({ chapter }) => chapters.includes(chapter));
   return isOwn.some((own, at) => own && isOwn[at + 1] && isOwn[at + 2]);
 }

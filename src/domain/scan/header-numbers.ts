@@ -1,9 +1,10 @@
 import type { Book } from '@/types/bible';
 import type { Stretch } from '@/types/scan';
 
+import { chapterIndex } from '../chapters';
 import { lastVerseOf } from '../verse-numbering';
-import { chaptersIn, stretchOf } from './stretches';
-import { ordinalOf } from './verse-ordinals';
+import { chaptersIn } from './stretches';
+import { ordinalOf, stretchOf } from './verse-ordinals';
 
 const ROMAN_DIGITS: Record<string, number> = { i: 1, v: 5, x: 10, l: 50, c: 100 };
 /** The shortest psalms come about six to a page. */
@@ -23,10 +24,10 @@ function readSide({ number: book }: Book, text: string): Stretch | null {
   const lastVerse = lastVerseOf({ book, chapter });
   if (lastVerse === 0) return null;
 
-  const whole = stretchOf({ book, chapter });
+  const whole = stretchOf(chapterIndex({ book, chapter }));
   const later = { book, chapter: second };
   if (!text.includes(':') && second > chapter && second <= chapter + 2 && lastVerseOf(later) > 0) {
-    return { first: whole.first, last: stretchOf(later).last };
+    return { first: whole.first, last: stretchOf(chapterIndex(later)).last };
   }
   if (!second || second > lastVerse) return whole;
   const ordinal = ordinalOf({ book, chapter }, second);
@@ -35,7 +36,7 @@ function readSide({ number: book }: Book, text: string): Stretch | null {
 
 /** The verses that a header's numbers name, from "iii" to "2:23-3:21", if the book has them. */
 export function readHeaderNumbers(book: Book, numbers: string): Stretch | null {
-  if (book.chapterCount === 1) return stretchOf({ book: book.number, chapter: 1 });
+  if (book.chapterCount === 1) return stretchOf(chapterIndex({ book: book.number, chapter: 1 }));
 
   const [from, to] = numbers.split('-');
   const start = readSide(book, from);

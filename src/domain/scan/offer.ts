@@ -1,9 +1,15 @@
-import type { ChapterRef } from '@/types/bible';
-import type { OfferAlternative, OfferedChapter, PageOffer, PageView, Stretch } from '@/types/scan';
+import type {
+  ChapterIndex,
+  OfferAlternative,
+  OfferedChapter,
+  PageOffer,
+  PageView,
+  Stretch,
+} from '@/types/scan';
 
 import { type Page, isHeaded } from './page';
-import { bestFirst, chaptersIn, overlap, stretchOf } from './stretches';
-import { verseAt } from './verse-ordinals';
+import { bestFirst, chaptersIn, overlap } from './stretches';
+import { stretchOf, verseAt } from './verse-ordinals';
 
 /** How far a passage must be ahead of every other to be offered alone. */
 export const MIN_LEAD = 1.5;
@@ -11,16 +17,16 @@ export const MIN_LEAD = 1.5;
 export type Match = {
   passage: Stretch;
   /** The chapters that are "High". Any other is "Likely". */
-  sure?: ChapterRef[];
+  sure?: ChapterIndex[];
   /** Passages elsewhere that the frame could equally show. */
   parallels?: Stretch[];
   /** Without scores, the chapter with the most verses in the passage leads. */
-  chapterScores?: Map<ChapterRef, number>;
+  chapterScores?: Map<ChapterIndex, number>;
 };
 
 /** The chapters of a passage, the leading one first. */
 function rankChapters(passage: Stretch, { chapterScores: scores, sure }: Match): OfferedChapter[] {
-  const scoreOf = (chapter: ChapterRef): number =>
+  const scoreOf = (chapter: ChapterIndex): number =>
     scores ? (scores.get(chapter) ?? 0) : overlap(passage, stretchOf(chapter));
   const chapters = bestFirst(chaptersIn(passage), scoreOf);
   const total = chapters.reduce((sum, chapter) => sum + scoreOf(chapter), 0);

@@ -1,10 +1,9 @@
-import type { ChapterRef } from '@/types/bible';
-import type { Postings, Stretch } from '@/types/scan';
+import type { ChapterIndex, Postings, Stretch } from '@/types/scan';
 
 import { type Header, findHeaders } from './headers';
 import { chaptersIn, overlap } from './stretches';
 import { SHINGLE, WORD, hashWords, termsOf } from './terms';
-import { chapterAt } from './verse-ordinals';
+import { verseAt } from './verse-ordinals';
 import { toWords } from './words';
 
 const VERSES_ON_PAGE = 30;
@@ -43,7 +42,7 @@ export function shingleHits({ words }: Page, postings: Postings): Uint16Array[] 
     .filter((ordinals) => ordinals !== undefined);
 }
 
-export function headedChapters({ headers }: Page): ChapterRef[] {
+export function headedChapters({ headers }: Page): ChapterIndex[] {
   return [...new Set(headers.flatMap(({ stretch }) => (stretch ? chaptersIn(stretch) : [])))];
 }
 
@@ -54,7 +53,7 @@ export function isHeaded({ headers }: Page, passage: Stretch): boolean {
 
 /** Whether a header that gives no chapter names the passage's book. */
 export function isBookNamed({ headers }: Page, passage: Stretch): boolean {
-  return headers.some(({ book, stretch }) => !stretch && book === chapterAt(passage.last).book);
+  return headers.some(({ book, stretch }) => !stretch && book === verseAt(passage.last).book);
 }
 
 /** How many unseen verses may lie between two parts of the frame, as between its columns. */

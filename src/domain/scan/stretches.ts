@@ -1,25 +1,19 @@
-import type { ChapterRef } from '@/types/bible';
-import type { Stretch } from '@/types/scan';
+import type { ChapterIndex, Stretch } from '@/types/scan';
 
-import { CHAPTERS, chapterIndex } from '../chapters';
-import { lastVerseOf } from '../verse-numbering';
-import { chapterAt, ordinalOf } from './verse-ordinals';
+import { chapterAt } from './verse-ordinals';
 
 export type ScoredStretch = Stretch & { score: number };
 
 /** A run much weaker than its neighbour is an echo of it, and not itself in view. */
 const MIN_NEIGHBOUR_SHARE = 0.15;
 
-export function stretchOf(chapter: ChapterRef): Stretch {
-  return { first: ordinalOf(chapter, 1), last: ordinalOf(chapter, lastVerseOf(chapter)) };
-}
-
 export function sizeOf({ first, last }: Stretch): number {
   return last - first + 1;
 }
 
-export function chaptersIn({ first, last }: Stretch): ChapterRef[] {
-  return CHAPTERS.slice(chapterIndex(chapterAt(first)), chapterIndex(chapterAt(last)) + 1);
+export function chaptersIn({ first, last }: Stretch): ChapterIndex[] {
+  const start = chapterAt(first);
+  return Array.from({ length: chapterAt(last) - start + 1 }, (_, at) => start + at);
 }
 
 /** How many verses both hold. When they are apart, it is minus the verses between them. */

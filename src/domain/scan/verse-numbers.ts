@@ -1,10 +1,8 @@
-import type { ChapterRef } from '@/types/bible';
-import type { Stretch } from '@/types/scan';
+import type { ChapterIndex, Stretch } from '@/types/scan';
 
-import { CHAPTERS, chapterIndex } from '../chapters';
-import { lastVerseOf } from '../verse-numbering';
-import { stretchOf } from './stretches';
-import { ordinalOf } from './verse-ordinals';
+import { CHAPTERS } from '../chapters';
+import { sizeOf } from './stretches';
+import { ordinalOf, stretchOf } from './verse-ordinals';
 
 /** Small raised figures are often missed, so a count may skip a few. */
 const MAX_STEP = 3;
@@ -21,8 +19,9 @@ function numbersIn(text: string): number[] {
 }
 
 /** Whether the text numbers three verses in a row that the chapter has. */
-export function hasVerseNumbersOf(text: string, chapter: ChapterRef): boolean {
-  const numbers = new Set(numbersIn(text).filter((number) => number <= lastVerseOf(chapter)));
+export function hasVerseNumbersOf(text: string, chapter: ChapterIndex): boolean {
+  const lastVerse = sizeOf(stretchOf(chapter));
+  const numbers = new Set(numbersIn(text).filter((number) => number <= lastVerse));
   return [...numbers].some((number) => numbers.has(number + 1) && numbers.has(number + 2));
 }
 
@@ -48,12 +47,12 @@ function splitIntoCounts(numbers: number[]): number[][] {
 }
 
 /** The verses that the counts cover, if each runs to its chapter's end before the next begins. */
-function fitCounts(counts: number[][], chapters: ChapterRef[]): Stretch | null {
-  if (chapters.length < counts.length) return null;
+function fitCounts(counts: number[][], start: ChapterIndex): Stretch | null {
+  if (start < 0 || start + counts.length > CHAPTERS.length) return null;
   const parts = counts.map((count, at) => ({
-    first: ordinalOf(chapters[at], count[0]),
-    last: ordinalOf(chapters[at], count[count.length - 1]),
-    chapterEnd: stretchOf(chapters[at]).last,
+    first: ordinalOf(CHAPTERS[start + at], count[0]),
+    last: ordinalOf(CHAPTERS[start + at], count[count.length - 1]),
+    chapterEnd: stretchOf(start + at).last,
   }));
   const fits = parts.every(
     ({ first, last, chapterEnd }, at) =>
@@ -66,10 +65,7 @@ function fitCounts(counts: number[][], chapters: ChapterRef[]): Stretch | null {
 }
 
 /** Each way that the page's verse numbers could lie, given one chapter that is showing. */
-export function fitVerseNumbers(text: string, showing: ChapterRef): Stretch[] {
+export function fitVerseNumbers(text: string, showing: ChapterIndex): Stretch[] {
   const counts = splitIntoCounts(findVerseNumbers(text));
-  return counts.flatMap((_, chaptersBefore) => {
-    const start = chapterIndex(showing) - chaptersBefore;
-    return fitCounts(counts, CHAPTERS.slice(start, start + counts.length)) ?? [];
-  });
+  return counts.flatMap((_, chaptersBefore) => fitCounts(counts, showing - chaptersBefore) ?? []);
 }

@@ -1,4 +1,5 @@
 import type { ChapterRef, VerseRef } from '@/types/bible';
+import type { ChapterIndex, Stretch } from '@/types/scan';
 
 import { CHAPTERS, chapterIndex } from '../chapters';
 import { lastVerseOf } from '../verse-numbering';
@@ -19,12 +20,15 @@ export function ordinalOf(chapter: ChapterRef, verse: number): number {
   return FIRST_ORDINALS[chapterIndex(chapter)] + verse - 1;
 }
 
-/** Always the same object for one chapter, so it can key a map. */
-export function chapterAt(ordinal: number): ChapterRef {
-  return CHAPTERS[CHAPTER_INDEXES[ordinal]];
+export function chapterAt(ordinal: number): ChapterIndex {
+  return CHAPTER_INDEXES[ordinal];
+}
+
+export function stretchOf(chapter: ChapterIndex): Stretch {
+  return { first: FIRST_ORDINALS[chapter], last: FIRST_ORDINALS[chapter + 1] - 1 };
 }
 
 export function verseAt(ordinal: number): VerseRef {
   const chapter = chapterAt(ordinal);
-  return { ...chapter, verse: ordinal - ordinalOf(chapter, 1) + 1 };
+  return { ...CHAPTERS[chapter], verse: ordinal - FIRST_ORDINALS[chapter] + 1 };
 }
