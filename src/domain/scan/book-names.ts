@@ -38,9 +38,15 @@ function osisNamed(name: string): string | undefined {
   return undefined;
 }
 
-/** The book with this whole name, given in lower case. Its accents may have been misread. */
+function closedUp(name: string): string {
+  const ordinal = ORDINAL.exec(name)?.[0] ?? '';
+  return ordinal + name.slice(ordinal.length).replace(/[ '’-]/g, '');
+}
+
+/** The book with this whole name, given in lower case. Accents and spaces may have been misread. */
 export function bookNamed(printed: string): Book | undefined {
   const name = printed.replace(/[., ]+/g, ' ').replace(TITLE, '');
-  const osis = [...new Set([name, foldText(name)])].map(osisNamed).find(Boolean);
+  const spellings = new Set([name, foldText(name), closedUp(name)]);
+  const osis = [...spellings].map(osisNamed).find(Boolean);
   return BOOKS.find((book) => book.osis === osis);
 }

@@ -27,7 +27,7 @@ const MIN_TIED_SURPLUS = 300;
 function aboveChance(chains: ScoredStretch[]): ScoredStretch[] {
   const distinct: ScoredStretch[] = [];
   for (const chain of chains) {
-    if (distinct.every((other) => overlap(other, chain) <= 0)) distinct.push(chain);
+    if (distinct.every((other) => overlap(other, chain) === 0)) distinct.push(chain);
     if (distinct.length === CHANCE_RANK) break;
   }
   const chance = Math.max(distinct[CHANCE_RANK - 1]?.score ?? 0, MIN_CHANCE) * LUCK;

@@ -5,13 +5,13 @@ import { isSameChapter } from '../chapters';
 import { chaptersOf, offerOf } from './offer';
 import { isSamePage, pool, shareOf } from './pooling';
 import { isOnPageOf, withoutRefused } from './refusals';
-import { bestFirst, sizeOf } from './stretches';
+import { bestFirst, gapBetween } from './stretches';
 
 // The card's rule. A camera gives about three frames a second.
 
-const FRAMES_REMEMBERED = 8;
-/** Narrow columns take four or five, and study notes double that. */
-const MAX_LINES_TO_A_VERSE = 12;
+const FRAMES_REMEMBERED = 12;
+/** Views this close together are of one page, even with a chapter's end between them. */
+const NEARBY_VERSES = 10;
 /** Chapters that divide a page evenly would otherwise take turns on the card. */
 const LEAD_TO_REPLACE = 1.3;
 /** A card is withdrawn after this many frames full of print that is not its page. */
@@ -27,7 +27,7 @@ export type CardState = {
   card: PageOffer | null;
   /** The last frames that had text, the latest first. */
   recent: Frame[];
-  /** Frames since the last that matched. Against a card, only full ones count. */
+  /** Frames since the page last matched. Against a card, only full ones count. */
   misses: number;
   /** The cards that were answered with "Not this". */
   refused: PageOffer[];
@@ -50,30 +50,37 @@ function ledBy(chapter: ChapterRef, offer: PageOffer): PageOffer {
 
 const offersOf = (frames: Frame[]): PageOffer[] => frames.flatMap(({ offer }) => offer ?? []);
 
-/** Whether the earlier frames bear out what a frame of so many lines offers. */
-function isConfirmed(offer: PageOffer, lineCount: number, earlier: Frame[]): boolean {
-  const agrees = (other: PageOffer): boolean =>
-    isSamePage(other, offer) || isSameChapter(other, offer);
-  const [previous] = offersOf(earlier);
-  if (!previous || !agrees(previous)) return false;
-  if (offer.confidence === 'high' || offer.view.isHeaded) return true;
+const isAlike = (a: PageOffer, b: PageOffer): boolean => isSameChapter(a, b) || isSamePage(a, b);
 
-  // A verse or two in a frame full of other words are a quotation.
-  if (lineCount > sizeOf(offer.view.showing) * MAX_LINES_TO_A_VERSE) return false;
-  // A phone that is swept over a page finds one chapter from different words.
-  const agreeing = offersOf(earlier).filter(agrees);
-  if (agreeing.some((other) => !isSamePage(other, offer))) return true;
-  // Over another book, a frame matches now and then. Over a Bible most do, if they see as much.
-  const misses = earlier
+function isNearby(a: PageOffer, b: PageOffer): boolean {
+  return isSameChapter(a, b) || gapBetween(a.view.showing, b.view.showing) < NEARBY_VERSES;
+}
+
+/** The frames that matched nothing. One with fewer lines than this counts for less. */
+function weighMisses(frames: Frame[], lineCount: number): number {
+  return frames
     .filter((frame) => !frame.offer)
     .reduce((sum, frame) => sum + Math.min(1, frame.lineCount / lineCount), 0);
-  return agreeing.length >= 1 + misses;
+}
+
+/** Whether the earlier frames bear out the latest. It takes more to change a card than to get one. */
+function isConfirmed(recent: Frame[], hasCard: boolean): boolean {
+  const [offer, ...earlier] = offersOf(recent);
+  const agree = hasCard ? isAlike : isNearby;
+  if (earlier.length === 0 || !agree(offer, earlier[0])) return false;
+  if (offer.confidence === 'high' || offer.view.isHeaded) return true;
+
+  const agreeing = earlier.filter((other) => agree(offer, other));
+  // A phone that is swept over a page finds it from different words.
+  if (agreeing.some((other) => !isSamePage(other, offer))) return true;
+  // Over another book, a frame matches now and then. Over a Bible most do, if they see as much.
+  return agreeing.length >= 1 + weighMisses(recent, recent[0].lineCount);
 }
 
 function nextCard(card: PageOffer | null, recent: Frame[]): PageOffer | null {
-  const [{ offer, lineCount }, ...earlier] = recent;
+  const [{ offer }] = recent;
   if (!offer) return card;
-  if (!isConfirmed(offer, lineCount, earlier))
+  if (!isConfirmed(recent, card !== null))
     return card ?? (offer.confidence === 'high' ? offer : null);
 
   const page = pool(offersOf(recent).filter((other) => isSamePage(other, offer)));
@@ -101,6 +108,8 @@ export function afterFrame(state: CardState, frame: Frame): CardState {
   const offer = withoutRefused(frame.offer, state.refused);
   const recent = withFrame(state.recent, { ...frame, offer });
   const card = nextCard(state.card, recent);
+  // A stray match somewhere else does not keep a card up.
+  if (card && !isNearby(card, frame.offer)) return afterMiss(state, { ...frame, offer });
   return {
     card,
     recent,

@@ -33,13 +33,22 @@ const SHORT_LINE = 24;
 /** Even over the last of four columns, a header comes before this share of the lines. */
 const FOOT_OF_PAGE = 0.85;
 
+/** Digits, with the letters that they are misread as. */
+const MISREAD_NUMBER = /\b(?=\w*\d)[\dlOS]+\b(?!\p{L})/gu;
+
+function mendNumbers(line: string): string {
+  return line.replace(MISREAD_NUMBER, (number) =>
+    number.replaceAll('l', '1').replaceAll('O', '0').replaceAll('S', '5'),
+  );
+}
+
 /** The line as the patterns expect it, or nothing if it cannot be part of a header. */
 function tidy(line: string): string {
   if (RUNNING_TEXT.test(line)) return '';
   // A table of contents leads from name to number with dots.
   const spaced = line.replace(/([\s|•·…]|\.( ?\.){2,})+/g, ' ').trim();
   if (spaced.length > MAX_HEADER_LENGTH || SENTENCE_END.test(line)) return '';
-  return spaced.normalize('NFKC').toLowerCase().replace(/[–—]/g, '-');
+  return mendNumbers(spaced).normalize('NFKC').toLowerCase().replace(/[–—]/g, '-');
 }
 
 /** For a name on a line of its own, the chapter from whichever other line is surely one. */

@@ -4,8 +4,8 @@ import { matchByHeader } from './by-header';
 import { matchByShingles } from './by-shingles';
 import { matchByWording } from './by-wording';
 import { findChains } from './chains';
-import { isConcordance } from './concordance';
 import { type Match, toOffer } from './offer';
+import { isOtherBook } from './other-books';
 import { type Page, readPage } from './page';
 import { PAIR, SHINGLE, WORD, termsOf } from './terms';
 
@@ -26,5 +26,5 @@ async function findMatch(page: Page, lookUp: LookUp): Promise<Match | null> {
 export async function matchPage(lines: string[], lookUp: LookUp): Promise<PageOffer | null> {
   const page = readPage(lines);
   const match = await findMatch(page, lookUp);
-  return match && !isConcordance(lines, match.passage) ? toOffer(page, match) : null;
+  return match && !isOtherBook(page, match.passage) ? toOffer(page, match) : null;
 }

@@ -1,7 +1,7 @@
 import type { ChapterIndex, Postings, Stretch } from '@/types/scan';
 
 import { type Header, findHeaders } from './headers';
-import { chaptersIn, overlap } from './stretches';
+import { chaptersIn, gapBetween } from './stretches';
 import { SHINGLE, WORD, hashWords, termsOf } from './terms';
 import { verseAt } from './verse-ordinals';
 import { toWords } from './words';
@@ -25,12 +25,17 @@ export function readPage(lines: string[]): Page {
   return { headers, text, words: hashWords(text) };
 }
 
-export function isEnglish({ text, words }: Page, postings: Postings): boolean {
+export function isEnglishProse(text: string): boolean {
   const spelt = toWords(text);
   const commonest = spelt.filter((word) => word === 'the' || word === 'and');
-  if (commonest.length > spelt.length * MIN_COMMONEST_SHARE) return true;
+  return commonest.length > spelt.length * MIN_COMMONEST_SHARE;
+}
 
-  // A list may have neither.
+export function isEnglish({ text, words }: Page, postings: Postings): boolean {
+  if (isEnglishProse(text)) return true;
+
+  // A list may have no "the" or "and".
+  const spelt = toWords(text);
   const telling = termsOf(words, WORD).filter((_, at) => spelt[at].length >= MIN_TELLING_LETTERS);
   return telling.filter((term) => postings.has(term)).length > telling.length * MIN_KNOWN_SHARE;
 }
@@ -48,7 +53,7 @@ export function headedChapters({ headers }: Page): ChapterIndex[] {
 
 /** Whether a header points to within a page of the passage. */
 export function isHeaded({ headers }: Page, passage: Stretch): boolean {
-  return headers.some(({ stretch }) => stretch && -overlap(stretch, passage) <= VERSES_ON_PAGE);
+  return headers.some(({ stretch }) => stretch && gapBetween(stretch, passage) <= VERSES_ON_PAGE);
 }
 
 /** Whether a header that gives no chapter names the passage's book. */

@@ -16,9 +16,14 @@ export function chaptersIn({ first, last }: Stretch): ChapterIndex[] {
   return Array.from({ length: chapterAt(last) - start + 1 }, (_, at) => start + at);
 }
 
-/** How many verses both hold. When they are apart, it is minus the verses between them. */
+/** How many verses both hold. */
 export function overlap(a: Stretch, b: Stretch): number {
-  return Math.min(a.last, b.last) - Math.max(a.first, b.first) + 1;
+  return Math.max(0, Math.min(a.last, b.last) - Math.max(a.first, b.first) + 1);
+}
+
+/** How many verses lie between the two. */
+export function gapBetween(a: Stretch, b: Stretch): number {
+  return Math.max(0, a.first - b.last - 1, b.first - a.last - 1);
 }
 
 /** Whether any of a term's verses is in the stretch. */
@@ -34,7 +39,7 @@ export function bestFirst<Item>(items: Item[], scoreOf: (item: Item) => number):
 export function joinNeighbours(runs: ScoredStretch[], maxGap: number): ScoredStretch[] {
   const passages: ScoredStretch[] = [];
   for (const run of bestFirst(runs, ({ score }) => score)) {
-    const near = passages.find((passage) => -overlap(passage, run) <= maxGap);
+    const near = passages.find((passage) => gapBetween(passage, run) <= maxGap);
     if (!near) {
       passages.push({ ...run });
     } else if (run.score >= near.score * MIN_NEIGHBOUR_SHARE) {

@@ -7,8 +7,8 @@ import { ordinalOf, stretchOf } from './verse-ordinals';
 /** Small raised figures are often missed, so a count may skip a few. */
 const MAX_STEP = 3;
 const MIN_NUMBERS = 3;
-/** With fewer words than this to each number, they number a list or a table. */
-const MIN_WORDS_IN_VERSE = 3;
+/** Even a terse language has nine to a verse. With fewer, the numbers are a list's or a table's. */
+const MIN_WORDS_IN_VERSE = 7;
 /** Other traditions number a psalm's title, or move a verse to the next chapter. */
 const NUMBERING_SLACK = 2;
 

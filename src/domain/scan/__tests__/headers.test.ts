@@ -34,6 +34,9 @@ test.each([
   ['ÉSAÏE 53', 'Isaiah 53:1-53:12'],
   ['5. Mose 6', 'Deuteronomy 6:1-6:25'],
   ['Johannes 3,16', 'John 3:16-3:16'],
+  ['R O M A N S 12', 'Romans 12:1-12:21'],
+  ['THI-THIÊN 23', 'Psalm 23:1-23:6'],
+  ['LUKE l5 12O4', 'Luke 15:1-15:32'],
   ['JOHN 843', 'John'],
 ])('the header "%s" names %s', (line, named) => {
   expect(headersOf(line)).toEqual([named]);
@@ -75,6 +78,7 @@ test.each([
 test.each([
   'Gen. 3:15',
   'Isa 53:4',
+  'II Sam 7',
   '(Mark 1:9-11)',
   'a 3 Isaiah 40:3',
   'Isaiah 40:3.',

@@ -27,7 +27,8 @@ async function alternativesFor(lines) {
   return alternatives.map((ref) => `${verseLabel(ref)}, ${ref.reason}`);
 }
 
-const numbered = (...verses) => verses.map((verse) => `${verse} und so weiter`);
+const numbered = (...verses) =>
+  verses.map((verse) => `${verse} und so weiter und so weiter und so weiter`);
 
 describe('recorded pages', () => {
   test.each([
@@ -167,6 +168,23 @@ describe('pages that are not scripture', () => {
     expect(await offerFor(lines)).toBeNull();
   });
 
+  test('a concordance gets no offer when its references are out of view', async () => {
+    const lines = [
+      'tongues of men and of angels, and have not c.',
+      'so that I could remove mountains, and have not c.',
+      'c. suffereth long, and is kind',
+      'c. vaunteth not itself, is not puffed up',
+    ];
+    expect(await offerFor(lines)).toBeNull();
+  });
+
+  test('a verse among many other words needs a header, however well it matches', async () => {
+    const news = recordedLines('newsletter');
+    const lines = [...news, ...(await printedLines('KJV', 43, 3, 2, 2)), ...news];
+    expect(await offerFor(lines)).toBeNull();
+    expect(await offerFor(['JOHN 3', ...lines])).toBe('John 3:2, high');
+  });
+
   test('a margin read across into the text does not make a concordance', async () => {
     const lines = await printedLines('KJV', 43, 3);
     const withMargin = lines.map((line, at) => (at % 2 ? `${line} Ps. ${at + 4}. 7` : line));
@@ -176,6 +194,24 @@ describe('pages that are not scripture', () => {
   test.each([
     ['a shopping list', ['Mark 4', '1 milk', '2 eggs', '3 bread']],
     ['a German one', ['Markus 4', '1 Milch', '2 Eier', '3 Brot']],
+    [
+      'a Spanish list of errands',
+      [
+        'Juan 4',
+        '1 comprar leche y pan integral',
+        '2 llamar al dentista por la tarde',
+        '3 llevar el coche al taller',
+      ],
+    ],
+    [
+      'a work order in jargon',
+      [
+        'JOB 3',
+        '1 Torque flange bolts M12 80Nm',
+        '2 Calibrate pressure sensor',
+        '3 Update firmware via USB',
+      ],
+    ],
     [
       'a work order',
       [

@@ -44,8 +44,15 @@ describe('the first card', () => {
   });
 
   test('does not come from a verse quoted in a page of something else', async () => {
-    const { offered } = await afterShowing(...held([...held('lorem ipsum', 40), ...SCRAP], 4));
+    const { offered } = await afterShowing(
+      ...held([...held('lorem ipsum dolor sit amet', 40), ...SCRAP], 4),
+    );
     expect(offered()).toBeNull();
+  });
+
+  test('comes from glimpses on either side of a chapter’s end', async () => {
+    const endOfJohn2 = ['needed not that any should testify of man: for he knew what'];
+    expect((await afterShowing(endOfJohn2, SCRAP)).offered()).toBe('John 3');
   });
 
   test('comes from a page swept three lines at a time', async () => {
@@ -105,6 +112,11 @@ describe('a card that is up', () => {
     expect(offered()).toBe('John 3');
     await show(other);
     expect(offered()).toBeNull();
+  });
+
+  test('goes though the other book matches something now and then', async () => {
+    const other = held(recordedLines('ecclesiasticus'), 10);
+    expect((await afterShowing(LUKE, ...other, SCRAP, ...other)).offered()).toBeNull();
   });
 });
 
