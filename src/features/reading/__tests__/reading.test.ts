@@ -153,6 +153,22 @@ describe('the way back', () => {
     reading.lookAt(psalm(80), { origin: { label: 'H7462' } });
     expect(reading.waysBack()).toEqual(['Mark 4:26', 'H7462']);
   });
+
+  test('is one step after several looks from a screen', async () => {
+    const reading = await launchAt(mark(4, 26));
+    const origin = { label: 'Today', route: ['Tabs', { screen: 'Today' }] };
+    for (const chapter of [23, 80]) reading.lookAt(psalm(chapter), { origin });
+    reading.goBack();
+    expect(reading.state().position).toMatchObject(mark(4, 26));
+  });
+
+  test('reopens each sheet on its own page, though two have one name', async () => {
+    const reading = await launchAt(mark(4, 26));
+    const origin = { label: 'H7462', sheet: { kind: 'word', strongsIds: ['H7462'] } };
+    for (const chapter of [23, 80]) reading.lookAt(psalm(chapter), { origin });
+    reading.goBack();
+    expect(reading.state().position).toMatchObject(psalm(23));
+  });
 });
 
 describe('the selection', () => {
