@@ -55,6 +55,13 @@ test('a verse low on the page is brought above the sheet', async ({ app }) => {
   await expect.poll(() => topOf(app.verse(32))).toBeLessThan(sheetTop - 150);
 });
 
+test('the verse sheet opens the words’ database before a tab is chosen', async ({ app, page }) => {
+  await app.open();
+  const requested = page.waitForResponse(/words[.\w]*\.db/);
+  await app.tapVerse(1);
+  expect((await requested).ok()).toBe(true);
+});
+
 test('a verse tapped above the sheet becomes its subject', async ({ app }) => {
   await study(app, 'WEB/PSA/23/2', 'Compare');
   await app.tapVerse(3);
@@ -69,6 +76,22 @@ test('the sheet drags to full height by its title', async ({ app, page }) => {
   await page.mouse.up();
   await expect(app.control('Half height')).toBeVisible();
   expect(await topOf(app.sheet)).toBeLessThan(100);
+});
+
+test('a tab chosen while the sheet is still moving stays chosen', async ({ app }) => {
+  await study(app, 'WEB/RUT/1/16');
+  await app.tap('Full height');
+  await app.control('Compare', 'tab').dispatchEvent('click');
+  await topOf(app.sheet);
+  await expect(app.sheet).toContainText('Bible in Basic English');
+});
+
+test('the commentary keeps its section through a change of text size', async ({ app }) => {
+  await study(app, 'WEB/PSA/119/150');
+  await app.tap('Settings');
+  for (let step = 0; step < 4; step += 1) await app.tap('Font size: increase');
+  await app.tap('Back');
+  await expect(app.control(/^Read Psalm 119:145/)).toBeInViewport();
 });
 
 test('at half height a tab scrolls to its end', async ({ app, page }) => {
@@ -124,10 +147,14 @@ test('Compare says where a translation omits the verse', async ({ app }) => {
   await expect(app.sheet).toContainText('The WEB omits this verse.');
 });
 
-test('Related shows five passages, and then the rest', async ({ app }) => {
+test('Related shows five passages at first', async ({ app }) => {
+  await study(app, 'WEB/ROM/8/28', 'Related');
+  await expect(app.sheet.getByRole('link')).toHaveCount(5);
+});
+
+test('Related shows as many more as it offers', async ({ app }) => {
   await study(app, 'WEB/ROM/8/28', 'Related');
   const passages = app.sheet.getByRole('link');
-  await expect(passages).toHaveCount(5);
   const [rest] = (await app.control(/^Show \d+ more/).innerText()).match(/\d+/);
   await app.tap(/^Show \d+ more/);
   await expect(async () => {
@@ -155,6 +182,20 @@ test('Back to reopens a word’s verses with their filter', async ({ app }) => {
   await expectWayBack(app, app.control(/^1 Corinthians 13:1,/, 'link'), 'Word Study G26');
 });
 
+test('Back to retraces two looks from the same word', async ({ app }) => {
+  await study(app, 'KJV/ROM/8/35', 'Words');
+  await app.tap(/^the love:/, 'link');
+  await app.tap(/^Matthew 24:12,/, 'link');
+  await app.tap('Commentary');
+  await app.tab('Words');
+  await app.tap(/^the love:/, 'link');
+  await app.tap(/^Luke 11:42,/, 'link');
+  await app.tap('Back to Word Study G26');
+  await expect(app.control('Close')).toHaveCount(1);
+  await app.tap('Close');
+  await app.expectChapter('Matthew 24');
+});
+
 test('Back to reopens a word that was found in the dictionary', async ({ app }) => {
   await app.open();
   await app.tab('Study');
@@ -165,11 +206,19 @@ test('Back to reopens a word that was found in the dictionary', async ({ app }) 
   await expectWayBack(app, app.control(/^1 Corinthians 13:1,/, 'link'), 'Word Study G26');
 });
 
-test('Back to reopens a chapter’s map, and its Back the sheet', async ({ app }) => {
+test('Back to reopens a chapter’s map', async ({ app }) => {
   await study(app, 'WEB/ACT/16/9');
   await app.tap(/^Map: Paul’s first/);
   await expect(app.sheet).toBeHidden();
   await expectWayBack(app, await showLastReference(app), 'Paul’s first and second journeys');
+});
+
+test('a map reopened by Back to still has the sheet behind it', async ({ app }) => {
+  await study(app, 'WEB/ACT/16/9');
+  await app.tap(/^Map: Paul’s first/);
+  await expect(app.sheet).toBeHidden();
+  await (await showLastReference(app)).click();
+  await app.tap(/^Back to Paul’s first/);
   await app.tap('Back');
   await expect(app.control(/^Read Acts 16:6/)).toBeInViewport();
 });

@@ -6,20 +6,27 @@ async function openElohim(app) {
   await app.verse(1).getByText('God', { exact: true }).click();
 }
 
+async function lookUp(app, text) {
+  await app.open();
+  await app.tab('Study');
+  await app.tap(/^Dictionary,/);
+  await app.type(text);
+}
+
 test('acceptance 6: "God" in Genesis 1:1 opens H430', async ({ app }) => {
   await openElohim(app);
   await expect(app.sheet).toContainText('H430');
   await expect(app.sheet).toContainText('gods in the ordinary sense');
 });
 
-test('acceptance 7: the dictionary finds G26, and nothing for zzzz', async ({ app }) => {
-  await app.open();
-  await app.tab('Study');
-  await app.tap(/^Dictionary,/);
-  await app.type('G26');
+test('acceptance 7: the dictionary finds G26', async ({ app }) => {
+  await lookUp(app, 'G26');
   await expect(app.control(/^[GH]\d+ /, 'link')).toHaveCount(1);
   await expect(app.control(/^G26 /, 'link')).toContainText('affection or benevolence');
-  await app.type('zzzz');
+});
+
+test('acceptance 7: the dictionary finds nothing for zzzz', async ({ app }) => {
+  await lookUp(app, 'zzzz');
   await expect(app.text('No entry found.')).toBeVisible();
 });
 
@@ -28,10 +35,15 @@ test('only the KJV has the Strong’s toggle', async ({ app }) => {
   await expect(app.control('Strong’s numbers', 'switch')).toHaveCount(0);
 });
 
-test('a number in a definition is a link, with a way back', async ({ app }) => {
+test('a number in a definition is a link', async ({ app }) => {
   await openElohim(app);
   await app.tap('H433', 'link');
   await expect(app.sheet).toContainText('a deity or the Deity');
+});
+
+test('Back returns from a linked entry', async ({ app }) => {
+  await openElohim(app);
+  await app.tap('H433', 'link');
   await app.tap('Back');
   await expect(app.sheet).toContainText('gods in the ordinary sense');
 });
@@ -51,10 +63,7 @@ test('the narrowed verses are in view, even from far down the chart', async ({ a
 });
 
 test('a word that is mostly untagged is given no count', async ({ app }) => {
-  await app.open();
-  await app.tab('Study');
-  await app.tap(/^Dictionary,/);
-  await app.type('H3808');
+  await lookUp(app, 'H3808');
   await app.tap(/^H3808 /, 'link');
   await expect(app.sheet).toContainText('only some of its uses');
   await expect(app.sheet).not.toContainText(/\d verses?/);

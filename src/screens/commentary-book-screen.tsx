@@ -11,7 +11,7 @@ import { TabStrip } from '@/components/ui/tab-strip';
 import { bookOf } from '@/domain/chapters';
 import { chapterLabel } from '@/domain/reference-labels';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
-import { MemoryContext, useMemory } from '@/hooks/use-remembered';
+import { Remembering, useMemory } from '@/hooks/use-remembered';
 import { t } from '@/locales';
 import { studyRoute } from '@/navigation/study-route';
 import type { Passage } from '@/types/bible';
@@ -26,12 +26,12 @@ export function CommentaryBookScreen({
   const { book, part = 'introduction' } = route.params;
   const jumpToRead = useJumpToRead();
   const title = t('commentary.on', { subject: bookOf(book).name });
-  const memory = useMemory(title, route.params.memory);
+  const memory = useMemory([book], route.params.memory);
   const openChapter = (chapter: number): void =>
     navigation.push('CommentaryChapter', { book, chapter });
 
   function leaveFor(passage: Passage): void {
-    const here = studyRoute('CommentaryBook', { book, memory: [...memory] });
+    const here = studyRoute('CommentaryBook', { book, memory: memory.save() });
     jumpToRead(passage, { origin: { label: title, route: here } });
   }
 
@@ -48,7 +48,7 @@ export function CommentaryBookScreen({
           <ChapterNumbers book={book} onChoose={openChapter} />
         </ScrollView>
       ) : (
-        <MemoryContext key={book} value={memory}>
+        <Remembering memory={memory}>
           <Introduction
             book={book}
             onPassage={leaveFor}
@@ -59,7 +59,7 @@ export function CommentaryBookScreen({
               />
             }
           />
-        </MemoryContext>
+        </Remembering>
       )}
     </Screen>
   );

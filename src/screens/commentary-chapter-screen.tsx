@@ -7,7 +7,7 @@ import { ChapterSteps } from '@/components/ui/chapter-steps';
 import { Screen } from '@/components/ui/screen';
 import { chapterLabel } from '@/domain/reference-labels';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
-import { MemoryContext, useMemory } from '@/hooks/use-remembered';
+import { Remembering, useMemory } from '@/hooks/use-remembered';
 import { t } from '@/locales';
 import { studyRoute } from '@/navigation/study-route';
 import type { Passage } from '@/types/bible';
@@ -21,18 +21,17 @@ export function CommentaryChapterScreen({
   const { book, chapter } = route.params;
   const { navigate } = useNavigation();
   const jumpToRead = useJumpToRead();
-  const subject = chapterLabel({ book, chapter });
-  const title = t('commentary.on', { subject });
-  const memory = useMemory(subject, route.params.memory);
+  const title = t('commentary.on', { subject: chapterLabel({ book, chapter }) });
+  const memory = useMemory([book, chapter], route.params.memory);
 
   function leaveFor(passage: Passage): void {
-    const here = studyRoute('CommentaryChapter', { book, chapter, memory: [...memory] });
+    const here = studyRoute('CommentaryChapter', { book, chapter, memory: memory.save() });
     jumpToRead(passage, { origin: { label: title, route: here } });
   }
 
   return (
     <Screen level="withinTab" surface="card" title={title}>
-      <MemoryContext key={subject} value={memory}>
+      <Remembering memory={memory}>
         <ChapterCommentary
           at={{ book, chapter, verse: 1 }}
           onIntroduction={() => navigation.popTo('CommentaryBook', { book })}
@@ -41,7 +40,7 @@ export function CommentaryChapterScreen({
           onPassage={leaveFor}
           footer={<ChapterSteps from={{ book, chapter }} onStep={navigation.replaceParams} />}
         />
-      </MemoryContext>
+      </Remembering>
     </Screen>
   );
 }

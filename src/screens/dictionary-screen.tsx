@@ -35,9 +35,9 @@ export function DictionaryScreen({
       </UnlockGate>
       {word && (
         <WordSheet
-          key={word.strongsIds[0]}
           word={word}
           wayBack={(left) => ({ route: studyRoute('Dictionary', { word: left }) })}
+          onChange={(changed) => navigation.setParams({ word: changed })}
           onClose={() => navigation.setParams({ word: undefined })}
         />
       )}

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { useFeatures } from '@/contexts/features-context';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
 import { useMaps } from '@/hooks/use-maps';
-import { MemoryContext, useMemory } from '@/hooks/use-remembered';
+import { Remembering, useMemory } from '@/hooks/use-remembered';
 import { t } from '@/locales';
 import type { Passage } from '@/types/bible';
 import type { RootRoutes } from '@/types/navigation';
@@ -21,10 +21,10 @@ export function MapScreen({ route }: NativeStackScreenProps<RootRoutes, 'Map'>):
   const [showsCaption, setShowsCaption] = useState(true);
   const found = query.data?.find(({ id }) => id === route.params.id);
   const title = found?.title ?? t('maps.title');
-  const memory = useMemory(`${route.params.id}`, route.params.memory);
+  const memory = useMemory([route.params.id], route.params.memory);
 
   function leaveFor(passage: Passage): void {
-    const here = { id: route.params.id, memory: [...memory] };
+    const here = { id: route.params.id, memory: memory.save() };
     const sheet = reading.store.getState().sheet ?? undefined;
     jumpToRead(passage, { origin: { label: title, sheet, route: ['Map', here] } });
   }
@@ -44,10 +44,10 @@ export function MapScreen({ route }: NativeStackScreenProps<RootRoutes, 'Map'>):
     <Screen level="overTabs" surface="card" isWide title={title} actions={captionSwitch}>
       <Loaded query={{ ...query, data: found }}>
         {(map) => (
-          <MemoryContext value={memory}>
+          <Remembering memory={memory}>
             <ZoomableMap map={map} />
             {showsCaption && <MapCaption caption={map.caption} onPassage={leaveFor} />}
-          </MemoryContext>
+          </Remembering>
         )}
       </Loaded>
     </Screen>

@@ -20,6 +20,8 @@ export type Devotional = {
 
 export type MapItem = { id: number; title: string; caption: string };
 
+export type Commentary = { sections: CommentarySection[]; maps: MapItem[] };
+
 /** What a passage is to the verse being studied, the closest first. */
 export const RELATIONS = ['source', 'parallel', 'quotation', 'other'] as const;
 export type Relation = (typeof RELATIONS)[number];
@@ -28,11 +30,13 @@ export type RelatedPassage = Passage & { relation: Relation };
 
 export type RelatedText = { passage: Passage; relation: Relation; verses: VerseText[] };
 
+export type RelatedList = { best: RelatedText[]; total: number };
+
 /** A translation that omits the verse has none. */
 export type ComparedVerse = {
   at: VerseRef;
   wordings: { translationId: TranslationId; verse?: VerseText }[];
 };
 
-/** How the parts of a sheet or screen stood when it was left, by name: offsets, filters and the like. */
+/** How the parts of a sheet or screen stood when it was left, by name: scrolls, filters and the like. */
 export type Memory = [name: string, value: unknown][];

@@ -32,6 +32,7 @@ export function ReadSheets({ onCover }: Props): ReactElement | null {
         <WordSheet
           word={sheet}
           wayBack={(word) => ({ sheet: { kind: 'word', ...word } })}
+          onChange={(word) => reading.showSheet({ kind: 'word', ...word })}
           onClose={close}
         />
       );

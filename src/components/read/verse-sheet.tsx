@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { ColourChoices } from '@/components/notes/colour-choices';
 import { reportUnsavedChange } from '@/components/notes/notes-failure';
+import { usePrefetchStudy } from '@/components/study/study-queries';
 import { Chip } from '@/components/ui/chip';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
@@ -82,6 +83,7 @@ function PassageActions({ chapter, passage, onCover }: Props & { chapter: Chapte
   const { notes, reading, shareText } = useFeatures();
   const navigation = useNavigation();
   const { colourOf, notesOn } = useChapterMarks(chapter);
+  const prefetchStudy = usePrefetchStudy(passage);
 
   const label = passageLabel(passage);
   const marked = { ...passage, translationId: chapter.translationId };
@@ -124,6 +126,7 @@ function PassageActions({ chapter, passage, onCover }: Props & { chapter: Chapte
           />
         )
       }
+      onRise={prefetchStudy}
       onCover={onCover}
       onClose={reading.closeSheet}>
       <Row wraps gap={0} style={styles.marking}>

@@ -13,6 +13,7 @@ import { t } from '@/locales';
 import type { Passage, VerseRef } from '@/types/bible';
 
 import { CommentarySectionView } from './commentary-section-view';
+import { commentaryQuery } from './study-queries';
 import { StudyList } from './study-scroll';
 
 type Props = {
@@ -32,13 +33,10 @@ const BATCH = 3;
 /** A chapter's sections. Over the one that it opens at, chips lead to the introduction and maps. */
 export function ChapterCommentary(props: Props): ReactElement {
   const { at, footer, onIntroduction, onMap, onRange, onPassage } = props;
-  const { book, chapter, verse } = at;
+  const { book, verse } = at;
   const { study } = useFeatures();
   const [opensAt, setOpensAt] = useState(verse === 1 ? 0 : null);
-  const query = useQuery({
-    queryKey: ['commentary', book, chapter],
-    queryFn: () => study.loadCommentary({ book, chapter }),
-  });
+  const query = useQuery(commentaryQuery(study, at));
 
   return (
     <Loaded query={query}>

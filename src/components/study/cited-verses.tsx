@@ -44,7 +44,7 @@ export function CitedVerses(props: Props): ReactElement {
   const [count, setCount] = useRemembered(`${reference} verses`, FIRST_VERSES);
   const refs = citedVerses(citation);
   const query = useQuery({
-    queryKey: ['cited', translationId, reference, count],
+    queryKey: ['cited', translationId, citation.first, citation.last, count],
     queryFn: () => bible.loadVerses(translationId, refs.slice(0, count)),
     placeholderData: keepPreviousData,
   });

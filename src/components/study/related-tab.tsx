@@ -20,11 +20,11 @@ import type { Passage } from '@/types/bible';
 import type { RelatedText } from '@/types/study';
 
 import { NumberedVerses } from './numbered-verses';
+import { BEST_RELATED, relatedQuery } from './study-queries';
 import { StudyScroll } from './study-scroll';
 
 type Opens = { onPassage: (passage: Passage) => void };
 
-const BEST = 5;
 const BATCH = 10;
 /** A parallel account may run to a whole chapter. */
 const LINES_OF_A_LONG_PASSAGE = 8;
@@ -61,10 +61,9 @@ function RelatedRow({ related, onPassage }: Opens & { related: RelatedText }): R
 export function RelatedTab({ passage, onPassage }: Opens & { passage: Passage }): ReactElement {
   const { study } = useFeatures();
   const translationId = useTranslationId();
-  const [count, setCount] = useRemembered('related count', BEST);
+  const [count, setCount] = useRemembered('related count', BEST_RELATED);
   const query = useQuery({
-    queryKey: ['related', translationId, passage, count],
-    queryFn: () => study.loadRelated(translationId, passage, count),
+    ...relatedQuery(study, translationId, passage, count),
     placeholderData: keepPreviousData,
   });
 
@@ -78,14 +77,14 @@ export function RelatedTab({ passage, onPassage }: Opens & { passage: Passage })
           <StudyScroll
             name="related"
             contentContainerStyle={layout.gutters}
-            onNearEnd={hasMore && count > BEST ? showMore : undefined}>
+            onNearEnd={hasMore && count > BEST_RELATED ? showMore : undefined}>
             {best.map((related, index) => (
               <RelatedRow key={index} related={related} onPassage={onPassage} />
             ))}
-            {hasMore && count === BEST && (
+            {hasMore && count === BEST_RELATED && (
               <Button
                 kind="secondary"
-                label={t('study.showRest', { count: total - BEST })}
+                label={t('study.showRest', { count: total - BEST_RELATED })}
                 onPress={showMore}
                 style={styles.rest}
               />

@@ -23,9 +23,9 @@ import { useNoted, useRemembered } from '@/hooks/use-remembered';
 export const RevealContext = createContext<(view: HostInstance) => void>(() => {});
 
 type Props = Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children'> & {
-  /** What its offset is remembered under. */
+  /** What its scroll is remembered under. */
   name: string;
-  /** Where it opens if no offset is remembered. Null while that is being measured. */
+  /** Where it opens if no scroll is remembered. Null while that is being measured. */
   opensAt?: number | null;
   onNearEnd?: () => void;
   /** Drawn beneath it for as long as its end is out of sight. */
@@ -45,23 +45,28 @@ export function StudyScroll(props: Props): ReactElement {
   const offset = useRef(0);
   const heights = useRef({ frame: Infinity, content: 0 });
   const [isCutOff, setIsCutOff] = useState(false);
-  const [leftAt, noteOffset] = useNoted<number>(`${name} offset`);
+  // Unlike an offset, a share of the content's height still holds once the text size has changed.
+  const [leftAtShare, noteShare] = useNoted<number>(`${name} scroll`);
   const [isLaidOut, setIsLaidOut] = useState(false);
-  const start = leftAt ?? opensAt;
-  const isReady = isLaidOut && start !== null;
+  const isReady = isLaidOut && opensAt !== null;
+  const startsAtTop = (leftAtShare ?? opensAt) === 0;
 
   const goToStart = useEffectEvent(() => {
-    if (start) scroller.current?.scrollTo({ y: start, animated: false });
+    const start = leftAtShare === undefined ? opensAt : leftAtShare * heights.current.content;
+    offset.current = start ?? 0;
+    scroller.current?.scrollTo({ y: offset.current, animated: false });
   });
   useLayoutEffect(() => {
     if (isReady) goToStart();
   }, [isReady]);
 
-  function watchForEnd(measured: Partial<typeof heights.current>): void {
+  function track(measured: Partial<typeof heights.current>): void {
     heights.current = { ...heights.current, ...measured };
-    const left = heights.current.content - offset.current;
+    const { frame, content } = heights.current;
+    if (isReady && content > 0) noteShare(offset.current / content);
+    const left = content - offset.current;
     if (measured.content !== undefined && left < 1.5 * window.height) onNearEnd?.();
-    if (More) setIsCutOff(left > heights.current.frame + SIZES.padding);
+    if (More) setIsCutOff(left > frame + SIZES.padding);
   }
 
   function scrollOn(): void {
@@ -83,18 +88,17 @@ export function StudyScroll(props: Props): ReactElement {
       <ScrollView
         ref={scroller}
         testID={name}
-        style={[style, !isReady && start !== 0 && styles.unseen]}
+        style={[style, !isReady && !startsAtTop && styles.unseen]}
         contentContainerStyle={contentContainerStyle}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => {
           offset.current = nativeEvent.contentOffset.y;
-          noteOffset(offset.current);
-          watchForEnd({ content: nativeEvent.contentSize.height });
+          track({ content: nativeEvent.contentSize.height });
         }}
-        onLayout={({ nativeEvent }) => watchForEnd({ frame: nativeEvent.layout.height })}
+        onLayout={({ nativeEvent }) => track({ frame: nativeEvent.layout.height })}
         onContentSizeChange={(_width, height) => {
           setIsLaidOut(true);
-          watchForEnd({ content: height });
+          track({ content: height });
         }}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </ScrollView>

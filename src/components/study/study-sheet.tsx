@@ -11,7 +11,7 @@ import { firstVerseOf, passageIn } from '@/domain/passages';
 import { passageLabel } from '@/domain/reference-labels';
 import { verseIn } from '@/domain/verse-numbering';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
-import { MemoryContext, useMemory } from '@/hooks/use-remembered';
+import { Remembering, useMemory } from '@/hooks/use-remembered';
 import { useTranslationId } from '@/hooks/use-translation-id';
 import { t } from '@/locales';
 import type { Passage } from '@/types/bible';
@@ -21,6 +21,7 @@ import { ChapterCommentary } from './chapter-commentary';
 import { CompareTab } from './compare-tab';
 import { Introduction } from './introduction';
 import { RelatedTab } from './related-tab';
+import { usePrefetchStudy } from './study-queries';
 import { WordsTab } from './words-tab';
 
 const TABS: StudyTab[] = ['commentary', 'compare', 'related', 'words'];
@@ -31,15 +32,17 @@ type Props = { sheet: StudyView; onCover?: (height: number) => void };
 /** All that the app has on the selected passage, under the page that shows it. */
 export function StudySheet({ sheet, onCover }: Props): ReactElement {
   const { passage, tab, isFull = false, showsIntroduction, word } = sheet;
+  const { book, chapter, verseStart, verseEnd } = passage;
   const { reading } = useFeatures();
   const translationId = useTranslationId();
   const navigation = useNavigation();
   const jumpToRead = useJumpToRead();
+  const prefetchTabs = usePrefetchStudy(passage);
   const label = passageLabel(passage);
-  const memory = useMemory(label, sheet.memory);
+  const memory = useMemory([book, chapter, verseStart, verseEnd], sheet.memory);
 
   const change = (changes: Partial<StudyView>): void => reading.showSheet({ ...sheet, ...changes });
-  const asItStands = (): StudyView => ({ ...sheet, memory: [...memory] });
+  const asItStands = (): StudyView => ({ ...sheet, memory: memory.save() });
   const leaveFor = (other: Passage): void =>
     jumpToRead(other, { origin: { label, sheet: asItStands() } });
 
@@ -57,7 +60,7 @@ export function StudySheet({ sheet, onCover }: Props): ReactElement {
   }
 
   function drawTab(): ReactNode {
-    if (showsIntroduction) return <Introduction book={passage.book} onPassage={leaveFor} />;
+    if (showsIntroduction) return <Introduction book={book} onPassage={leaveFor} />;
     switch (tab) {
       case 'commentary':
         return (
@@ -83,9 +86,7 @@ export function StudySheet({ sheet, onCover }: Props): ReactElement {
   return (
     <>
       <HalfSheet
-        title={
-          showsIntroduction ? t('commentary.about', { book: bookOf(passage.book).name }) : label
-        }
+        title={showsIntroduction ? t('commentary.about', { book: bookOf(book).name }) : label}
         isFull={isFull}
         isCovered={word !== undefined}
         tabs={
@@ -97,17 +98,19 @@ export function StudySheet({ sheet, onCover }: Props): ReactElement {
           />
         }
         onResize={(full) => change({ isFull: full })}
+        onRise={prefetchTabs}
         onCover={onCover}
         onBack={showsIntroduction ? () => change({ showsIntroduction: false }) : undefined}
         onClose={reading.closeSheet}>
-        <MemoryContext key={label} value={memory}>
+        <Remembering memory={memory}>
           {FREE_TABS.includes(tab) ? drawTab() : <UnlockGate isInset>{drawTab()}</UnlockGate>}
-        </MemoryContext>
+        </Remembering>
       </HalfSheet>
       {word && (
         <WordSheet
           word={word}
           wayBack={(left) => ({ sheet: { ...asItStands(), word: left } })}
+          onChange={(changed) => change({ word: changed })}
           onClose={() => change({ word: undefined })}
         />
       )}

@@ -20,6 +20,7 @@ import { t } from '@/locales';
 import type { Passage } from '@/types/bible';
 import type { PassageWord, StrongsId } from '@/types/words';
 
+import { wordsQuery } from './study-queries';
 import { StudyList } from './study-scroll';
 
 type Opens = { onWord: (id: StrongsId) => void };
@@ -55,10 +56,7 @@ function WordRow({ item, onWord }: Opens & { item: PassageWord }): ReactElement 
 
 export function WordsTab({ passage, onWord }: Opens & { passage: Passage }): ReactElement {
   const { words } = useFeatures();
-  const query = useQuery({
-    queryKey: ['passage-words', passage],
-    queryFn: () => words.loadPassageWords(passage),
-  });
+  const query = useQuery(wordsQuery(words, passage));
   return (
     <WithWordFonts>
       <Loaded query={query}>

@@ -6,8 +6,16 @@ import {
   type BottomSheetModalProps,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTROL_TEXT_SCALE, OVERLAY, SIZES } from '@/constants/theme';
@@ -28,6 +36,8 @@ export type SheetProps = {
   onBack?: () => void;
   /** A button before Close. */
   action?: ReactNode;
+  /** The sheet is drawn and has begun to rise, which it does off the JavaScript thread. */
+  onRise?: () => void;
   onClose: () => void;
 };
 
@@ -43,13 +53,17 @@ type Props = SheetProps & {
 };
 
 export const GRIP_HEIGHT = 16;
+/** The library's index for a sheet that has slid out of sight. */
+const CLOSED = -1;
+/** On iOS the library's spring looks still long before it reports its end, and a tap then is lost. */
+const SLIDE = { duration: 300, easing: Easing.out(Easing.exp) };
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
-      disappearsOnIndex={-1}
+      disappearsOnIndex={CLOSED}
       opacity={0.4}
       accessible={false}
       accessibilityRole="none"
@@ -57,7 +71,10 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-/** The library's own is a stop for screen readers that does nothing. */
+/**
+ * The library's own is a stop for screen readers that does nothing. It also takes no touches, so on
+ * Android a swipe would pass through the sheet and turn the page beneath.
+ */
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   const { card, line } = usePalette();
   const boxShadow = `0 0 0 1px ${line}, 0 -4px 16px ${OVERLAY.shadow}`;
@@ -73,7 +90,8 @@ function Handle(): ReactElement {
 }
 
 function PresentedFrame(props: Props): ReactElement {
-  const { title, sizing, dimsApp, coversApp, action, onSnap, onBack, onClose, children } = props;
+  const { title, sizing, dimsApp, coversApp, action, children } = props;
+  const { onRise, onSnap, onBack, onClose } = props;
   const { screenReader } = useFeatures();
   const modal = useRef<BottomSheetModal>(null);
   const heading = useRef<View>(null);
@@ -90,11 +108,17 @@ function PresentedFrame(props: Props): ReactElement {
     return () => sheet?.dismiss();
   }, []);
 
-  function settle(index: number): void {
-    if (index < 0 || !modal.current) return;
+  // The library calls the handlers that it had when a movement began, and the props may have changed
+  // since. So they only set this state, and the props of the moment answer it.
+  const [restsAt, setRestsAt] = useState<number>();
+  const settle = useEffectEvent((index: number) => {
+    if (index === CLOSED) return onClose();
     if (heading.current) screenReader.focus(heading.current);
     onSnap?.(index);
-  }
+  });
+  useEffect(() => {
+    if (restsAt !== undefined) settle(restsAt);
+  }, [restsAt]);
 
   const header = (
     <Row gap={0} style={styles.header}>
@@ -127,13 +151,14 @@ function PresentedFrame(props: Props): ReactElement {
       enableDynamicSizing={fitsContent}
       // Dragging by the content holds it at its top, unless the sheet is at its highest.
       enableContentPanningGesture={fitsContent}
+      animationConfigs={SLIDE}
       topInset={insets.top}
       backdropComponent={dimsApp ? Backdrop : undefined}
       handleComponent={Handle}
       backgroundComponent={Background}
-      onChange={settle}
-      // An unmounted sheet also reports its dismissal, by which time another may be open.
-      onDismiss={() => modal.current && onClose()}>
+      onAnimate={(from) => from === CLOSED && onRise?.()}
+      onChange={(index) => setRestsAt(index)}
+      onDismiss={() => setRestsAt(CLOSED)}>
       <View
         role="dialog"
         aria-label={title}
@@ -151,7 +176,7 @@ export function SheetFrame(props: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: SIZES.sheetRadius, pointerEvents: 'none' },
+  background: { borderRadius: SIZES.sheetRadius },
   grip: { height: GRIP_HEIGHT, alignItems: 'center', paddingTop: 8 },
   handle: { width: 40, height: 4, borderRadius: 2 },
   header: { paddingLeft: SIZES.padding, paddingRight: 4, paddingBottom: 2 },

@@ -10,7 +10,6 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES } from '@/constants/theme';
-import { usePalette } from '@/contexts/theme-context';
 import { t } from '@/locales';
 
 import { CrashGuard } from './crash-guard';
@@ -63,7 +62,6 @@ function FillingContent({
   isCovered,
   children,
 }: ContentProps & { heights: [number, number]; isCovered?: boolean }): ReactElement {
-  const { card } = usePalette();
   const { bottom } = useSafeAreaInsets();
   const { animatedIndex } = useBottomSheet();
   const { handlePanGestureHandler: grip } = useBottomSheetGestureHandlers();
@@ -77,11 +75,8 @@ function FillingContent({
     .onEnd(grip.handleOnEnd)
     .onFinalize(grip.handleOnFinalize);
 
-  // On Android, a swipe would pass through a clear view and turn the page beneath.
   return (
-    <Animated.View
-      aria-hidden={isCovered}
-      style={[{ paddingBottom: bottom, backgroundColor: card }, visiblePart]}>
+    <Animated.View aria-hidden={isCovered} style={[{ paddingBottom: bottom }, visiblePart]}>
       <GestureDetector gesture={drag}>
         <View collapsable={false}>{header}</View>
       </GestureDetector>

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/badge';
 import { Chip } from '@/components/ui/chip';
@@ -12,11 +12,11 @@ import { UnlockGate } from '@/components/unlock-gate';
 import { useFeatures } from '@/contexts/features-context';
 import { passageOf } from '@/domain/passages';
 import { useJumpToRead } from '@/hooks/use-jump-to-read';
-import { MemoryContext, useMemory } from '@/hooks/use-remembered';
+import { Remembering, useMemory } from '@/hooks/use-remembered';
 import { t } from '@/locales';
 import type { VerseRef } from '@/types/bible';
 import type { Origin } from '@/types/reading';
-import type { WordView } from '@/types/words';
+import type { StrongsId, WordView } from '@/types/words';
 
 import { EntryView } from './entry-view';
 import { WithWordFonts } from './with-word-fonts';
@@ -25,23 +25,26 @@ type Props = {
   word: WordView;
   /** The sheet or screen that reopens it as it was left, after a jump to one of its verses. */
   wayBack: (left: WordView) => Omit<Origin, 'label'>;
+  onChange: (word: WordView) => void;
   onClose: () => void;
 };
 
 /** The entries behind one phrase. Following a link in a definition leaves a way back. */
-export function WordSheet({ word, wayBack, onClose }: Props): ReactElement {
+export function WordSheet({ word, wayBack, onChange, onClose }: Props): ReactElement {
   const { strongsIds } = word;
+  const path = word.path ?? [strongsIds[0]];
   const { words } = useFeatures();
   const jumpToRead = useJumpToRead();
-  const memory = useMemory(strongsIds.join(), word.memory);
-  const [path, setPath] = useState(word.path ?? [strongsIds[0]]);
+  const memory = useMemory(strongsIds, word.memory);
   const id = path[path.length - 1];
   const hasFollowedLink = path.length > 1;
   const query = useQuery({ queryKey: ['word', id], queryFn: () => words.loadEntry(id) });
 
+  const setPath = (next: StrongsId[]): void => onChange({ ...word, path: next });
+
   function openVerse(verse: VerseRef): void {
     const label = t('words.studyOf', { id });
-    const origin = { label, ...wayBack({ strongsIds, path, memory: [...memory] }) };
+    const origin = { label, ...wayBack({ ...word, memory: memory.save() }) };
     jumpToRead(passageOf(verse), { translationId: 'KJV', origin });
   }
 
@@ -70,13 +73,14 @@ export function WordSheet({ word, wayBack, onClose }: Props): ReactElement {
           <Loaded query={query}>
             {(entry) =>
               entry && !entry.isUnused ? (
-                <MemoryContext key={entry.id} value={memory}>
+                <Remembering memory={memory}>
                   <EntryView
+                    key={entry.id}
                     entry={entry}
                     onOpen={(next) => setPath([...path, next])}
                     onVerse={openVerse}
                   />
-                </MemoryContext>
+                </Remembering>
               ) : (
                 <Notice icon="language" message={t(entry ? 'words.unused' : 'dictionary.none')} />
               )

@@ -14,25 +14,21 @@ import type { Bible } from '@/features/bible';
 import type { ChapterRef, Passage, TranslationId, VerseText } from '@/types/bible';
 import type { OpenContent } from '@/types/database';
 import type {
-  CommentarySection,
+  Commentary,
   ComparedVerse,
   Devotional,
   DevotionalDay,
   MapItem,
-  RelatedText,
+  RelatedList,
 } from '@/types/study';
 
 export type Study = {
   loadIntroduction(book: number): Promise<string>;
-  loadCommentary(chapter: ChapterRef): Promise<{ sections: CommentarySection[]; maps: MapItem[] }>;
+  loadCommentary(chapter: ChapterRef): Promise<Commentary>;
   /** Each verse of a passage in all four translations, wherever each prints its words. */
   loadComparison(passage: Passage): Promise<ComparedVerse[]>;
   /** The best `count` of the related passages that a translation has, and how many it has in all. */
-  loadRelated(
-    translationId: TranslationId,
-    passage: Passage,
-    count: number,
-  ): Promise<{ best: RelatedText[]; total: number }>;
+  loadRelated(translationId: TranslationId, passage: Passage, count: number): Promise<RelatedList>;
   /** A day's entry, with its passage's words in a translation. */
   loadDevotional(
     translationId: TranslationId,

@@ -110,10 +110,13 @@ test.each([
   expect(joined((await words.loadEntry(id)).kjvUsage)).toContain(wording);
 });
 
-test('a cited number is a link, and its Hebrew is a part of its own', async () => {
+test('a definition is cut at its links and its Hebrew', async () => {
   const { definition } = await words.loadEntry('H430');
   expect(definition.map(({ kind }) => kind)).toEqual(['plain', 'link', 'plain', 'hebrew', 'plain']);
-  expect(definition[1].text).toBe('H433');
+});
+
+test('a cited number is a link', async () => {
+  expect(textsOfKind((await words.loadEntry('H430')).definition, 'link')).toEqual(['H433']);
 });
 
 test('every link leads to an entry that is in use', () => {
