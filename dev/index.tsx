@@ -1,7 +1,9 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { loadAsync } from 'expo-font';
 
 import { App } from '@/app';
+import { WORD_FONTS } from '@/components/words/with-word-fonts';
 import type { NavigationOptions } from '@/navigation/app-navigation';
 import { LINKING } from '@/navigation/linking';
 
@@ -9,6 +11,8 @@ import { ignoreDragClicks } from './ignore-drag-clicks';
 import { createPreviewServices } from './preview-services';
 
 ignoreDragClicks();
+// In a browser, a font loaded later makes expo-font reload them all, and the open page blinks.
+void loadAsync(WORD_FONTS);
 
 const services = createPreviewServices();
 

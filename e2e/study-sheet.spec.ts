@@ -5,6 +5,8 @@ const REFERENCE = / \d+:\d+/;
 async function study(app, path, tab = 'Commentary') {
   await app.open(`/read/${path}`);
   await app.tap('Commentary');
+  await expect(app.control(tab, 'tab')).toBeInViewport({ ratio: 1 });
+  await topOf(app.sheet);
   await app.tab(tab);
 }
 

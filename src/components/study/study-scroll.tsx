@@ -63,7 +63,8 @@ export function StudyScroll(props: Props): ReactElement {
   function track(measured: Partial<typeof heights.current>): void {
     heights.current = { ...heights.current, ...measured };
     const { frame, content } = heights.current;
-    if (isReady && content > 0) noteShare(offset.current / content);
+    if (content === 0) return;
+    if (isReady) noteShare(offset.current / content);
     const left = content - offset.current;
     if (measured.content !== undefined && left < 1.5 * window.height) onNearEnd?.();
     if (More) setIsCutOff(left > frame + SIZES.padding);

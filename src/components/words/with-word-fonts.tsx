@@ -7,11 +7,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { Loaded } from '@/components/ui/loaded';
 import { FONTS } from '@/constants/theme';
 
+export const WORD_FONTS = { [FONTS.hebrew]: Cardo_400Regular, [FONTS.greek]: NotoSerif_400Regular };
+
 export const WORD_FONTS_QUERY = queryOptions({
   queryKey: ['word-fonts'],
   gcTime: Infinity,
   async queryFn() {
-    await loadAsync({ [FONTS.hebrew]: Cardo_400Regular, [FONTS.greek]: NotoSerif_400Regular });
+    await loadAsync(WORD_FONTS);
     return true;
   },
 });
