@@ -5,8 +5,11 @@ import { useVerseScroll } from '../use-verse-scroll';
 const ROW_HEIGHT = 100;
 const VERSES = 40;
 
-/** A scroll view 500 high, in which each verse is a row and the opening takes no room. */
-function landOn(verse, firstDrawn = 1) {
+beforeEach(() => jest.useFakeTimers());
+
+/** A scroll view in which each verse is a row and the opening takes no room. */
+function landOn(verse, { firstDrawn = 1, firstHeight = 500 } = {}) {
+  let viewHeight = firstHeight;
   let first = firstDrawn;
   const numbers = () => Array.from({ length: VERSES - first + 1 }, (_, index) => first + index);
   const height = () => numbers().length * ROW_HEIGHT;
@@ -16,7 +19,7 @@ function landOn(verse, firstDrawn = 1) {
   const scroller = {
     scrollTo: jest.fn(),
     getNativeScrollRef: () => ({
-      clientHeight: 500,
+      clientHeight: viewHeight,
       firstElementChild: {
         ...box(0, height()),
         clientHeight: height(),
@@ -47,6 +50,10 @@ function landOn(verse, firstDrawn = 1) {
   return {
     topVerses,
     offsetsAsked: () => scroller.scrollTo.mock.calls.map(([{ y }]) => y),
+    resize(to) {
+      viewHeight = to;
+      result.current.scrollProps.onLayout();
+    },
     reveal: (shown) =>
       result.current.reveal({ passage: { verseStart: shown, verseEnd: shown }, align: 'top' }),
     beginDrag: () => result.current.scrollProps.onScrollBeginDrag(),
@@ -63,6 +70,27 @@ function landOn(verse, firstDrawn = 1) {
 
 test('landing is one scroll', () => {
   expect(landOn(20).offsetsAsked()).toEqual([1900]);
+});
+
+test('a page laid out with no height lands once it has one', () => {
+  const page = landOn(20, { firstHeight: 0 });
+  page.resize(500);
+  expect(page.offsetsAsked()).toEqual([1900]);
+});
+
+test('a page that changes in height does not land again', () => {
+  const page = landOn(20);
+  page.resize(450);
+  expect(page.offsetsAsked()).toEqual([1900]);
+});
+
+test('a glide starts in the frame after the rows above it are drawn', () => {
+  const page = landOn(20, { firstDrawn: 19 });
+  page.drawFromTop();
+  page.reveal(30);
+  expect(page.offsetsAsked()).toEqual([100]);
+  jest.runAllTimers();
+  expect(page.offsetsAsked()).toEqual([100, 2900]);
 });
 
 test('no part of a glide is taken for the reader’s scroll', () => {
@@ -91,6 +119,7 @@ test('the page does not glide under a finger', () => {
   const page = landOn(1);
   page.beginDrag();
   page.reveal(10);
+  jest.runAllTimers();
   expect(page.offsetsAsked()).toEqual([0]);
 });
 
@@ -101,7 +130,7 @@ test('a bounce past the end leaves the place at the last verse', () => {
 });
 
 test('rows drawn above do not move the place, though the landing is reported late', () => {
-  const page = landOn(20, 19);
+  const page = landOn(20, { firstDrawn: 19 });
   page.drawFromTop();
   page.report(100, 2200);
   page.report(1900);
