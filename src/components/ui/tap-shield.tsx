@@ -7,14 +7,24 @@ import { createStore } from 'zustand/vanilla';
 /** How long after a tap, and how far from it, another is the second half of a double tap. */
 const DOUBLE_TAP = { ms: 350, reach: 28 };
 
-const lastTap = createStore<{ at: { x: number; y: number } | null }>(() => ({ at: null }));
+type Point = { x: number; y: number };
+
+const lastTap = createStore<{ at: Point | null }>(() => ({ at: null }));
+
+function isOnLastTap({ x, y }: Point): boolean {
+  const { at } = lastTap.getState();
+  return at !== null && Math.hypot(x - at.x, y - at.y) <= DOUBLE_TAP.reach;
+}
 
 /** Wraps a press handler, so that a double tap cannot act on whatever its first tap opened. */
 export function singleTap(onPress: () => void): (event?: GestureResponderEvent) => void {
   return (event) => {
     // A screen reader or a keyboard presses without touching any point.
-    const touch = event?.nativeEvent;
-    if (touch?.pageX) lastTap.setState({ at: { x: touch.pageX, y: touch.pageY } });
+    if (!event?.nativeEvent.pageX) return onPress();
+    const at = { x: event.nativeEvent.pageX, y: event.nativeEvent.pageY };
+    // Until the first tap's result is drawn there is no shield, and a phone goes on taking touches.
+    if (isOnLastTap(at)) return;
+    lastTap.setState({ at });
     onPress();
   };
 }
