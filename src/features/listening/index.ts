@@ -17,7 +17,11 @@ export type Listening = {
   scrollTo(inView: Passage): void;
 };
 
-/** Joins read-aloud to the page, which follows the voice whenever the spoken verse is in view. */
+/**
+ * Joins read-aloud to the page, which follows the voice whenever the spoken verse is in view. Once
+ * they part, the spoken verse is a recent place, and a restart opens it until the reader moves with
+ * the voice paused.
+ */
 export function createListening(reading: Reading, speech: Speech, unlock: Unlock): Listening {
   let lastInView: Passage | null = null;
 
@@ -38,7 +42,9 @@ export function createListening(reading: Reading, speech: Speech, unlock: Unlock
     // Turning the page would close the sheet that the reader is using.
     const isHeldBySheet = sheet !== null && !isSameChapter(spoken, position);
     if (isFollowingSpeech && !isHeldBySheet) return reading.follow(spoken);
-    reading.keepHeard(spoken, previous);
+    reading.stopFollowing();
+    reading.addRecent(spoken, previous);
+    reading.restartAt(spoken);
     if (holdsVerse(lastInView, spoken)) reading.follow(spoken);
   }
 
@@ -50,11 +56,11 @@ export function createListening(reading: Reading, speech: Speech, unlock: Unlock
 
   reading.store.subscribe(({ position, isFollowingSpeech }, before) => {
     if (position.translationId !== before.position.translationId) speech.stop();
-    // While the voice reads on, a restart returns to it, wherever the reader has taken the page.
-    const voice = speech.store.getState();
-    const hasMovedAway = position !== before.position && !isFollowingSpeech;
-    if (hasMovedAway && voice.status === 'playing' && voice.position)
-      reading.keepHeard(voice.position, null);
+    const { position: spoken, status } = speech.store.getState();
+    const isReadersMove = position !== before.position && !isFollowingSpeech;
+    if (!spoken || !isReadersMove) return;
+    if (before.isFollowingSpeech || status === 'playing') reading.addRecent(spoken);
+    if (status === 'playing') reading.restartAt(spoken);
   });
 
   return {

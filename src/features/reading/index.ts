@@ -47,8 +47,10 @@ export type Reading = {
   /** Moves with read-aloud, until the reader makes any move of their own. */
   follow(spoken: VerseRef): void;
   stopFollowing(): void;
-  /** The voice has moved on without the page. Its verse becomes the place that a restart opens. */
-  keepHeard(spoken: ReadingPosition, previous: VerseRef | null): void;
+  /** Puts a place first among the recent ones. */
+  addRecent(place: ReadingPosition, replacing?: VerseRef | null): void;
+  /** Until the reader's places next change, a restart opens this one, with the page's as a recent. */
+  restartAt(place: ReadingPosition): void;
   /** The reader's own choice, which becomes their default. */
   switchTranslation(translationId: TranslationId): void;
   /** A tap on a verse: it starts or changes the selection, or turns the study sheet to the verse. */
@@ -72,7 +74,8 @@ export async function loadReading({ saved, settings, analytics }: Dependencies):
     isFollowingSpeech: false,
   }));
   store.subscribe((state, before) => {
-    if (!shallow(state.position, before.position)) savePlaces(saved, state);
+    if (state.position !== before.position || state.recent !== before.recent)
+      savePlaces(saved, state);
   });
 
   /** Where the translation has the words of a reference. */
@@ -81,12 +84,11 @@ export async function loadReading({ saved, settings, analytics }: Dependencies):
     return { translationId, ...verseIn(translationId, at) };
   }
 
-  /** Reading on: the place moves, and none is added unless the reader leaves the voice behind. */
+  /** Reading on: the place moves, and none is added. */
   function move(to: VerseRef, changes: Partial<ReadingState> = {}): void {
-    const { position, recent, trail, isFollowingSpeech } = store.getState();
-    const leavesVoice = isFollowingSpeech && !changes.isFollowingSpeech;
+    const { recent, trail } = store.getState();
     store.setState({
-      ...placesAt(positionOf(to), leavesVoice ? [position, ...recent] : recent),
+      ...placesAt(positionOf(to), recent),
       trail: trailAfterMove(trail, to),
       isFollowingSpeech: false,
       ...changes,
@@ -166,11 +168,14 @@ export async function loadReading({ saved, settings, analytics }: Dependencies):
         });
     },
     stopFollowing: () => store.setState({ isFollowingSpeech: false }),
-    keepHeard(spoken, previous) {
+    addRecent(place, replacing) {
       const { position, recent } = store.getState();
-      const others = recent.filter((place) => !previous || !isSameVerse(place, previous));
-      store.setState({ ...placesAt(position, [spoken, ...others]), isFollowingSpeech: false });
-      savePlaces(saved, placesAt(spoken, [position, ...others]));
+      const others = recent.filter((other) => !replacing || !isSameVerse(other, replacing));
+      store.setState(placesAt(position, [place, ...others]));
+    },
+    restartAt(place) {
+      const { position, recent } = store.getState();
+      savePlaces(saved, placesAt(place, [position, ...recent]));
     },
     switchTranslation(translationId) {
       settings.setState({ defaultTranslation: translationId });

@@ -78,6 +78,13 @@ test('a restart opens where the reader went after pausing, and keeps the verse h
   expect(await placesAfterRestart()).toEqual(['Psalm 23:1', 'Psalm 23:5']);
 });
 
+test('going on to the next chapter after pausing keeps the verse heard', async () => {
+  const { speech, reading, placesAfterRestart } = await listenFrom(psalm23(5));
+  speech.pause();
+  reading.open({ book: 19, chapter: 24, verse: 1 });
+  expect(await placesAfterRestart()).toEqual(['Psalm 24:1', 'Psalm 23:5']);
+});
+
 test('going back to the voice keeps the place that was being read', async () => {
   const { reading, listening, places } = await listenFrom(psalm23(5));
   reading.open(ROMANS_8);
