@@ -41,6 +41,10 @@
       div:has(> [data-testid='page']) {
         overflow: clip !important;
       }
+      /* In a browser, the pager's swipe would also claim the drags that scroll the page. */
+      div:has(> [data-testid='page']) {
+        touch-action: pan-y !important;
+      }
       /* A phone draws no ring round a field in use, and cannot drag a picture out of the page. */
       input,
       textarea {

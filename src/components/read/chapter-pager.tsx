@@ -76,7 +76,7 @@ function Leaves({ position, turnedFrom, isInFront, ...page }: Props): ReactEleme
     });
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe}>
       <View
         style={styles.pager}
         onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width)}>

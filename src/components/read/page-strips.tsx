@@ -78,7 +78,7 @@ function WayBack({ jump: { from, origin } }: { jump: Jump }): ReactElement {
     <Strip
       icon="arrow-undo-outline"
       text={t(origin || staysInTranslation ? 'read.backTo' : 'read.backToOther', {
-        place: origin?.label ?? verseLabel(from),
+        title: origin?.label ?? verseLabel(from),
         translationId: from.translationId,
       })}
       onPress={goBack}
