@@ -46,8 +46,9 @@ export function usePrefetchStudy(passage: Passage): () => void {
   const translationId = useTranslationId();
   const client = useQueryClient();
 
-  function prefetch(): void {
-    void client.prefetchQuery(commentaryQuery(study, verseIn('KJV', firstVerseOf(passage))));
+  async function prefetch(): Promise<void> {
+    // The toolbar opens the sheet at the commentary, so the other reads must not hold that one up.
+    await client.prefetchQuery(commentaryQuery(study, verseIn('KJV', firstVerseOf(passage))));
     void client.prefetchQuery(relatedQuery(study, translationId, passage, BEST_RELATED));
     void client.prefetchQuery(wordsQuery(words, passage));
     void client.prefetchQuery(WORD_FONTS_QUERY);
