@@ -12,7 +12,7 @@ export function bookOf(number: number): Book {
   return BOOKS[number - 1];
 }
 
-/** A chapter's place in `CHAPTERS`. */
+/** A chapter's index in `CHAPTERS`. */
 export function chapterIndex({ book, chapter }: ChapterRef): number {
   return BOOK_STARTS[book - 1] + chapter - 1;
 }

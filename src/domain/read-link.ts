@@ -6,7 +6,7 @@ import { verseExists, verseIn } from './verse-numbering';
 
 const READ_PATH = /^\/?READ\/(\w+)\/(\w+)\/(\d+)(?:\/(\d+))?\/?(?:[?#].*)?$/;
 
-/** The place that a path such as `read/KJV/JHN/3/16` names. The verse may be left off. */
+/** The position that a path such as `read/KJV/JHN/3/16` names. The verse may be left off. */
 export function positionOfLink(path: string): ReadingPosition | undefined {
   const [, translation, code, chapter, verse = '1'] = READ_PATH.exec(path.toUpperCase()) ?? [];
   const translationId = TRANSLATION_IDS.find((id) => id === translation);

@@ -2,6 +2,8 @@ import { openNodeContent } from '../../../../scripts/node-sqlite';
 import { recordedLines } from '../../../../test/recorded-pages';
 import { startScanning } from '../../../../test/scanning';
 
+jest.mock('@/log');
+
 const JOHN = recordedLines('john-3');
 const LUKE = recordedLines('two-chapters');
 const NEWS = recordedLines('newsletter');

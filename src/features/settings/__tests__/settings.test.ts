@@ -3,6 +3,8 @@ import { savedValue } from '@/db/saved-value';
 import { loadSettings } from '..';
 import { memoryPreferences } from '../../../../test/memory-preferences';
 
+jest.mock('@/log');
+
 const savedAs = (json) =>
   savedValue(memoryPreferences(new Map([['settings', json]])), 'settings', () => {});
 
