@@ -3,8 +3,15 @@ import type { ChapterRef, Passage, TranslationId, VerseRef } from '@/types/bible
 import type { TranslatedPassage } from '@/types/notes';
 
 import { isSameChapter } from './chapters';
-import { firstVerseOf, versesOf } from './passages';
-import { isOmitted, isSameVerse, lastVerseOf, verseIn, versesIn } from './verse-numbering';
+import { firstVerseOf } from './passages';
+import {
+  isOmitted,
+  isSameVerse,
+  lastVerseOf,
+  verseIn,
+  versesIn,
+  versesOf,
+} from './verse-numbering';
 
 function wholeChapter({ book, chapter }: ChapterRef): Passage {
   return { book, chapter, verseStart: 1, verseEnd: lastVerseOf({ book, chapter }) };

@@ -11,11 +11,6 @@ export function passageOf({ book, chapter, verse }: VerseRef): Passage {
   return { book, chapter, verseStart: verse, verseEnd: verse };
 }
 
-export function versesOf({ book, chapter, verseStart, verseEnd }: Passage): VerseRef[] {
-  const length = verseEnd - verseStart + 1;
-  return Array.from({ length }, (_, index) => ({ book, chapter, verse: verseStart + index }));
-}
-
 export function coversVerse({ verseStart, verseEnd }: Passage, verse: number): boolean {
   return verse >= verseStart && verse <= verseEnd;
 }

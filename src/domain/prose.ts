@@ -2,10 +2,10 @@ import { BOOKS } from '@/constants/books';
 import type { Passage, Span, VerseRef } from '@/types/bible';
 
 import { CHAPTERS, bookOf, chapterIndex } from './chapters';
-import { passageOf, versesOf } from './passages';
+import { passageOf } from './passages';
 import { citedBookName } from './reference-labels';
 import { cutAtSpans } from './spans';
-import { lastVerseOf } from './verse-numbering';
+import { lastVerseOf, versesOf } from './verse-numbering';
 
 /** A reference written in full, such as "Joshua 1:3", "Genesis 12-14" or "John 7:53-8:11". */
 export type Citation = Span & { first: VerseRef; last: VerseRef; namesVerses: boolean };

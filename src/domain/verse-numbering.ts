@@ -64,12 +64,16 @@ export function isOmitted(translationId: TranslationId, ref: VerseRef): boolean 
   return NUMBERINGS[translationId].omitted.some((omitted) => isSameVerse(omitted, ref));
 }
 
+export function versesOf({ book, chapter, verseStart, verseEnd }: Passage): VerseRef[] {
+  const length = verseEnd - verseStart + 1;
+  return Array.from({ length }, (_, index) => ({ book, chapter, verse: verseStart + index }));
+}
+
 /** Where a translation has a passage's words: perhaps nowhere, or partly in another chapter. */
 export function versesIn(translationId: TranslationId, passage: Passage): VerseRef[] {
-  const { book, chapter, verseStart, verseEnd } = passage;
-  return Array.from({ length: verseEnd - verseStart + 1 }, (_, index) =>
-    verseIn(translationId, at(book, chapter, verseStart + index)),
-  ).filter((ref) => !isOmitted(translationId, ref));
+  return versesOf(passage)
+    .map((ref) => verseIn(translationId, ref))
+    .filter((ref) => !isOmitted(translationId, ref));
 }
 
 /** The highest verse number in any of the translations, or 0 if there is no such chapter. */

@@ -1,7 +1,6 @@
 import { toVerseKey } from '@/db/verse-key';
-import { versesOf } from '@/domain/passages';
 import { citedPassage, findCitations } from '@/domain/prose';
-import { verseIn } from '@/domain/verse-numbering';
+import { verseIn, versesOf } from '@/domain/verse-numbering';
 import type { Passage } from '@/types/bible';
 
 import { readTranslation } from '../usfm';

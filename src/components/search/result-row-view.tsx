@@ -60,7 +60,7 @@ export function ResultRowView({ row, firstPage }: Props): ReactElement {
         <VerseResult
           reference={verseLabel(row.ref)}
           text={
-            row.own?.text ?? t('search.omitted', { translationId: firstPage.query.translationId })
+            row.own?.text ?? t('common.omitted', { translationId: firstPage.query.translationId })
           }
           marks={row.own?.marks ?? []}
           isRemark={!row.own}

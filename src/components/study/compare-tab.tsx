@@ -37,7 +37,7 @@ function VerseInEach({ compared, isOneOfSeveral }: VerseProps): ReactElement {
           {verse ? (
             <NumberedVerses verses={[verse]} />
           ) : (
-            <Text tone="quiet">{t('study.omitted', { translationId })}</Text>
+            <Text tone="quiet">{t('common.omitted', { translationId })}</Text>
           )}
         </View>
       ))}

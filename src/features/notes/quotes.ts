@@ -1,6 +1,6 @@
 import { toVerseKey } from '@/db/verse-key';
 import { printedPassage } from '@/domain/mark-verses';
-import { versesOf } from '@/domain/passages';
+import { versesOf } from '@/domain/verse-numbering';
 import type { Bible } from '@/features/bible';
 import type { VerseText } from '@/types/bible';
 import type { Quote, TranslatedPassage } from '@/types/notes';

@@ -7,9 +7,9 @@ import {
   selectMaps,
   selectSections,
 } from '@/db/study';
-import { holdsVerse, passageIn, versesOf } from '@/domain/passages';
+import { holdsVerse, passageIn } from '@/domain/passages';
 import { mergeRelated } from '@/domain/related';
-import { isSameVerse, verseIn, versesIn } from '@/domain/verse-numbering';
+import { isSameVerse, verseIn, versesIn, versesOf } from '@/domain/verse-numbering';
 import type { Bible } from '@/features/bible';
 import type { ChapterRef, Passage, TranslationId, VerseText } from '@/types/bible';
 import type { OpenContent } from '@/types/database';
