@@ -3,8 +3,8 @@ import type { Database } from 'node-sqlite3-wasm';
 import { TRANSLATION_IDS } from '@/constants/translations';
 import { bucketOf, keyOf } from '@/db/scan-index';
 import { PAIR, SHINGLE, type TermKind, WORD, hashWords, termsOf } from '@/domain/scan/terms';
-import { VERSE_COUNT, ordinalOf } from '@/domain/scan/verse-ordinals';
 import { verseIn } from '@/domain/verse-numbering';
+import { VERSE_COUNT, ordinalOf } from '@/domain/verse-ordinals';
 import type { TranslationId } from '@/types/bible';
 
 import { insertRows } from './insert-rows';
@@ -18,7 +18,7 @@ function streamOf(translationId: TranslationId): WordStream {
   const stream: WordStream = { words: [], ordinals: [] };
   for (const verse of readTranslation(translationId)) {
     const ref = verseIn('KJV', verse);
-    const ordinal = ordinalOf(ref, ref.verse);
+    const ordinal = ordinalOf(ref);
     for (const word of hashWords(`${verse.heading?.text ?? ''} ${verse.text}`)) {
       stream.words.push(word);
       stream.ordinals.push(ordinal);

@@ -4,10 +4,10 @@ import { TRANSLATION_IDS } from '@/constants/translations';
 import { toVerseKey } from '@/db/verse-key';
 import { searchTable } from '@/db/verse-search';
 import { isNameWord } from '@/domain/search/best-passages';
-import { fromSearchRow, rowsOf, toSearchRow } from '@/domain/search/index-rows';
 import { type StemmedWord, stemWords } from '@/domain/search/stems';
 import { searchablePhrases } from '@/domain/search/terms';
 import { verseIn } from '@/domain/verse-numbering';
+import { VERSE_COUNT, ordinalOf, verseAt } from '@/domain/verse-ordinals';
 import { isSmallWord } from '@/domain/words/small-words';
 import type { TranslationId } from '@/types/bible';
 import type { NamedPassage } from '@/types/search';
@@ -29,7 +29,7 @@ function addWordIndex(db: Database, translationId: TranslationId, verses: Source
   db.exec(`CREATE VIRTUAL TABLE ${table} USING fts5(parted, joined, content='', columnsize=0)`);
   const rows = verses.map((verse) => {
     const [parted, joined = []] = searchablePhrases(verse.text);
-    return [toSearchRow(verse), parted.join(' '), joined.join(' ')];
+    return [ordinalOf(verse), parted.join(' '), joined.join(' ')];
   });
   insertRows(db, `INSERT INTO ${table} (rowid, parted, joined) VALUES (?, ?, ?)`, rows);
   db.exec(`INSERT INTO ${table} (${table}) VALUES ('optimize')`);
@@ -61,10 +61,9 @@ function countVerses(
 function addFame(db: Database): void {
   const citations = countCitations(readCrossReferences());
   const most = Math.max(...citations.values());
-  const wellKnown = readWellKnownVerses().map(({ first, last }) => [first, last].map(toSearchRow));
-  const [, lastRow] = rowsOf();
-  const rows = Array.from({ length: lastRow + 1 }, (_, row) => {
-    const cited = citations.get(toVerseKey(verseIn('KJV', fromSearchRow(row)))) ?? 0;
+  const wellKnown = readWellKnownVerses().map(({ first, last }) => [first, last].map(ordinalOf));
+  const rows = Array.from({ length: VERSE_COUNT }, (_, row) => {
+    const cited = citations.get(toVerseKey(verseIn('KJV', verseAt(row)))) ?? 0;
     const isWellKnown = wellKnown.some(([first, last]) => row >= first && row <= last);
     const points = (FAME_POINTS.mostCited * Math.log1p(cited)) / Math.log1p(most);
     return [row, Math.round(points) + (isWellKnown ? FAME_POINTS.wellKnown : 0)];
@@ -98,8 +97,8 @@ function addPassageNames(db: Database, passages: NamedPassage[]): void {
     id,
     name,
     Number(isFamiliar),
-    toSearchRow(first),
-    toSearchRow(last),
+    ordinalOf(first),
+    ordinalOf(last),
   ]);
   insertRows(db, 'INSERT INTO passage_names VALUES (?, ?, ?, ?, ?)', rows);
   addStemIndex(
@@ -121,7 +120,7 @@ function addOlderStems(db: Database): void {
 function addVerseStems(db: Database, allVerses: SourceVerse[], names: StemmedWord[]): void {
   const wordsByRow = new Map<number, StemmedWord[]>();
   for (const verse of allVerses) {
-    const row = toSearchRow(verseIn('KJV', verse));
+    const row = ordinalOf(verseIn('KJV', verse));
     wordsByRow.set(row, [...(wordsByRow.get(row) ?? []), ...stemWords(verse.text)]);
   }
   const verses = [...wordsByRow.values()];

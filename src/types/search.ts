@@ -8,7 +8,7 @@ export type Phrase = string[];
 /** One thing to find, in each way that its hyphens could be printed. */
 export type SearchTerm = Phrase[];
 
-/** The index has a row for each verse, in Bible order. */
+/** A verse's row in the index is its ordinal. Verse keys would make the index a tenth larger. */
 export type RowRange = [first: number, last: number];
 
 /** How well a verse is known, from 0 to 100. */

@@ -1,12 +1,12 @@
 import type { ChapterIndex, Postings, Stretch } from '@/types/scan';
 
+import { stretchOf } from '../verse-ordinals';
 import { MAX_CHAPTERS_ON_PAGE } from './header-numbers';
 import type { Match } from './offer';
 import { type Page, headedChapters, isEnglish, isHeaded } from './page';
 import { type ScoredStretch, chaptersIn, overlap, touches } from './stretches';
 import { SHINGLE, WORD, hashWords, termsOf } from './terms';
 import { fitVerseNumbers, hasVerseNumbersOf } from './verse-numbers';
-import { stretchOf } from './verse-ordinals';
 
 /** A header is not believed when the wording fits somewhere else this much better. */
 const MAX_DEFICIT = 20;

@@ -1,9 +1,9 @@
 import type { ChapterIndex, Postings, Stretch } from '@/types/scan';
 
+import { chapterAt } from '../verse-ordinals';
 import { MIN_LEAD, type Match } from './offer';
 import { type Page, headedChapters, maxVerseGap } from './page';
 import { type ScoredStretch, chaptersIn, joinNeighbours, touches } from './stretches';
-import { chapterAt } from './verse-ordinals';
 
 const HEADER_BONUS = 5;
 const MIN_SCORE = 6;

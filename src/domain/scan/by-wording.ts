@@ -1,5 +1,6 @@
 import type { ChapterIndex, Postings, Stretch } from '@/types/scan';
 
+import { stretchOf } from '../verse-ordinals';
 import { MIN_LEAD, type Match } from './offer';
 import { type Page, isBookNamed, isHeaded, maxVerseGap, shingleHits } from './page';
 import {
@@ -10,7 +11,6 @@ import {
   sizeOf,
   touches,
 } from './stretches';
-import { stretchOf } from './verse-ordinals';
 
 /** Few chains can be true ones, so the one ranked here shows what this page scores by chance. */
 const CHANCE_RANK = 12;

@@ -1,8 +1,8 @@
 import type { Postings } from '@/types/scan';
 
+import { VERSE_COUNT } from '../verse-ordinals';
 import { type ScoredStretch, bestFirst } from './stretches';
 import { PAIR, WORD, termsOf } from './terms';
-import { VERSE_COUNT } from './verse-ordinals';
 
 // A chain follows the page through the Bible: shared words, in order, in verses that stay put or
 // move gently on. It gains by each word's rarity and fades as the page goes by.

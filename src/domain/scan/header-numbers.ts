@@ -3,8 +3,8 @@ import type { Stretch } from '@/types/scan';
 
 import { chapterIndex } from '../chapters';
 import { lastVerseOf } from '../verse-numbering';
+import { ordinalOf, stretchOf } from '../verse-ordinals';
 import { chaptersIn } from './stretches';
-import { ordinalOf, stretchOf } from './verse-ordinals';
 
 const ROMAN_DIGITS: Record<string, number> = { i: 1, v: 5, x: 10, l: 50, c: 100 };
 /** The shortest psalms come about six to a page. */
@@ -30,7 +30,7 @@ function readSide({ number: book }: Book, text: string): Stretch | null {
     return { first: whole.first, last: stretchOf(chapterIndex(later)).last };
   }
   if (!second || second > lastVerse) return whole;
-  const ordinal = ordinalOf({ book, chapter }, second);
+  const ordinal = ordinalOf({ book, chapter, verse: second });
   return { first: ordinal, last: ordinal };
 }
 

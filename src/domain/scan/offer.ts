@@ -7,9 +7,9 @@ import type {
   Stretch,
 } from '@/types/scan';
 
+import { stretchOf, verseAt } from '../verse-ordinals';
 import { type Page, isHeaded } from './page';
 import { bestFirst, chaptersIn, overlap } from './stretches';
-import { stretchOf, verseAt } from './verse-ordinals';
 
 /** How far a passage must be ahead of every other to be offered alone. */
 export const MIN_LEAD = 1.5;

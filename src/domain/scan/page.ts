@@ -1,9 +1,9 @@
 import type { ChapterIndex, Postings, Stretch } from '@/types/scan';
 
+import { verseAt } from '../verse-ordinals';
 import { type Header, findHeaders } from './headers';
 import { chaptersIn, gapBetween } from './stretches';
 import { SHINGLE, WORD, hashWords, termsOf } from './terms';
-import { verseAt } from './verse-ordinals';
 import { toWords } from './words';
 
 const VERSES_ON_PAGE = 30;

@@ -2,8 +2,8 @@ import type { ChapterRef, VerseRef } from '@/types/bible';
 import type { PageOffer } from '@/types/scan';
 
 import { isSameChapter } from '../chapters';
+import { ordinalOf } from '../verse-ordinals';
 import { chaptersOf, offerOf } from './offer';
-import { ordinalOf } from './verse-ordinals';
 
 /** A refused glimpse stands for its whole page, which reaches at least this far. */
 const MIN_VERSES_ON_PAGE = 15;
@@ -11,7 +11,7 @@ const MIN_VERSES_ON_PAGE = 15;
 /** A refusal is of one chapter on one page, so the next page of a long chapter is offered. */
 function isRefusedBy(refusal: PageOffer, ref: VerseRef): boolean {
   const { first, last } = refusal.view.showing;
-  const ordinal = ordinalOf(ref, ref.verse);
+  const ordinal = ordinalOf(ref);
   const isNear = Math.abs(ordinal - first) < MIN_VERSES_ON_PAGE;
   return isSameChapter(refusal, ref) && (isNear || (ordinal > first && ordinal < last));
 }

@@ -1,6 +1,6 @@
 import type { ChapterIndex, Stretch } from '@/types/scan';
 
-import { chapterAt } from './verse-ordinals';
+import { chapterAt } from '../verse-ordinals';
 
 export type ScoredStretch = Stretch & { score: number };
 

@@ -1,8 +1,9 @@
 import type { ChapterIndex, Stretch } from '@/types/scan';
 
 import { CHAPTERS } from '../chapters';
+import { verseOf } from '../passages';
+import { ordinalOf, stretchOf } from '../verse-ordinals';
 import { sizeOf } from './stretches';
-import { ordinalOf, stretchOf } from './verse-ordinals';
 
 /** Small raised figures are often missed, so a count may skip a few. */
 const MAX_STEP = 3;
@@ -50,8 +51,8 @@ function splitIntoCounts(numbers: number[]): number[][] {
 function fitCounts(counts: number[][], start: ChapterIndex): Stretch | null {
   if (start < 0 || start + counts.length > CHAPTERS.length) return null;
   const parts = counts.map((count, at) => ({
-    first: ordinalOf(CHAPTERS[start + at], count[0]),
-    last: ordinalOf(CHAPTERS[start + at], count[count.length - 1]),
+    first: ordinalOf(verseOf(CHAPTERS[start + at], count[0])),
+    last: ordinalOf(verseOf(CHAPTERS[start + at], count[count.length - 1])),
     chapterEnd: stretchOf(start + at).last,
   }));
   const fits = parts.every(

@@ -4,9 +4,9 @@ import { type VerseMatch, selectByPhrases } from '@/db/verse-search';
 import { bestPassages } from '@/domain/search/best-passages';
 import { type Candidate, bestVerses } from '@/domain/search/best-verses';
 import { totalWeight } from '@/domain/search/closeness';
-import { fromSearchRow, rowsOf, toSearchRow } from '@/domain/search/index-rows';
 import { findTerms, quotedTerms, searchablePhrases } from '@/domain/search/terms';
 import { verseIn } from '@/domain/verse-numbering';
+import { ordinalOf, ordinalRangeOf, verseAt } from '@/domain/verse-ordinals';
 import type { Bible } from '@/features/bible';
 import type { Database } from '@/types/database';
 import type { BestMatches, RowFame, RowRange, SearchQuery } from '@/types/search';
@@ -42,14 +42,14 @@ function phraseMatches(text: string, rows: RowRange): VerseMatch[] {
 async function loadCandidates(bible: Bible, offered: RowFame[]): Promise<Candidate[]> {
   const candidates = new Map<number, Candidate>();
   for (const { row, fame } of offered) {
-    const ref = verseIn('KJV', fromSearchRow(row));
-    candidates.set(toSearchRow(ref), { ref, fame, wordings: [] });
+    const ref = verseIn('KJV', verseAt(row));
+    candidates.set(ordinalOf(ref), { ref, fame, wordings: [] });
   }
   const refs = [...candidates.values()].map(({ ref }) => ref);
   for (const translationId of TRANSLATION_IDS) {
     for (const verse of await bible.loadVerses(translationId, refs)) {
       candidates
-        .get(toSearchRow(verseIn('KJV', verse)))!
+        .get(ordinalOf(verseIn('KJV', verse)))!
         .wordings.push({ translationId, text: verse.text });
     }
   }
@@ -62,7 +62,7 @@ export async function findBestMatches(
   { text, translationId, testament }: SearchQuery,
 ): Promise<BestMatches> {
   const { sought, readAs } = await readSoughtWords(db, text);
-  const rows = rowsOf(testament);
+  const rows = ordinalRangeOf(testament);
   const quoted = quotedTerms(text);
   const hasQuoted = (words: string): boolean =>
     quoted.every((term) => findTerms(words, [term]).length > 0);
@@ -84,8 +84,8 @@ export async function findBestMatches(
     .map(({ name, isFamiliar, first, last }) => ({
       name,
       isFamiliar: isFamiliar === 1,
-      first: fromSearchRow(first),
-      last: fromSearchRow(last),
+      first: verseAt(first),
+      last: verseAt(last),
     }));
   const named = bestPassages(sought, passages, SHOWN.passages);
   // Under "the Sermon on the Mount", verses that merely have a mountain in them are no help.

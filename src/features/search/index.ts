@@ -1,7 +1,7 @@
 import { type VerseMatch, countMatches, selectMatches } from '@/db/verse-search';
 import { withoutFrame } from '@/domain/search/frames';
-import { fromSearchRow, rowsOf } from '@/domain/search/index-rows';
 import { findTerms, parseSearchTerms } from '@/domain/search/terms';
+import { ordinalRangeOf, verseAt } from '@/domain/verse-ordinals';
 import type { Bible } from '@/features/bible';
 import type { OpenContent } from '@/types/database';
 import type { SearchCursor, SearchPage, SearchQuery } from '@/types/search';
@@ -24,12 +24,12 @@ export function createSearch(openContent: OpenContent, bible: Bible): Search {
     if (terms.length === 0) return { query, total: 0, verses: [] };
 
     const db = await openContent('search');
-    const [first, last] = rowsOf(testament);
+    const [first, last] = ordinalRangeOf(testament);
     const match: VerseMatch = { translationId, terms, rows: [cursor?.fromRow ?? first, last] };
     const rows = await selectMatches(db, match, PAGE_SIZE);
     const isFull = rows.length === PAGE_SIZE;
     const total = cursor?.total ?? (isFull ? await countMatches(db, match) : rows.length);
-    const verses = await bible.loadVerses(translationId, rows.map(fromSearchRow));
+    const verses = await bible.loadVerses(translationId, rows.map(verseAt));
     return {
       query,
       total,

@@ -1,7 +1,7 @@
 import { bookOf } from '../../chapters';
 import { verseLabel } from '../../reference-labels';
+import { verseAt } from '../../verse-ordinals';
 import { findHeaders } from '../headers';
-import { verseAt } from '../verse-ordinals';
 
 function headersOf(...lines) {
   return findHeaders(lines).map(({ book, stretch }) => {

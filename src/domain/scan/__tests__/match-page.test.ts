@@ -9,10 +9,10 @@ import { printedLines } from '../../../../test/printed-pages';
 import { recordedLines } from '../../../../test/recorded-pages';
 import { chapterLabel, verseLabel } from '../../reference-labels';
 import { verseExists } from '../../verse-numbering';
+import { ordinalOf } from '../../verse-ordinals';
 import { matchByShingles } from '../by-shingles';
 import { matchPage } from '../match-page';
 import { readPage } from '../page';
-import { ordinalOf } from '../verse-ordinals';
 
 const lookUp = async (hashes) => selectPostings(await openNodeContent('scan'), hashes);
 const match = (lines) => matchPage(lines, lookUp);
@@ -71,7 +71,7 @@ describe('scores', () => {
 
   test('shingles alone match at a score of 6, and not at 5', () => {
     // Ten hits in all, so that only the best chapter's score can fall short.
-    const lastOfJohn3 = ordinalOf({ book: 43, chapter: 3 }, 36);
+    const lastOfJohn3 = ordinalOf({ book: 43, chapter: 3, verse: 36 });
     const scoring = (score) => {
       const hits = Array.from({ length: 10 }, (_, hash) => [
         hash,

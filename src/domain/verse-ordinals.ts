@@ -1,8 +1,8 @@
-import type { ChapterRef, VerseRef } from '@/types/bible';
+import type { Testament, VerseRef } from '@/types/bible';
 import type { ChapterIndex, Stretch } from '@/types/scan';
 
-import { CHAPTERS, chapterIndex } from '../chapters';
-import { lastVerseOf } from '../verse-numbering';
+import { CHAPTERS, chapterIndex } from './chapters';
+import { lastVerseOf } from './verse-numbering';
 
 // A verse's ordinal counts from 0 at Genesis 1:1, so neighbours differ by one even across books.
 
@@ -16,8 +16,8 @@ CHAPTERS.forEach((_, index) => {
   CHAPTER_INDEXES.fill(index, FIRST_ORDINALS[index], FIRST_ORDINALS[index + 1]);
 });
 
-export function ordinalOf(chapter: ChapterRef, verse: number): number {
-  return FIRST_ORDINALS[chapterIndex(chapter)] + verse - 1;
+export function ordinalOf(ref: VerseRef): number {
+  return FIRST_ORDINALS[chapterIndex(ref)] + ref.verse - 1;
 }
 
 export function chapterAt(ordinal: number): ChapterIndex {
@@ -31,4 +31,10 @@ export function stretchOf(chapter: ChapterIndex): Stretch {
 export function verseAt(ordinal: number): VerseRef {
   const chapter = chapterAt(ordinal);
   return { ...CHAPTERS[chapter], verse: ordinal - FIRST_ORDINALS[chapter] + 1 };
+}
+
+/** The ordinals of a testament, or of the whole Bible. */
+export function ordinalRangeOf(testament?: Testament): [first: number, last: number] {
+  const matthew = ordinalOf({ book: 40, chapter: 1, verse: 1 });
+  return [testament === 'NT' ? matthew : 0, (testament === 'OT' ? matthew : VERSE_COUNT) - 1];
 }
