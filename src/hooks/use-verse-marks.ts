@@ -1,5 +1,5 @@
 import type { Tone } from '@/constants/theme';
-import { holdsVerse } from '@/domain/passages';
+import { holdsVerse, verseOf } from '@/domain/passages';
 import { isSameVerse } from '@/domain/verse-numbering';
 import type { Chapter, Passage, VerseRef } from '@/types/bible';
 
@@ -27,7 +27,7 @@ export function useVerseMarks(
   const { colourOf, notesOn } = useChapterMarks(chapter);
 
   return (verse) => {
-    const ref = { book: chapter.book, chapter: chapter.chapter, verse };
+    const ref = verseOf(chapter, verse);
     const isSpoken = spoken !== null && isSameVerse(spoken, ref);
     const isSelected = holdsVerse(selection, ref);
     const restingTint = colourOf(verse) ?? (holdsVerse(sought, ref) ? 'accentTint' : undefined);

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { FirstUse } from '@/components/scan/first-use';
@@ -8,7 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { useFeatures } from '@/contexts/features-context';
 import { useCameraPermission } from '@/hooks/use-camera-permission';
-import { useIsForeground } from '@/hooks/use-is-foreground';
+import { useIsSeen } from '@/hooks/use-is-seen';
 import { t } from '@/locales';
 import type { CameraProblem } from '@/types/camera';
 
@@ -47,11 +46,10 @@ function Visit(): ReactElement {
 export function ScanScreen(): ReactElement | null {
   const { camera } = useFeatures();
   const { permission, request } = useCameraPermission();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isSeen = useIsSeen();
 
   if (permission === 'askable') return <FirstUse onContinue={request} />;
   if (permission === 'denied')
     return <Obstacle kind="denied" onPress={() => camera.openSettings()} />;
-  return permission === 'granted' && isFocused && isForeground ? <Visit /> : null;
+  return permission === 'granted' && isSeen ? <Visit /> : null;
 }

@@ -7,6 +7,7 @@ import { verseIn } from '@/domain/verse-numbering';
 
 import type { CrossReferences } from '../cross-references';
 import { readTranslation } from '../usfm';
+import { cached } from '../words/collections';
 
 /** How alike two verses are, by their keys: 0 if they share nothing, and 1 if everything. */
 export type Likeness = (a: number, b: number) => number;
@@ -50,12 +51,11 @@ function likenessBy<Term>(termsByVerse: Map<number, Set<Term>>): Likeness {
 /** Compares the words of all four translations at once, so that one's choice of synonym matters less. */
 export function likenessOfWording(): Likeness {
   const wordsByVerse = new Map<number, Set<string>>();
-  const lemmas = new Map<string, string>();
+  const lemmaOf = cached((word) => noun(verb(word)));
   for (const verse of TRANSLATION_IDS.flatMap((id) => readTranslation(id))) {
     const key = toVerseKey(verseIn('KJV', verse));
     for (const word of foldText(verse.text).match(/[a-z]+/g) ?? []) {
-      if (!lemmas.has(word)) lemmas.set(word, noun(verb(word)));
-      addTerm(wordsByVerse, key, lemmas.get(word)!);
+      addTerm(wordsByVerse, key, lemmaOf(word));
     }
   }
   return likenessBy(wordsByVerse);

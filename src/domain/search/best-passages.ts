@@ -2,7 +2,7 @@ import type { Passage } from '@/types/bible';
 import type { NamedPassage, SoughtWord } from '@/types/search';
 
 import { isSameChapter } from '../chapters';
-import { passageOf } from '../passages';
+import { overlaps, passageOf } from '../passages';
 import { lastVerseOf } from '../verse-numbering';
 import { isSmallWord } from '../words/small-words';
 import { totalWeight } from './closeness';
@@ -48,10 +48,6 @@ export function openingOf({ first, last }: NamedPassage): Passage {
   return { ...passageOf(first), verseEnd };
 }
 
-function overlap(a: Passage, b: Passage): boolean {
-  return isSameChapter(a, b) && a.verseStart <= b.verseEnd && b.verseStart <= a.verseEnd;
-}
-
 /** The passages whose familiar name is just what was typed or, failing that, the nearest names. */
 export function bestPassages(
   sought: SoughtWord[],
@@ -66,7 +62,7 @@ export function bestPassages(
 
   const passages: NamedPassage[] = [];
   for (const { passage } of named.length > 0 ? named : ranked) {
-    const isRepeat = passages.some((kept) => overlap(openingOf(kept), openingOf(passage)));
+    const isRepeat = passages.some((kept) => overlaps(openingOf(kept), openingOf(passage)));
     if (!isRepeat) passages.push(passage);
   }
   return { passages: passages.slice(0, limit), isNamed: named.length > 0 };
