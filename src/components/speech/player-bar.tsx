@@ -22,7 +22,9 @@ import { SleepTimerButton } from './sleep-timer-button';
 
 export function PlayerBar(): ReactElement | null {
   const { speech, listening, settings } = useFeatures();
-  const { status, position, problem } = useStore(speech.store);
+  const status = useStore(speech.store, (state) => state.status);
+  const position = useStore(speech.store, (state) => state.position);
+  const problem = useStore(speech.store, (state) => state.problem);
   const rate = useSetting('speechRate');
   const navigation = useNavigation();
   const { ground, line } = usePalette();
