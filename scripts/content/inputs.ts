@@ -28,6 +28,14 @@ export function readInput(input: string): string {
   return text;
 }
 
+/** The rows of a file of tab-separated values. */
+export function readTable(file: string): string[][] {
+  return readInput(file)
+    .trim()
+    .split(/\r?\n/)
+    .map((line) => line.split('\t'));
+}
+
 export function listInputs(folder: string): string[] {
   return readInput(folder).split('\n');
 }

@@ -3,7 +3,7 @@ import { toVerseKey } from '@/db/verse-key';
 import { verseExists } from '@/domain/verse-numbering';
 import type { NamedPassage } from '@/types/search';
 
-import { readInput } from './inputs';
+import { readTable } from './inputs';
 
 type Range = Pick<NamedPassage, 'first' | 'last'>;
 
@@ -12,13 +12,6 @@ const WELL_KNOWN_FILE = 'content/search/well-known-verses.tsv';
 
 /** "MAT 7:12", "LUK 15:11-32" or "MAT 5:1-7:29". */
 const RANGE = /^(\w{3}) (\d+):(\d+)(?:-(?:(\d+):)?(\d+))?$/;
-
-function readTable(file: string): string[][] {
-  return readInput(file)
-    .trim()
-    .split(/\r?\n/)
-    .map((line) => line.split('\t'));
-}
 
 /** The range's ends, if both are verses and they are in order. */
 function parseRange(range: string): Range | undefined {

@@ -1,5 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { z } from 'zod';
+
+import { readJsonLines } from '../json-lines';
 
 const shownChapter = z.object({
   book: z.number(),
@@ -36,13 +37,5 @@ function describe(error: unknown): string {
 
 /** Reads a file of one JSON case a line. */
 export function readCases(file: string): ScanCase[] {
-  return readFileSync(file, 'utf8')
-    .split('\n')
-    .flatMap((line, index) => {
-      try {
-        return line.trim() ? [parseCase(line)] : [];
-      } catch (error) {
-        throw new Error(`${file}, line ${index + 1}: ${describe(error)}`, { cause: error });
-      }
-    });
+  return readJsonLines(file, parseCase, describe);
 }

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 import { firstVerseOf } from '@/domain/passages';
@@ -7,6 +6,8 @@ import { readTypedReference } from '@/domain/typed-reference';
 import { isSameVerse, verseIn } from '@/domain/verse-numbering';
 import type { Search } from '@/features/search';
 import type { VerseRef } from '@/types/bible';
+
+import { readJsonLines } from '../json-lines';
 
 const PHRASE = z.object({
   typed: z.string(),
@@ -21,16 +22,11 @@ export type RecalledPhrase = z.infer<typeof PHRASE>;
 
 /** Reads a file of one JSON phrase a line. */
 export function readPhrases(file: string): RecalledPhrase[] {
-  return readFileSync(file, 'utf8')
-    .split('\n')
-    .flatMap((line, index) => {
-      try {
-        return line.trim() ? [PHRASE.parse(JSON.parse(line))] : [];
-      } catch (cause) {
-        const shape = '{"typed":"jesus wept","book":43,"chapter":11,"verse":35}';
-        throw new Error(`${file}, line ${index + 1}: expected JSON such as ${shape}`, { cause });
-      }
-    });
+  return readJsonLines(
+    file,
+    (line) => PHRASE.parse(JSON.parse(line)),
+    () => 'expected JSON such as {"typed":"jesus wept","book":43,"chapter":11,"verse":35}',
+  );
 }
 
 /** The first five different verses that a reader of the WEB sees. A passage counts as its first. */

@@ -1,6 +1,6 @@
 import type { StrongsId } from '@/types/words';
 
-import { readInput } from '../inputs';
+import { readTable } from '../inputs';
 import { type SourceEntry, readStrongsXml } from './strongs-xml';
 import { spellOutSigns } from './usage-list';
 
@@ -15,11 +15,6 @@ const TEXT_FIELDS = [
   'definition',
   'kjvUsage',
 ] as const;
-
-function readRows(file: string): string[][] {
-  const lines = readInput(file).trimEnd().split('\n').slice(1);
-  return lines.map((line) => line.split('\t'));
-}
 
 function tidy(text: string): string {
   return text
@@ -36,7 +31,7 @@ function tidy(text: string): string {
 }
 
 function applyCorrections(dictionary: Dictionary): void {
-  for (const [id, fieldName, wrong, right] of readRows(CORRECTIONS_FILE)) {
+  for (const [id, fieldName, wrong, right] of readTable(CORRECTIONS_FILE).slice(1)) {
     const entry = dictionary.get(id);
     const field = TEXT_FIELDS.find((name) => name === fieldName);
     if (!entry || !field || !entry[field].includes(wrong) || !right) {
@@ -63,7 +58,11 @@ export function readDictionary(): Dictionary {
  * The tagged uses are the odd ones, so they give neither a count nor the usual renderings.
  */
 export function readPartlyTagged(): Map<StrongsId, string> {
-  return new Map(readRows(PARTLY_TAGGED_FILE).map(([id, gloss]) => [id, gloss]));
+  return new Map(
+    readTable(PARTLY_TAGGED_FILE)
+      .slice(1)
+      .map(([id, gloss]) => [id, gloss]),
+  );
 }
 
 function withFullStop(text: string): string {
