@@ -1,22 +1,18 @@
-import { expect, test } from './support/app';
+import { atRest, expect, test } from './support/app';
 
 const pictureOf = (app) => app.control(/^Map: /, 'img');
 
 /** Where the picture is once it has stopped moving, to the nearest point. */
-async function restingBox(app) {
-  let box;
-  await expect(async () => {
-    const before = box;
+function restingBox(app) {
+  return atRest(async () => {
     const { x, y, width, height } = await pictureOf(app).boundingBox();
-    box = {
+    return {
       x: Math.round(x),
       y: Math.round(y),
       width: Math.round(width),
       bottom: Math.round(y + height),
     };
-    expect(box).toEqual(before);
-  }).toPass({ intervals: [600] });
-  return box;
+  }, 600);
 }
 
 async function zoomIn(app, page) {

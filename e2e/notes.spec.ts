@@ -14,9 +14,9 @@ async function addNote(app, text) {
   await expect(app.control('Notes on verse 28', 'link')).toBeVisible();
 }
 
-async function importFile(app, page, file) {
+async function importFile(app, page, file, button = /^Import notes/) {
   const chooser = page.waitForEvent('filechooser');
-  await app.tap(/^Import notes/);
+  await app.tap(button);
   await (await chooser).setFiles(file);
 }
 
@@ -68,9 +68,7 @@ test('a damaged file is set aside for a backup', async ({ app, page }) => {
   await app.open('/?notes=damaged');
   await app.tab('Notes');
   await app.tap('Set the damaged file aside');
-  const chooser = page.waitForEvent('filechooser');
-  await app.tap(/^Restore from a backup/);
-  await (await chooser).setFiles('test/fixtures/notes-v1.json');
+  await importFile(app, page, 'test/fixtures/notes-v1.json', /^Restore from a backup/);
   await expect(app.control('Note on Romans 8:28: Memorise')).toBeAttached();
 });
 

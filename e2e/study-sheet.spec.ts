@@ -1,4 +1,4 @@
-import { expect, test } from './support/app';
+import { atRest, expect, test } from './support/app';
 
 const REFERENCE = / \d+:\d+/;
 
@@ -11,14 +11,8 @@ async function study(app, path, tab = 'Commentary') {
 }
 
 /** Where an element is on the screen, once it has stopped moving. */
-async function topOf(element) {
-  let top;
-  await expect(async () => {
-    const before = top;
-    top = Math.round((await element.boundingBox()).y);
-    expect(top).toBe(before);
-  }).toPass({ intervals: [300] });
-  return top;
+function topOf(element) {
+  return atRest(async () => Math.round((await element.boundingBox()).y), 300);
 }
 
 /** Playwright's own way would also scroll what clips the sheet, as no finger can. */

@@ -1,5 +1,16 @@
 import { type Page, test as base, expect } from '@playwright/test';
 
+/** A measurement, once it has come out the same twice running. */
+export async function atRest(measure, intervalMs) {
+  let value;
+  await expect(async () => {
+    const before = value;
+    value = await measure();
+    expect(value).toEqual(before);
+  }).toPass({ intervals: [intervalMs] });
+  return value;
+}
+
 /** The preview, as a user handles it. */
 function drive(page: Page) {
   const control = (name, role = 'button') => page.getByRole(role, { name, exact: true });

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { printedLines } from '../../test/printed-pages';
-import { control, renderApp, settle, tap } from '../../test/render-app';
+import { changeAppState, control, renderApp, settle, tap } from '../../test/render-app';
 
 const JOHN_3 = [
   'JOHN 3',
@@ -33,12 +33,6 @@ async function chooseKingJames() {
   await tap(/choose a translation/);
   await tap(/^King James/, 'radio');
 }
-
-const setAppState = (state) =>
-  settle(() => {
-    AppState.currentState = state;
-    for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
-  });
 
 test('the card shows the first verse found', async () => {
   await scanJohn3();
@@ -102,9 +96,9 @@ test('the WEB’s Romans 14:24 opens where the KJV has those words', async () =>
 
 test('the camera stops in the background, and starts again on return', async () => {
   const { camera } = await scanJohn3();
-  await setAppState('background');
+  await changeAppState('background');
   expect(camera.isRunning()).toBe(false);
-  await setAppState('active');
+  await changeAppState('active');
   expect(camera.isRunning()).toBe(true);
 });
 

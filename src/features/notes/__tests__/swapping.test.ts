@@ -54,10 +54,9 @@ const anyHistory = fc.array(
 /** Imports a file, and checks that every text on the phone or in the file is still in some note. */
 async function importLosingNothing(phone, file) {
   const before = [...gist(await phone.list()), ...gist(JSON.parse(file).notes)];
-  const result = await phone.importFile(file);
+  await phone.importFile(file);
   const after = gist(await phone.list());
   expect(before.filter((text) => !after.some((kept) => kept.includes(text)))).toEqual([]);
-  return result.notes;
 }
 
 /** Two phones that began with one note, and every file they exported. Their clocks drift apart. */
