@@ -127,9 +127,10 @@ test('a match is announced to screen readers', async () => {
 });
 
 test('reopening Scan never offers the previous page', async () => {
-  await scanJohn3();
+  const { camera } = await scanJohn3();
   await tap('Open');
   await tap('Scan', 'tab');
+  await show(camera, [], [], []);
   expect(screen.getByText('Looking')).toBeOnTheScreen();
   expect(screen.queryByText('John 3')).toBeNull();
 });

@@ -58,6 +58,7 @@ test.each([
 test('Android’s Back closes the sheet that offers to unlock read-aloud', async () => {
   await renderApp(({ purchases }) => (purchases.state = 'locked'));
   await tap('Read aloud');
+  expect(screen.getByText('Unlock')).toBeOnTheScreen();
   await pressAndroidBack();
   expect(screen.queryByText('Unlock')).toBeNull();
 });
